@@ -1,13 +1,55 @@
-"""Builds the FastAPI application. Each entry point passes in its own settings."""
+"""Builds the FastAPI application. Each entry point passes in its own settings and mailer."""
+
+import asyncio
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
 
 from fastapi import FastAPI
+from pydantic.alias_generators import to_camel
 
+from farro.analysis.router import router as analysis_router
+from farro.auth.router import router as auth_router
+from farro.cleanup import run_periodic_cleanup
 from farro.config import Settings
-from farro.errors import register_error_handlers
+from farro.database import create_database_engine
+from farro.error_handlers import register_error_handlers
+from farro.health import router as health_router
+from farro.mail.mailer import Mailer
+from farro.request_bodies import configure_request_bodies
+from farro.transcription.router import router as transcription_router
+from farro.transcription.transcriber import Transcriber
 
 
-def create_app(settings: Settings) -> FastAPI:
-    app = FastAPI(title="Farro", version="1.0.0")
+def create_app(settings: Settings, mailer: Mailer) -> FastAPI:
+    app = create_unconfigured_app()
     app.state.settings = settings
+    app.state.mailer = mailer
+    return app
+
+
+def create_unconfigured_app() -> FastAPI:
+    """Has the routes but no settings, which is enough to generate the OpenAPI document."""
+    app = FastAPI(
+        title="Farro",
+        version="1.0.0",
+        lifespan=manage_resources,
+        generate_unique_id_function=lambda route: to_camel(route.name),
+    )
+    for router in (health_router, auth_router, analysis_router, transcription_router):
+        app.include_router(router)
+    configure_request_bodies(app, upload_paths={"/analyse/image", "/transcribe"})
     register_error_handlers(app)
     return app
+
+
+@asynccontextmanager
+async def manage_resources(app: FastAPI) -> AsyncIterator[None]:
+    """Builds what requests share at start-up, and releases it at shutdown."""
+    settings: Settings = app.state.settings
+    engine = create_database_engine(settings.database_url)
+    app.state.engine = engine
+    app.state.transcriber = Transcriber()
+    cleanup_task = asyncio.create_task(run_periodic_cleanup(engine))
+    yield
+    cleanup_task.cancel()
+    await engine.dispose()

@@ -1,10 +1,9 @@
-"""Turns every failure into a `{code, message}` response."""
+"""The errors that every package shares, and their OpenAPI descriptions."""
 
+from collections import defaultdict
 from http import HTTPStatus
+from typing import Any
 
-from fastapi import FastAPI, Request
-from fastapi.exceptions import RequestValidationError
-from fastapi.responses import JSONResponse
 from starlette.exceptions import HTTPException
 
 from farro.schemas import ApiModel
@@ -25,21 +24,49 @@ class ApiError(HTTPException):
         super().__init__(self.status, message, headers)
 
 
-def register_error_handlers(app: FastAPI) -> None:
-    @app.exception_handler(HTTPException)
-    async def handle_http_error(request: Request, error: HTTPException) -> JSONResponse:
-        status = HTTPStatus(error.status_code)
-        code = error.code if isinstance(error, ApiError) else status.name.lower()
-        body = ErrorResponse(code=code, message=error.detail)
-        return JSONResponse(body.model_dump(), status, error.headers)
+class InvalidRequestError(ApiError):
+    status = HTTPStatus.UNPROCESSABLE_ENTITY
+    code = "invalid_request"
 
-    @app.exception_handler(RequestValidationError)
-    async def handle_validation_error(
-        request: Request, error: RequestValidationError
-    ) -> JSONResponse:
-        # The rejected values are left out because they can be passwords or meal text.
-        message = "; ".join(
-            f"{'.'.join(map(str, issue['loc']))}: {issue['msg']}" for issue in error.errors()
-        )
-        body = ErrorResponse(code="invalid_request", message=message)
-        return JSONResponse(body.model_dump(), HTTPStatus.UNPROCESSABLE_ENTITY)
+
+class PayloadTooLargeError(ApiError):
+    status = HTTPStatus.REQUEST_ENTITY_TOO_LARGE
+    code = "payload_too_large"
+
+
+class RateLimitedError(ApiError):
+    status = HTTPStatus.TOO_MANY_REQUESTS
+    code = "rate_limited"
+
+
+class InternalError(ApiError):
+    status = HTTPStatus.INTERNAL_SERVER_ERROR
+    code = "internal_error"
+
+
+class ServiceUnavailableError(ApiError):
+    status = HTTPStatus.SERVICE_UNAVAILABLE
+    code = "service_unavailable"
+
+
+BODY_ERRORS = (InvalidRequestError, PayloadTooLargeError)
+SERVER_ERRORS: tuple[type[ApiError], ...] = (InternalError, ServiceUnavailableError)
+
+RETRY_AFTER_HEADER = {
+    "Retry-After": {"description": "Seconds until the limit resets.", "schema": {"type": "integer"}}
+}
+
+
+def describe_errors(*error_types: type[ApiError]) -> dict[int | str, dict[str, Any]]:
+    """Builds a route's OpenAPI `responses`, adding the errors that any route can return."""
+    codes_by_status: defaultdict[int, list[str]] = defaultdict(list)
+    for error_type in error_types + SERVER_ERRORS:
+        codes_by_status[error_type.status.value].append(f"`{error_type.code}`")
+
+    responses: dict[int | str, dict[str, Any]] = {
+        status: {"model": ErrorResponse, "description": ", ".join(codes)}
+        for status, codes in sorted(codes_by_status.items())
+    }
+    if RateLimitedError in error_types:
+        responses[RateLimitedError.status]["headers"] = RETRY_AFTER_HEADER
+    return responses
