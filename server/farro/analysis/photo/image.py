@@ -1,0 +1,40 @@
+"""Validates an uploaded photo and re-encodes it for the vision model."""
+
+from io import BytesIO
+
+from PIL import Image, ImageOps
+
+from farro.analysis.photo.errors import InvalidImageError
+
+ACCEPTED_FORMATS = ("JPEG", "PNG", "WEBP")
+MAX_MEGAPIXELS = 52
+MAX_OUTPUT_SIDE_PX = 1024
+OUTPUT_JPEG_QUALITY = 85
+
+_TOO_LARGE_MESSAGE = f"The photo has more than {MAX_MEGAPIXELS} megapixels. Choose a smaller one."
+_UNREADABLE_MESSAGE = "The photo could not be read. Choose a JPEG, PNG or WebP file."
+
+
+def prepare_image(upload: bytes) -> bytes:
+    """Returns an upright, downscaled JPEG without metadata. This call is CPU-bound."""
+    try:
+        image = _decode_thumbnail(upload)
+    except Image.DecompressionBombError as error:
+        raise InvalidImageError(_TOO_LARGE_MESSAGE) from error
+    except (OSError, SyntaxError, ValueError) as error:
+        raise InvalidImageError(_UNREADABLE_MESSAGE) from error
+    # Only pixels are copied to the new image, and transparent ones become white.
+    canvas = Image.new("RGB", image.size, "white")
+    canvas.paste(image, mask=image)
+    output = BytesIO()
+    canvas.save(output, "JPEG", quality=OUTPUT_JPEG_QUALITY)
+    return output.getvalue()
+
+
+def _decode_thumbnail(upload: bytes) -> Image.Image:
+    with Image.open(BytesIO(upload), formats=ACCEPTED_FORMATS) as image:
+        # Only the header has been read so far.
+        if image.width * image.height > MAX_MEGAPIXELS * 1_000_000:
+            raise InvalidImageError(_TOO_LARGE_MESSAGE)
+        image.thumbnail((MAX_OUTPUT_SIDE_PX, MAX_OUTPUT_SIDE_PX), reducing_gap=1)
+        return ImageOps.exif_transpose(image).convert("RGBA")
