@@ -1,0 +1,43 @@
+"""Rates an estimate by the error that its evidence leaves room for."""
+
+import math
+
+from farro.analysis.estimates import FoodEstimate, MealEstimate, PortionBasis, StatedCarbs
+from farro.analysis.matcher import DOUBTFUL_QUALITY
+from farro.analysis.schemas import Confidence
+
+_RELATIVE_PORTION_ERRORS = {
+    PortionBasis.STATED: 0.0,
+    PortionBasis.MEASURED: 0.12,
+    PortionBasis.APPROXIMATE: 0.25,
+    PortionBasis.ASSUMED: 0.35,
+}
+_RELATIVE_RECIPE_ERROR = 0.08
+_MIN_UNCERTAIN_CARBS_PER_100_G = 5
+_MAX_HIGH_CONFIDENCE_ERROR_G = 6
+_MAX_MEDIUM_CONFIDENCE_ERROR_G = 20
+
+
+def rate_confidence(meal: MealEstimate) -> Confidence:
+    estimates = [item for item in meal.items if isinstance(item, FoodEstimate)]
+    has_doubtful_match = any(item.match.quality <= DOUBTFUL_QUALITY for item in estimates)
+    if not meal.items or meal.unrecognized_phrases or has_doubtful_match:
+        return "low"
+    error_g = math.hypot(*map(_estimate_error, meal.items))
+    if error_g <= _MAX_HIGH_CONFIDENCE_ERROR_G:
+        return "high"
+    return "medium" if error_g <= _MAX_MEDIUM_CONFIDENCE_ERROR_G else "low"
+
+
+def _estimate_error(item: FoodEstimate | StatedCarbs) -> float:
+    """Combines the independent errors of the recipe, the portion and the match, in grams."""
+    portion_error_g = item.carbs_g * _RELATIVE_PORTION_ERRORS[item.portion.basis]
+    if isinstance(item, StatedCarbs):
+        return 0 if item.is_total_stated else portion_error_g
+    # A wrong match to a food without carbohydrate is still an error.
+    min_carbs_g = item.portion.weight_g * _MIN_UNCERTAIN_CARBS_PER_100_G / 100
+    return math.hypot(
+        item.carbs_g * _RELATIVE_RECIPE_ERROR,
+        portion_error_g,
+        max(item.carbs_g, min_carbs_g) * (1 - item.match.quality),
+    )

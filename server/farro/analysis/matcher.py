@@ -1,0 +1,131 @@
+"""Chooses the catalog food that best fits a description."""
+
+from collections.abc import Collection, Sequence
+from dataclasses import dataclass
+
+from farro.analysis.estimates import FoodMatch
+from farro.analysis.names import NEGATION_PREFIX, FoodName, NameIndex
+from farro.analysis.vocabulary.variants import DECISIVE_TERMS, OPTIONAL_TERMS, RELATED_TERMS
+from farro.catalog.models import Food
+
+DOUBTFUL_QUALITY = 0.3
+
+_CONTEXT_STRENGTH = 0.9
+_RELATED_STRENGTH = 0.7
+_OTHER_NAME_STRENGTH = 0.5
+_MISSING_TERM_PENALTY = 1.2
+_OPTIONAL_TERM_WEIGHT = 0.05
+_DECISIVE_TERM_WEIGHT = 1.0
+_POPULARITY_BONUS = 0.015
+_NAMED_FOOD_BONUS = 0.12
+_MIN_PARTIAL_NAME_SCORE = 0.25
+_RUNNER_UP_MARGIN = 0.35
+_MAX_RUNNER_UP_COUNT = 5
+_NEGLIGIBLE_CARBS_PER_100_G = 3
+
+
+@dataclass(frozen=True, slots=True)
+class FoodQuery:
+    name_terms: tuple[str, ...]
+    """The terms of the noun: "chocolate", "cake"."""
+    context_terms: frozenset[str] = frozenset()
+    """The terms that describe it: "homemade", "icing"."""
+    named_food: Food | None = None
+    """The food that has `name_terms` as a name, if there is one."""
+
+
+class FoodMatcher:
+    def __init__(self, foods: Sequence[Food]) -> None:
+        self.index = NameIndex(foods)
+        self._weights = {
+            **self.index.term_rarities,
+            **dict.fromkeys(OPTIONAL_TERMS, _OPTIONAL_TERM_WEIGHT),
+            **dict.fromkeys(DECISIVE_TERMS, _DECISIVE_TERM_WEIGHT),
+        }
+        self._known_terms = frozenset({*self._weights, *RELATED_TERMS})
+
+    def match_query(self, query: FoodQuery) -> FoodMatch | None:
+        """Returns `query.named_food`, or a variant of it that explains more of the context."""
+        if query.named_food and query.context_terms.isdisjoint(self._known_terms):
+            return FoodMatch(query.named_food, 1)
+        ranking = self._rank_foods(query)
+        if not ranking or (query.named_food is None and ranking[0][0] < _MIN_PARTIAL_NAME_SCORE):
+            return None
+        best_score, best_food = ranking[0]
+        runners_up = tuple(
+            food
+            for score, food in ranking[1 : 1 + _MAX_RUNNER_UP_COUNT]
+            if score >= best_score - _RUNNER_UP_MARGIN
+        )
+        return FoodMatch(best_food, self._rate_match(query, best_food), runners_up)
+
+    def _rank_foods(self, query: FoodQuery) -> list[tuple[float, Food]]:
+        strengths = _get_term_strengths(query)
+        named_food = query.named_food
+        synonyms = self.index.names_by_food_id[named_food.id] if named_food else []
+        head_terms = {query.name_terms[-1], *(name.head_term for name in synonyms)}
+        names = {name: 0 for term in strengths for name in self.index.names_by_term.get(term, ())}
+        scores: dict[str, tuple[float, Food]] = {}
+        for name in names:
+            food = name.food
+            is_same_category = named_food is not None and food.category == named_food.category
+            if named_food is None:
+                is_variant = not name.terms.isdisjoint(query.name_terms)
+            elif is_same_category:
+                is_variant = not name.terms.isdisjoint(head_terms)
+            else:
+                is_variant = name.head_term == query.name_terms[-1] and not name.is_list
+            if is_variant:
+                score = self._score_name(
+                    name, query, strengths, synonyms if is_same_category else ()
+                )
+                if food.id not in scores or score > scores[food.id][0]:
+                    scores[food.id] = (score, food)
+        return sorted(scores.values(), key=lambda entry: (-entry[0], entry[1].id))
+
+    def _score_name(
+        self,
+        name: FoodName,
+        query: FoodQuery,
+        strengths: dict[str, float],
+        synonyms: Collection[FoodName],
+    ) -> float:
+        """A name that contains one of `synonyms` is scored as if it contained the query's name."""
+        terms = name.terms
+        for synonym in synonyms:
+            if synonym.terms < name.terms:
+                terms = (terms - (synonym.terms - strengths.keys())).union(query.name_terms)
+        food_terms = self.index.terms_by_food_id[name.food.id]
+        score = _POPULARITY_BONUS * name.food.popularity
+        score += _NAMED_FOOD_BONUS * (name.food is query.named_food)
+        for term in terms:
+            score += self._weights[term] * strengths.get(term, -_MISSING_TERM_PENALTY)
+        for term in (food_terms - terms).intersection([*query.name_terms, *query.context_terms]):
+            score += self._weights[term] * _OTHER_NAME_STRENGTH
+        return round(score, 6)
+
+    def _rate_match(self, query: FoodQuery, food: Food) -> float:
+        food_terms = self.index.terms_by_food_id[food.id]
+        unexplained_terms = {
+            term
+            for term in (*query.name_terms, *query.context_terms)
+            if food_terms.isdisjoint((term, *RELATED_TERMS.get(term, ())))
+            and not term.startswith(NEGATION_PREFIX)
+        }
+        has_carbs = food.carbs_per_100_g > _NEGLIGIBLE_CARBS_PER_100_G
+        if has_carbs and unexplained_terms & DECISIVE_TERMS:
+            return DOUBTFUL_QUALITY
+        if query.named_food is None:
+            return 0.6
+        return max(0.6, 1 - 0.15 * sum(self._weights.get(term, 0) for term in unexplained_terms))
+
+
+def _get_term_strengths(query: FoodQuery) -> dict[str, float]:
+    related_terms = (
+        related for term in query.context_terms for related in RELATED_TERMS.get(term, ())
+    )
+    return {
+        **dict.fromkeys(related_terms, _RELATED_STRENGTH),
+        **dict.fromkeys(query.context_terms, _CONTEXT_STRENGTH),
+        **dict.fromkeys(query.name_terms, 1.0),
+    }

@@ -1,0 +1,80 @@
+"""Indexes the catalog's names and aliases by their terms."""
+
+import math
+from collections import Counter, defaultdict
+from collections.abc import Iterable, Sequence
+from dataclasses import dataclass
+
+from farro.analysis.tokens import Token, tokenize
+from farro.analysis.vocabulary.links import Link
+from farro.analysis.vocabulary.variants import STOP_TERMS
+from farro.catalog.models import Food
+
+NEGATION_PREFIX = "no:"
+
+
+@dataclass(frozen=True, slots=True, eq=False)
+class FoodName:
+    food: Food
+    terms: frozenset[str]
+    head_term: str
+    """The noun that the other terms modify: "cake" in "carrot cake with icing"."""
+    is_list: bool
+    """Whether the name joins several foods: "fish and chips"."""
+
+
+def get_content_terms(tokens: Iterable[Token]) -> list[str]:
+    """Omits links and articles, and prefixes the terms that follow "without"."""
+    terms, prefix = [], ""
+    for token in tokens:
+        if token.link:
+            prefix = NEGATION_PREFIX if token.link is Link.WITHOUT else ""
+        elif token.term not in STOP_TERMS:
+            terms.append(prefix + token.term)
+    return terms
+
+
+def get_head_term(tokens: Sequence[Token]) -> str:
+    link_indexes = (index for index, token in enumerate(tokens) if index and token.link)
+    index = next(link_indexes, None)
+    is_postmodified = index is not None and tokens[index].link not in (Link.AND, Link.OR)
+    return tokens[index - 1].term if index and is_postmodified else tokens[-1].term
+
+
+class NameIndex:
+    def __init__(self, foods: Sequence[Food]) -> None:
+        self.foods_by_phrase: dict[tuple[str, ...], Food] = {}
+        self.names_by_term: dict[str, list[FoodName]] = defaultdict(list)
+        self.names_by_food_id: dict[str, list[FoodName]] = defaultdict(list)
+        by_popularity = sorted(foods, key=lambda food: -food.popularity)
+        for food in by_popularity:
+            self._add_name(food, food.name)
+        for food in by_popularity:
+            for alias in food.aliases:
+                self._add_name(food, alias)
+
+        self.phrase_prefixes = frozenset(
+            phrase[:length]
+            for phrase in self.foods_by_phrase
+            for length in range(1, len(phrase) + 1)
+        )
+        self.terms_by_food_id = {
+            food_id: frozenset(term for name in names for term in name.terms)
+            for food_id, names in self.names_by_food_id.items()
+        }
+        food_counts = Counter(term for terms in self.terms_by_food_id.values() for term in terms)
+        self.term_rarities = {
+            term: math.log(len(foods) / count) / math.log(len(foods) + 1)
+            for term, count in food_counts.items()
+        }
+        """Inverse document frequencies, from 0 to 1."""
+
+    def _add_name(self, food: Food, text: str) -> None:
+        tokens = tokenize(text)
+        phrase = tuple(token.term for token in tokens if token.link is not Link.COMMA)
+        self.foods_by_phrase.setdefault(phrase, food)
+        is_list = any(token.link is Link.AND for token in tokens)
+        name = FoodName(food, frozenset(get_content_terms(tokens)), get_head_term(tokens), is_list)
+        self.names_by_food_id[food.id].append(name)
+        for term in name.terms:
+            self.names_by_term[term].append(name)

@@ -1,0 +1,77 @@
+"""Converts an amount of a food to grams."""
+
+import math
+from dataclasses import replace
+
+from farro.analysis.amounts import Amount
+from farro.analysis.estimates import Portion, PortionBasis
+from farro.analysis.schemas import MAX_PORTION_G
+from farro.analysis.unit_weights import (
+    get_density,
+    get_item_portion,
+    get_measure_portion,
+    is_countable,
+)
+from farro.analysis.vocabulary.categories import DRINKS
+from farro.analysis.vocabulary.measures import GRAMS_PER_UNIT, MILLILITERS_PER_UNIT
+from farro.catalog.models import Food
+
+_MIN_AMBIGUOUS_COUNT = 13
+_MAX_BARE_COUNT_WEIGHT_G = 1000
+_ASSUMED_PLURAL_COUNT = 2
+
+
+def estimate_portion(food: Food, amount: Amount) -> Portion | None:
+    """Returns None when `amount` is malformed, ambiguous or impossible."""
+    weight_g = get_stated_weight(amount, food)
+    if weight_g is None:
+        portion = _convert_household_amount(food, amount)
+    else:
+        portion = Portion(weight_g, PortionBasis.STATED)
+    if not is_possible_weight(portion.weight_g):
+        return None
+    if amount.is_approximate and portion.basis is not PortionBasis.ASSUMED:
+        return replace(portion, basis=PortionBasis.APPROXIMATE)
+    return portion
+
+
+def is_possible_weight(weight_g: float) -> bool:
+    return 0 < weight_g <= MAX_PORTION_G
+
+
+def get_stated_weight(amount: Amount, food: Food | None) -> float | None:
+    if amount.grams is not None:
+        return amount.grams
+    density = get_density(food) if food else 1
+    if amount.milliliters is not None:
+        return amount.milliliters * density
+    if amount.ounces is None:
+        return None
+    if food and food.category in DRINKS:
+        return amount.ounces * MILLILITERS_PER_UNIT["floz"] * density
+    return amount.ounces * GRAMS_PER_UNIT["oz"]
+
+
+def _convert_household_amount(food: Food, amount: Amount) -> Portion:
+    count = 1 if amount.count is None else amount.count
+    if amount.measure:
+        unit = get_measure_portion(food, amount.measure, amount)
+        return replace(unit, weight_g=count * unit.weight_g)
+    if amount.count is None and not amount.sizes and amount.inches is None:
+        return _assume_portion(food, amount)
+    unit = get_item_portion(food, amount)
+    weight_g = count * unit.weight_g
+    # In "rice 30", the number may be a weight or a carbohydrate figure.
+    is_ambiguous = count >= _MIN_AMBIGUOUS_COUNT and weight_g > _MAX_BARE_COUNT_WEIGHT_G
+    return replace(unit, weight_g=math.nan if is_ambiguous else weight_g)
+
+
+def _assume_portion(food: Food, amount: Amount) -> Portion:
+    weight_g = food.typical_portion_g
+    if is_countable(food):
+        item = get_item_portion(food, amount)
+        if amount.has_article and not amount.is_plural:
+            return item
+        if amount.is_plural and not amount.has_article:
+            weight_g = max(weight_g, _ASSUMED_PLURAL_COUNT * item.weight_g)
+    return Portion(weight_g, PortionBasis.ASSUMED)

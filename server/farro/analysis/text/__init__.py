@@ -1,0 +1,1 @@
+"""Finds the foods and amounts in a meal description."""

@@ -1,0 +1,79 @@
+"""Combines the quantities, measures and sizes around a food into one amount."""
+
+import math
+from collections.abc import Sequence
+
+from farro.analysis.amounts import Amount
+from farro.analysis.text.phrases import Phrase
+from farro.analysis.text.quantities import Dimension
+from farro.analysis.text.spans import Role, Span
+from farro.analysis.vocabulary.measures import MEASURE_VOLUMES_ML, MEASURES
+
+_PER_ITEM_TERMS = frozenset({"each", "per"})
+_SCALED_DIMENSIONS = (
+    Dimension.GRAMS,
+    Dimension.OUNCES,
+    Dimension.MILLILITERS,
+    Dimension.CARB_GRAMS,
+)
+
+
+def read_amount(phrase: Phrase) -> Amount:
+    spans = phrase.spans
+    values = _read_values(spans)
+    last_token = phrase.name[-1].tokens[-1] if phrase.name else None
+    return Amount(
+        count=values.get(Dimension.COUNT),
+        measure=_find_measure(phrase),
+        sizes=tuple(span.term for span in spans if span.role is Role.SIZE),
+        grams=values.get(Dimension.GRAMS),
+        ounces=values.get(Dimension.OUNCES),
+        milliliters=values.get(Dimension.MILLILITERS),
+        inches=values.get(Dimension.INCHES),
+        carbs_g=values.get(Dimension.CARB_GRAMS),
+        carbs_per_100_g=values.get(Dimension.CARB_GRAMS_PER_100_G),
+        is_approximate=any(span.quantity.is_approximate for span in spans if span.quantity),
+        has_article=any(span.role is Role.ARTICLE for span in phrase.leading),
+        is_plural=last_token is not None and last_token.is_plural,
+        context_terms=frozenset(token.term for span in spans for token in span.tokens),
+    )
+
+
+def _read_values(spans: Sequence[Span]) -> dict[Dimension, float]:
+    """Returns totals. A count multiplies the weight in "2 x 30 g", but not in "2 slices, 60 g"."""
+    values: dict[Dimension, float] = {}
+    multiplier = 1.0
+    for index, span in enumerate(spans):
+        if span.quantity is None:
+            if span.is_noun or span.role is Role.MEASURE:
+                multiplier = 1
+            continue
+        value, dimension = span.quantity.value, span.quantity.dimension
+        count = values.get(Dimension.COUNT, 1)
+        if dimension is Dimension.REPEAT_COUNT:
+            for scaled in values.keys() & _SCALED_DIMENSIONS:
+                values[scaled] *= value
+            values[Dimension.COUNT] = count * value
+        elif dimension is Dimension.COUNT:
+            values[dimension] = count * value
+            multiplier *= value
+        elif dimension is Dimension.ADDED_COUNT:
+            values[Dimension.COUNT] = count + value
+        else:
+            if dimension in _SCALED_DIMENSIONS:
+                value *= count if _is_per_item(spans, index) else multiplier
+            values[dimension] = value if values.get(dimension, value) == value else math.nan
+    return values
+
+
+def _is_per_item(spans: Sequence[Span], index: int) -> bool:
+    return any(span.term in _PER_ITEM_TERMS for span in spans[max(index - 2, 0) : index + 2])
+
+
+def _find_measure(phrase: Phrase) -> str | None:
+    """Prefers any other measure to "serving", and falls back on the name's own: "cereal bar"."""
+    terms = [span.term for span in phrase.spans if span.role is Role.MEASURE]
+    if terms:
+        return min(terms, key=lambda term: term == "serving")
+    last_term = phrase.name[-1].tokens[-1].term if phrase.name else None
+    return last_term if last_term in MEASURES and last_term not in MEASURE_VOLUMES_ML else None

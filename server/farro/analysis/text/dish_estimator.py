@@ -1,0 +1,54 @@
+"""Estimates the portion and the carbohydrate of one dish."""
+
+import math
+from dataclasses import replace
+
+from farro.analysis.amounts import Amount
+from farro.analysis.estimates import FoodEstimate, FoodMatch, Portion, PortionBasis, StatedCarbs
+from farro.analysis.portions import estimate_portion, get_stated_weight, is_possible_weight
+from farro.analysis.text.amount_reader import read_amount
+from farro.analysis.text.dishes import Dish
+from farro.analysis.vocabulary.categories import MAX_ADDITION_WEIGHTS_G
+from farro.catalog.models import Food
+
+_UNNAMED_CARBS_NAME = "Carbohydrate"
+_UNKNOWN_FOOD_PORTION_G = 100
+
+
+def estimate_dish(
+    dish: Dish, match: FoodMatch | None, typed_name: str
+) -> FoodEstimate | StatedCarbs | None:
+    """Returns None when the food is unknown, or its amount is ambiguous or impossible."""
+    amount = read_amount(dish.phrase)
+    if amount.carbs_g is not None or amount.carbs_per_100_g is not None:
+        name = match.food.name if match else typed_name.capitalize() or _UNNAMED_CARBS_NAME
+        return _estimate_stated_carbs(name, match.food if match else None, amount)
+    portion = estimate_portion(match.food, amount) if match else None
+    if match is None or portion is None:
+        return None
+    host_food = dish.host.phrase.food if dish.host else None
+    if host_food and portion.basis is PortionBasis.ASSUMED:
+        limit_g = MAX_ADDITION_WEIGHTS_G.get((host_food.category, match.food.category), math.inf)
+        portion = replace(portion, weight_g=min(portion.weight_g, limit_g))
+    return FoodEstimate(match, portion)
+
+
+def _estimate_stated_carbs(name: str, food: Food | None, amount: Amount) -> StatedCarbs | None:
+    portion = estimate_portion(food, amount) if food else _estimate_unknown_portion(amount)
+    if portion is None:
+        return None
+    carbs_g = amount.carbs_g
+    if carbs_g is None:
+        carbs_g = portion.weight_g * (amount.carbs_per_100_g or 0) / 100
+    elif portion.basis is not PortionBasis.STATED and carbs_g > portion.weight_g:
+        portion = Portion(carbs_g, PortionBasis.ASSUMED)
+    if not (is_possible_weight(portion.weight_g) and 0 <= carbs_g <= portion.weight_g):
+        return None
+    return StatedCarbs(name, food, portion, carbs_g, is_total_stated=amount.carbs_g is not None)
+
+
+def _estimate_unknown_portion(amount: Amount) -> Portion:
+    weight_g = get_stated_weight(amount, None)
+    if weight_g is None:
+        return Portion(_UNKNOWN_FOOD_PORTION_G, PortionBasis.ASSUMED)
+    return Portion(weight_g, PortionBasis.STATED)

@@ -1,0 +1,116 @@
+"""Reads a number together with the unit that says what it measures."""
+
+from dataclasses import dataclass
+from enum import Enum, auto
+
+from farro.analysis.text.numerals import Number, NumberReader
+from farro.analysis.vocabulary.measures import GRAMS_PER_UNIT, MEASURES, MILLILITERS_PER_UNIT
+from farro.analysis.vocabulary.numerals import (
+    ARTICLES,
+    CARBS_TERM,
+    MULTIPLICATION_SIGN,
+    NON_FOOD_NUMBER_PREFIXES,
+    NON_FOOD_UNITS,
+    OTHER_NUTRIENTS,
+)
+
+
+class Dimension(Enum):
+    COUNT = auto()
+    REPEAT_COUNT = auto()
+    """A count that follows its food: "toast x2"."""
+    ADDED_COUNT = auto()
+    """A fraction that follows its measure: "a cup and a half"."""
+    GRAMS = auto()
+    OUNCES = auto()
+    """A weight for a solid and a volume for a drink."""
+    MILLILITERS = auto()
+    INCHES = auto()
+    CARB_GRAMS = auto()
+    CARB_GRAMS_PER_100_G = auto()
+    UNRELATED = auto()
+    """A time, a dose or another number that is not an amount of food."""
+
+
+@dataclass(frozen=True, slots=True)
+class Quantity:
+    value: float
+    dimension: Dimension
+    end_index: int
+    is_approximate: bool = False
+
+
+class QuantityReader(NumberReader):
+    def read_quantity(self, index: int) -> Quantity | None:
+        term = self.get_term(index)
+        if term == CARBS_TERM:
+            return self._read_carbs_after_label(index + 1)
+        if term == MULTIPLICATION_SIGN and (number := self.read_number(index + 1)):
+            return Quantity(number.value, Dimension.REPEAT_COUNT, number.end_index)
+        if self.get_term(index - 1) in MEASURES and (added := self.read_added_fraction(index)):
+            return Quantity(added.value, Dimension.ADDED_COUNT, added.end_index)
+        if term in ARTICLES:
+            return self._read_unit(Number(1, index + 1))
+        number = self.read_number(index)
+        if number is None:
+            return None
+        quantity = self._read_carbs(number) or self._read_unit(number)
+        return quantity or self._read_count(number, self.get_term(index - 1))
+
+    def _read_count(self, number: Number, previous_term: str) -> Quantity:
+        next_term = self.get_term(number.end_index)
+        if next_term in NON_FOOD_UNITS:
+            return Quantity(number.value, Dimension.UNRELATED, number.end_index + 1)
+        if previous_term in NON_FOOD_NUMBER_PREFIXES and next_term not in MEASURES:
+            return Quantity(number.value, Dimension.UNRELATED, number.end_index)
+        end_index = number.end_index + (next_term == MULTIPLICATION_SIGN)
+        return Quantity(number.value, Dimension.COUNT, end_index, number.is_approximate)
+
+    def _read_unit(self, number: Number) -> Quantity | None:
+        index = number.end_index
+        if number.value < 1:
+            index = self._skip_words(index, "of", *ARTICLES)
+        unit, value = self.get_term(index), number.value
+        if unit == "g" and self.get_term(self._skip_words(index + 1, "of")) in OTHER_NUTRIENTS:
+            dimension = Dimension.UNRELATED
+        elif unit == "oz":
+            dimension = Dimension.OUNCES
+        elif unit == "inch":
+            dimension = Dimension.INCHES
+        elif unit in GRAMS_PER_UNIT:
+            dimension, value = Dimension.GRAMS, value * GRAMS_PER_UNIT[unit]
+        elif unit in MILLILITERS_PER_UNIT:
+            dimension, value = Dimension.MILLILITERS, value * MILLILITERS_PER_UNIT[unit]
+        else:
+            return None
+        return Quantity(value, dimension, index + 1, number.is_approximate)
+
+    def _read_carbs(self, number: Number) -> Quantity | None:
+        """Reads "22 g of carbs"."""
+        index = number.end_index + (self.get_term(number.end_index) == "g")
+        index = self._skip_words(index, "of", "fast", "quick", "acting")
+        if self.get_term(index) != CARBS_TERM:
+            return None
+        return self._read_reference_weight(number.value, index + 1)
+
+    def _read_carbs_after_label(self, index: int) -> Quantity | None:
+        """Reads "carbs: 22 g"."""
+        number = self.read_number(self._skip_words(index, ":", "=", "-", "is", "are", "about"))
+        if number is None:
+            return None
+        end_index = number.end_index + (self.get_term(number.end_index) == "g")
+        return self._read_reference_weight(number.value, end_index)
+
+    def _read_reference_weight(self, carbs_g: float, index: int) -> Quantity:
+        """Reads the "per 100 g" that may follow a carbohydrate figure."""
+        number = self.read_number(index + 1) if self.get_word(index) in ("per", "/") else None
+        weight = self._read_unit(number) if number and number.value else None
+        if weight and weight.dimension in (Dimension.GRAMS, Dimension.MILLILITERS):
+            density = 100 * carbs_g / weight.value
+            return Quantity(density, Dimension.CARB_GRAMS_PER_100_G, weight.end_index)
+        return Quantity(carbs_g, Dimension.CARB_GRAMS, index)
+
+    def _skip_words(self, index: int, *words: str) -> int:
+        while self.get_word(index) in words:
+            index += 1
+        return index

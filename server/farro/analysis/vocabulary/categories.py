@@ -1,0 +1,46 @@
+"""How the catalog's categories combine on a plate."""
+
+DRINKS = frozenset({"alcohol", "coffee_and_tea", "juices", "milk", "soft_drinks"})
+
+PROTEINS = frozenset({"cheese", "eggs", "meat", "poultry", "seafood"})
+FILLINGS = PROTEINS | {"vegetables"}
+SEASONINGS = frozenset({"condiments", "sauces", "spreads"})
+FLAVORS = frozenset({"confectionery", "fruit", "nuts", "spreads", "sugars", "condiments"})
+
+ENCASED_DISHES = frozenset({"burgers", "mexican", "sandwiches"})
+"""Their figures include the bread or tortilla."""
+
+MIXED_DISHES = frozenset({
+    "east_asian", "meat_dishes", "pasta_dishes", "rice_dishes", "salads", "savory_pastries",
+    "south_asian",
+})  # fmt: skip
+
+BAKED_SWEETS = frozenset({"bars", "cakes", "cookies", "pastries"})
+
+RECIPES = frozenset({
+    *ENCASED_DISHES, *MIXED_DISHES, *BAKED_SWEETS, *DRINKS, "cereals", "confectionery", "crackers",
+    "desserts", "eggs", "frozen_desserts", "pancakes", "pizza", "sauces", "snacks", "soups",
+    "yogurt",
+})  # fmt: skip
+"""Their figures include whatever they are "made with" or "filled with"."""
+
+INGREDIENTS_BY_CATEGORY = {
+    **dict.fromkeys(MIXED_DISHES, FILLINGS | {"sauces"}),
+    **dict.fromkeys(BAKED_SWEETS, frozenset({"confectionery", "nuts"})),
+    "burgers": FILLINGS,
+    "confectionery": FLAVORS,
+    "mexican": FILLINGS | {"pulses"},
+    "pizza": FILLINGS | {"sauces"},
+    "sandwiches": FILLINGS,
+    "soups": FILLINGS | {"pulses"},
+}
+"""The foods that are part of a dish, and not served beside it, when they follow "with"."""
+
+MAX_ADDITION_WEIGHTS_G = {
+    ("coffee_and_tea", "milk"): 30.0,
+    ("coffee_and_tea", "sugars"): 8.0,
+    ("cereals", "milk"): 150.0,
+    **{(host, "fruit"): 75.0 for host in ("cereals", "pancakes", "yogurt", "salads", "pizza")},
+    ("yogurt", "cereals"): 30.0,
+}
+"""By the categories of a dish and of a food added to it without an amount."""

@@ -1,0 +1,65 @@
+"""Words that join the parts of a meal description."""
+
+from enum import Enum, auto
+
+
+class Link(Enum):
+    """How a phrase relates to the one before it."""
+
+    SEPARATE = auto()
+    """A food of its own: "soup served with bread"."""
+    AND = auto()
+    """The next entry of a list."""
+    COMMA = auto()
+    OR = auto()
+    WITH = auto()
+    """An ingredient, a topping or a side dish."""
+    ON = auto()
+    """What a food is served on or in."""
+    CONTAINS = auto()
+    """An ingredient."""
+    WITHOUT = auto()
+    ORIGIN = auto()
+    """Where the food came from: "pizza from school"."""
+    PURPOSE = auto()
+    """A remark that does not describe the food: "for a light snack"."""
+
+
+LINK_PHRASES = {
+    Link.SEPARATE: (
+        ".", ";", "!", "?", "\n", "plus", "then", "also", "alongside", "along with",
+        "alongside with", "together with", "as well as", "paired with", "pairing it with",
+        "served with", "accompanied by", "accompanied with", "complemented by",
+        "complemented with", "followed by", "down with", "off with", "it with", "perfectly with",
+        "a side of", "side of", "while", "after", "before", "but", "i", "we", "he", "she",
+    ),
+    Link.AND: ("and", "&", "+", "n"),
+    Link.COMMA: (",", "(", ")", ":", "=", "-", "that", "which", "specifically", "like"),
+    Link.OR: ("or", "/", "nor"),
+    Link.WITH: ("with", "w", "w /", "topped with", "spread with"),
+    Link.ON: (
+        "on", "in", "over", "into", "atop", "on top of", "served on", "served in", "served over",
+        "spread on", "between",
+    ),
+    Link.CONTAINS: (
+        "made with", "made from", "made of", "made using", "prepared with", "prepared from",
+        "crafted with", "crafted from", "filled with", "stuffed with", "packed with",
+        "loaded with", "containing", "consisting of", "featuring", "including",
+    ),
+    Link.WITHOUT: (
+        "without", "with no", "with out", "w / o", "no", "not", "minus", "except", "hold the",
+        "instead of", "rather than", "skipped", "skip", "didnt", "wasnt", "left the", "sans",
+        "excluding", "other than", "free of", "free from", "never",
+    ),
+    Link.ORIGIN: ("from",),
+    Link.PURPOSE: ("for", "to", "as", "during", "because", "making", "keeping", "providing"),
+}  # fmt: skip
+
+NAME_LINKS = frozenset({Link.AND, Link.WITH, Link.ON, Link.CONTAINS})
+"""Interchangeable inside a food's name: "macaroni with cheese" is "macaroni and cheese"."""
+
+MEAL_TERMS = frozenset({
+    "breakfast", "brunch", "lunch", "dinner", "supper", "snack", "meal", "treat", "day", "start",
+    "morning", "afternoon", "evening", "choice", "option", "tooth", "touch", "way", "finish",
+})  # fmt: skip
+"""An adjective before one of these describes the occasion and not a food."""

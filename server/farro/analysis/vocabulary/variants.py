@@ -1,0 +1,38 @@
+"""Terms that distinguish the forms of one food."""
+
+RELATED_TERMS = {
+    "diet": ("unsweetened", "light", "lowsugar"),
+    "unsweetened": ("diet", "lowsugar"),
+    "lowsugar": ("light",),
+    "light": ("lowsugar", "diet"),
+    "uncooked": ("dry", "raw", "dried"),
+    "dry": ("dried", "uncooked"),
+    "dried": ("dry",),
+    "dehydrated": ("dry", "dried"),
+    "nonfat": ("lowfat",),
+    "wholegrain": ("wholewheat",),
+    "wholewheat": ("wholegrain",),
+    "frosting": ("icing", "iced", "frosted"),
+    "frosted": ("icing", "iced"),
+    "icing": ("iced", "frosted", "frosting"),
+    "covered": ("coated",),
+    "coating": ("coated",),
+    "coated": ("covered",),
+    "cheesy": ("cheese",),
+    "fruity": ("fruit",),
+    "meaty": ("meat",),
+    "tinned": ("canned",),
+    "canned": ("tinned",),
+}
+"""A term in the input also matches these terms of a name, less strongly."""
+
+DECISIVE_TERMS = frozenset({"diet", "lowcarb", "lowsugar", "unsweetened", "dry", "uncooked"})
+"""Each can double or erase a figure, so a match that ignores one is doubtful."""
+
+OPTIONAL_TERMS = frozenset({
+    "plain", "cooked", "fresh", "regular", "flavored", "style", "type", "added", "based",
+    "filled", "100%", "ready", "made",
+})  # fmt: skip
+"""A name matches almost as well when the input omits one of these."""
+
+STOP_TERMS = frozenset({"a", "an", "the", "of", "my", "some"})
