@@ -4,12 +4,14 @@ import re
 from collections.abc import Iterable
 
 MAX_UNIT_LENGTH = 24
+MAX_COUNT_UNIT_RATIO = 3
+"""In typical portions. Keeps "an apple pie" from meaning a whole family-size pie."""
 OUNCE_G = 28.35
 MEASURE_PATTERN = re.compile(r"(cup|tbsp|tsp|fl oz|oz)\b")
 SIZE_WORDS = frozenset(
-    ["mini", "small", "medium", "regular", "large", "thin", "thick", "cocktail", "fun", "sharing"]
+    ["mini", "small", "medium", "regular", "large", "thin", "thick", "cocktail", "fun"]
 )
-COUNT_UNIT_PREFERENCE = ("medium", "regular", "slice", "piece", "whole", "bar", "can", "container")
+COUNT_UNIT_PREFERENCE = ("medium", "regular", "whole", "piece", "slice", "cracker", "bar", "can")
 STANDARD_VOLUMES = {"can": "12 fl oz", "bottle": "16.9 fl oz"}
 
 EXCLUDED_PATTERN = re.compile(
@@ -35,7 +37,8 @@ REWRITES = (
     (r"submarine", "sub"),
     (r"child/senior drink", "child size"),
     (r"(small|medium|large) drink", r"\1"),
-    (r"/very thin|/sandwich size", ""),
+    (r"/very thin|/sandwich size|/movie theater|/dollar menu", ""),
+    (r"(/| or )bite size(?= )", ""),
     (r"^(scoop|packet)[ /](?!packet).*", r"\1"),
     (r"^.+ pouch$", "pouch"),
     (r"^fruit$|^item\b", "whole"),
@@ -62,11 +65,16 @@ def normalize_portions(portions: Iterable[tuple[str, float]]) -> dict[str, float
 
 def select_count_unit(weights: dict[str, float], name: str, typical_portion_g: float) -> str:
     """Returns the unit that a bare count most likely means, as in "10 grapes" or "2 colas"."""
-    countable = [unit for unit in weights if not MEASURE_PATTERN.match(unit)]
+    countable = [
+        unit
+        for unit, weight_g in weights.items()
+        if not MEASURE_PATTERN.match(unit) and weight_g <= MAX_COUNT_UNIT_RATIO * typical_portion_g
+    ]
+    preferred = [unit for unit in COUNT_UNIT_PREFERENCE if unit in countable]
     candidates = [
         *(unit for unit in countable if re.search(_build_plural_pattern(unit), name.lower())),
-        *sorted((unit for unit in countable if weights[unit] == typical_portion_g), key=len),
-        *(unit for unit in COUNT_UNIT_PREFERENCE if unit in weights),
+        *(unit for unit in [*preferred, *countable] if weights[unit] == typical_portion_g),
+        *preferred,
     ]
     if candidates:
         return candidates[0]
