@@ -3,12 +3,17 @@
 import asyncio
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
+from functools import cache
 
+import httpx
 from fastapi import FastAPI
 from pydantic.alias_generators import to_camel
 
+from farro.analysis.photo.analyzer import create_photo_analyzer
 from farro.analysis.router import router as analysis_router
+from farro.analysis.text_analyzer import TextAnalyzer
 from farro.auth.router import router as auth_router
+from farro.catalog.loader import load_catalog
 from farro.cleanup import run_periodic_cleanup
 from farro.config import Settings
 from farro.database import create_database_engine
@@ -47,9 +52,23 @@ async def manage_resources(app: FastAPI) -> AsyncIterator[None]:
     """Builds what requests share at start-up, and releases it at shutdown."""
     settings: Settings = app.state.settings
     engine = create_database_engine(settings.database_url)
-    app.state.engine = engine
-    app.state.transcriber = Transcriber()
+    text_analyzer = load_text_analyzer()
+    http_client = httpx.AsyncClient()
+    transcriber = Transcriber()
     cleanup_task = asyncio.create_task(run_periodic_cleanup(engine))
+
+    app.state.engine = engine
+    app.state.text_analyzer = text_analyzer
+    app.state.photo_analyzer = create_photo_analyzer(settings, text_analyzer, http_client)
+    app.state.transcriber = transcriber
     yield
+
     cleanup_task.cancel()
+    await http_client.aclose()
     await engine.dispose()
+
+
+@cache
+def load_text_analyzer() -> TextAnalyzer:
+    """Indexes the catalog once for each process."""
+    return TextAnalyzer(load_catalog())

@@ -6,7 +6,6 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import datetime, timedelta
 
-from sqlalchemy import DateTime
 from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import Field, SQLModel, case, col, func, update
 from sqlmodel.ext.asyncio.session import AsyncSession
@@ -19,7 +18,7 @@ class RateLimitCounter(SQLModel, table=True):
 
     key: str = Field(primary_key=True)
     attempt_count: int
-    expires_at: datetime = Field(sa_type=DateTime(timezone=True))
+    expires_at: datetime
 
 
 @dataclass(frozen=True)

@@ -2,10 +2,18 @@
 
 from typing import Annotated
 
-from fastapi import File, Request, UploadFile
+from fastapi import Depends, File, Request, UploadFile
 from pydantic import Field
 
+from farro.analysis.photo.analyzer import PhotoAnalyzer
+from farro.analysis.photo.errors import (
+    InvalidImageError,
+    PhotoAnalysisFailedError,
+    PhotoAnalysisTimeoutError,
+    PhotoAnalysisUnavailableError,
+)
 from farro.analysis.schemas import MAX_TEXT_LENGTH, AnalysisResponse, TextAnalysisRequest
+from farro.analysis.text_analyzer import TextAnalyzer
 from farro.errors import describe_errors
 from farro.guarded_route import GUARD_ERRORS, create_guarded_router
 from farro.request_bodies import read_upload
@@ -19,20 +27,38 @@ class ImageAnalysisRequest(ApiModel):
     note: str = Field(default="", max_length=MAX_TEXT_LENGTH)
 
 
+async def get_text_analyzer(request: Request) -> TextAnalyzer:
+    analyzer: TextAnalyzer = request.app.state.text_analyzer
+    return analyzer
+
+
+async def get_photo_analyzer(request: Request) -> PhotoAnalyzer:
+    analyzer: PhotoAnalyzer = request.app.state.photo_analyzer
+    return analyzer
+
+
 # Not async: parsing is CPU-bound, so FastAPI runs it in a thread.
 @router.post("/analyse/text", responses=describe_errors(*GUARD_ERRORS))
-def analyze_text(body: TextAnalysisRequest, request: Request) -> AnalysisResponse:
+def analyze_text(
+    body: TextAnalysisRequest, analyzer: Annotated[TextAnalyzer, Depends(get_text_analyzer)]
+) -> AnalysisResponse:
     """Finds the foods and amounts in a description. Text with no food gives no items."""
-    response: AnalysisResponse = request.app.state.text_analyzer.analyze(body.text)
-    return response
+    return analyzer.analyze(body.text)
 
 
-@router.post("/analyse/image", responses=describe_errors(*GUARD_ERRORS))
+@router.post(
+    "/analyse/image",
+    responses=describe_errors(
+        *GUARD_ERRORS,
+        InvalidImageError,
+        PhotoAnalysisFailedError,
+        PhotoAnalysisTimeoutError,
+        PhotoAnalysisUnavailableError,
+    ),
+)
 async def analyze_image(
-    body: Annotated[ImageAnalysisRequest, File()], request: Request
+    body: Annotated[ImageAnalysisRequest, File()],
+    analyzer: Annotated[PhotoAnalyzer, Depends(get_photo_analyzer)],
 ) -> AnalysisResponse:
     """Finds the foods in a photo. Foods and amounts in the note override the vision model's."""
-    response: AnalysisResponse = await request.app.state.photo_analyzer.analyze(
-        await read_upload(body.image), body.note
-    )
-    return response
+    return await analyzer.analyze(await read_upload(body.image), body.note)

@@ -3,7 +3,6 @@
 from datetime import UTC, datetime
 from uuid import UUID, uuid4
 
-from sqlalchemy import DateTime
 from sqlmodel import Field, SQLModel
 
 
@@ -12,9 +11,7 @@ class Account(SQLModel, table=True):
     email: str = Field(unique=True)
     """Always lowercase."""
     password_hash: str
-    created_at: datetime = Field(
-        default_factory=lambda: datetime.now(UTC), sa_type=DateTime(timezone=True)
-    )
+    created_at: datetime = Field(default_factory=lambda: datetime.now(UTC))
 
 
 class AuthSession(SQLModel, table=True):
@@ -24,7 +21,7 @@ class AuthSession(SQLModel, table=True):
 
     id: UUID = Field(default_factory=uuid4, primary_key=True)
     account_id: UUID = Field(foreign_key="account.id", ondelete="CASCADE", index=True)
-    expires_at: datetime = Field(sa_type=DateTime(timezone=True))
+    expires_at: datetime
 
 
 class PasswordResetCode(SQLModel, table=True):
@@ -35,4 +32,4 @@ class PasswordResetCode(SQLModel, table=True):
     account_id: UUID = Field(foreign_key="account.id", ondelete="CASCADE", primary_key=True)
     code_hash: str
     failure_count: int = 0
-    expires_at: datetime = Field(sa_type=DateTime(timezone=True))
+    expires_at: datetime

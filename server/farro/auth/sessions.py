@@ -38,7 +38,7 @@ async def create_session(
     await database.commit()
 
     claims = {"sub": str(account.id), "sid": str(session.id), "exp": session.expires_at}
-    token = jwt.encode(claims, secret.get_secret_value(), JWT_ALGORITHM)
+    token = jwt.encode(claims, _load_key(secret))
     return AuthResponse(token=token, user=User(id=account.id, auth_subject=account.email))
 
 
@@ -70,8 +70,12 @@ def _decode_token(token: str, secret: SecretStr) -> TokenClaims:
     """Accepts an expired token, so that its holder can still learn that the account is deleted."""
     try:
         payload = jwt.decode(
-            token, secret.get_secret_value(), [JWT_ALGORITHM], options={"verify_exp": False}
+            token, _load_key(secret), [JWT_ALGORITHM], options={"verify_exp": False}
         )
         return TokenClaims.model_validate(payload)
     except (jwt.InvalidTokenError, ValidationError) as error:
         raise TokenExpiredError from error
+
+
+def _load_key(secret: SecretStr) -> jwt.Key:
+    return jwt.Key.load(secret.get_secret_value(), JWT_ALGORITHM)
