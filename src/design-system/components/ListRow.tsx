@@ -1,0 +1,120 @@
+import type { ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+
+import { createThemedStyles } from '../theme/createThemedStyles';
+import type { ColorName } from '../tokens/colors';
+import { spacing } from '../tokens/layout';
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+interface ListRowProps {
+  title: string;
+  titleVariant?: 'body' | 'label';
+  titleColor?: ColorName;
+  titleBadge?: ReactNode;
+  subtitle?: string;
+  /** Shown after the subtitle. */
+  badges?: ReactNode;
+  leading?: ReactNode;
+  /** The row's current choice, shown at the right. */
+  value?: string;
+  trailing?: ReactNode;
+  hasChevron?: boolean;
+  onPress?: () => void;
+  /** Replaces the row's text for screen readers. */
+  accessibilityLabel?: string;
+}
+
+export function ListRow({
+  title,
+  titleVariant = 'body',
+  titleColor,
+  titleBadge,
+  subtitle,
+  badges,
+  leading,
+  value,
+  trailing,
+  hasChevron = false,
+  onPress,
+  accessibilityLabel,
+}: ListRowProps): ReactNode {
+  const styles = useStyles();
+  const content = (
+    <>
+      {leading}
+      <View style={styles.textColumn}>
+        <View style={styles.titleRow}>
+          <Text variant={titleVariant} color={titleColor} numberOfLines={3} style={styles.text}>
+            {title}
+          </Text>
+          {titleBadge}
+        </View>
+        {subtitle !== undefined && (
+          <View style={styles.subtitleRow}>
+            <Text variant="bodySmall" color="textSecondary" style={styles.text}>
+              {subtitle}
+            </Text>
+            {badges}
+          </View>
+        )}
+      </View>
+      {value !== undefined && (
+        <Text
+          variant="label"
+          color={onPress ? 'link' : 'textSecondary'}
+          align="right"
+          style={styles.value}
+        >
+          {value}
+        </Text>
+      )}
+      {trailing}
+      {hasChevron && <Icon name="chevron-right" size={20} />}
+    </>
+  );
+
+  if (!onPress) {
+    return (
+      <View
+        accessible={accessibilityLabel !== undefined}
+        aria-label={accessibilityLabel}
+        style={styles.row}
+      >
+        {content}
+      </View>
+    );
+  }
+  return (
+    <Pressable
+      role="button"
+      aria-label={accessibilityLabel ?? [title, subtitle, value].filter(Boolean).join(', ')}
+      onPress={() => onPress()}
+      style={({ pressed }) => [styles.row, pressed && styles.pressed]}
+    >
+      {content}
+    </Pressable>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  row: {
+    minHeight: 52,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+  },
+  pressed: { backgroundColor: colors.surfacePressed },
+  textColumn: { flex: 1, gap: spacing.xxs, paddingVertical: spacing.md },
+  subtitleRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 6,
+    rowGap: spacing.xxs,
+  },
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  text: { flexShrink: 1 },
+  value: { maxWidth: '60%', paddingVertical: spacing.md },
+}));
