@@ -1,0 +1,29 @@
+import { index, integer, real, sqliteTable, text, uniqueIndex } from 'drizzle-orm/sqlite-core';
+
+import { DEVICE_KINDS, READING_SOURCES, SENSOR_LIMIT_FLAGS } from '@/domain/glucose';
+
+export const importBatches = sqliteTable('import_batches', {
+  id: text().primaryKey(),
+  fileName: text().notNull(),
+  rowCount: integer().notNull(),
+  skippedCount: integer().notNull(),
+  importedAt: text().notNull(),
+});
+
+export const glucoseReadings = sqliteTable(
+  'glucose_readings',
+  {
+    id: text().primaryKey(),
+    userId: text().notNull(),
+    takenAt: text().notNull(),
+    valueMgDl: real().notNull(),
+    source: text({ enum: READING_SOURCES }).notNull(),
+    importBatchId: text().references(() => importBatches.id, { onDelete: 'cascade' }),
+    deviceKind: text({ enum: DEVICE_KINDS }).notNull(),
+    sensorLimitFlag: text({ enum: SENSOR_LIMIT_FLAGS }),
+  },
+  (table) => [
+    uniqueIndex('glucose_readings_taken_at_value').on(table.takenAt, table.valueMgDl),
+    index('glucose_readings_import_batch_id').on(table.importBatchId),
+  ],
+);

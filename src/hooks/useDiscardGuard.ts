@@ -1,0 +1,42 @@
+import { usePreventRemove } from 'expo-router';
+import { useState } from 'react';
+
+import { useServices } from '@/providers/ServicesContext';
+
+interface DiscardGuardOptions {
+  hasChanges: boolean;
+  title: string;
+  message: string;
+  /** Runs after the user confirms, and calls `leaveScreen` when it has finished. */
+  onDiscard?: (leaveScreen: () => void) => void;
+}
+
+/**
+ * Asks before Back, a swipe or any other navigation discards changes.
+ * Returns a function to call before navigating away with the changes saved.
+ */
+export function useDiscardGuard({
+  hasChanges,
+  title,
+  message,
+  onDiscard = (leaveScreen) => leaveScreen(),
+}: DiscardGuardOptions): () => void {
+  const { showDialog } = useServices();
+  const [isLeaving, setIsLeaving] = useState(false);
+
+  const disablePrevention = usePreventRemove(hasChanges && !isLeaving, ({ repeat }) => {
+    function leaveScreen(): void {
+      setIsLeaving(true);
+      repeat();
+    }
+    showDialog(title, message, [
+      { text: 'Keep editing', style: 'cancel' },
+      { text: 'Discard', style: 'destructive', onPress: () => onDiscard(leaveScreen) },
+    ]);
+  });
+
+  return function disableGuard() {
+    setIsLeaving(true);
+    disablePrevention();
+  };
+}

@@ -1,0 +1,55 @@
+import { AxiosError, type AxiosInstance, create, isCancel } from 'axios';
+import { z } from 'zod';
+
+import { ServiceError } from '../ServiceError';
+import type { components } from './schema.generated';
+
+export type ApiSchemas = components['schemas'];
+
+export const REQUEST_TIMEOUT_MS = 30_000;
+
+export interface RequestOptions {
+  token: string;
+  signal?: AbortSignal;
+}
+
+const errorBodySchema = z.object({ code: z.string(), message: z.string() }) satisfies z.ZodType<
+  ApiSchemas['ErrorResponse']
+>;
+
+function convertToServiceError(error: AxiosError): ServiceError {
+  const { code, response } = error;
+  if (isCancel(error)) return new ServiceError('cancelled');
+  if (code === AxiosError.ETIMEDOUT) return new ServiceError('timeout');
+  if (!response) return new ServiceError('unreachable');
+  const body = errorBodySchema.safeParse(response.data);
+  return body.success
+    ? new ServiceError(body.data.code, body.data.message)
+    : new ServiceError('invalid_response', `HTTP ${response.status} response has no error code`);
+}
+
+/** Creates an HTTP client whose requests reject with `ServiceError`. */
+export function createApiClient(apiUrl: string, timeoutMs = REQUEST_TIMEOUT_MS): AxiosInstance {
+  const client = create({
+    baseURL: apiUrl,
+    timeout: timeoutMs,
+    transitional: { clarifyTimeoutError: true },
+  });
+  client.interceptors.response.use(undefined, (error: AxiosError) =>
+    Promise.reject(convertToServiceError(error)),
+  );
+  return client;
+}
+
+export function createRequestConfig({ token, signal }: RequestOptions): {
+  headers: Record<string, string>;
+  signal?: AbortSignal;
+} {
+  return { headers: { Authorization: `Bearer ${token}` }, signal };
+}
+
+export function parseResponseBody<Body>(schema: z.ZodType<Body>, body: unknown): Body {
+  const result = schema.safeParse(body);
+  if (!result.success) throw new ServiceError('invalid_response', z.prettifyError(result.error));
+  return result.data;
+}
