@@ -1,0 +1,19 @@
+import { registerRootComponent } from 'expo';
+import type { ReactNode } from 'react';
+
+import { App } from '@/App';
+import { createServices } from '@/services/createServices';
+import { createDeviceServices } from '@/services/device/createDeviceServices';
+
+const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+if (!apiUrl?.startsWith('https://')) {
+  throw new Error(`EXPO_PUBLIC_API_URL must be an https:// address, but is ${apiUrl}`);
+}
+
+const services = createServices(apiUrl, createDeviceServices());
+
+function ProductionRoot(): ReactNode {
+  return <App services={services} />;
+}
+
+registerRootComponent(ProductionRoot);

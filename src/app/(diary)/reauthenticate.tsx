@@ -1,0 +1,1 @@
+export { ReauthenticateScreen as default } from '@/features/auth/ReauthenticateScreen';

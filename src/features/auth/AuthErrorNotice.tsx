@@ -1,0 +1,25 @@
+import type { ReactNode } from 'react';
+
+import { Notice } from '@/design-system';
+import { getErrorCode } from '@/services/ServiceError';
+
+const MESSAGES_BY_CODE: Record<string, string> = {
+  unreachable: 'Can’t reach the server. Check your connection.',
+  timeout: 'The server took too long to answer.',
+  invalid_credentials: 'That email and password don’t match.',
+  email_taken: 'There is already an account for this email. Sign in instead.',
+  invalid_request: 'The server did not accept that email or password. Check them and try again.',
+  rate_limited: 'Too many attempts. Wait a few minutes, then try again.',
+};
+
+export function AuthErrorNotice({ error }: { error: Error | null }): ReactNode {
+  if (!error) return null;
+  const code = getErrorCode(error);
+  return (
+    <Notice
+      tone="danger"
+      icon={code === 'unreachable' ? 'cloud-off-outline' : 'alert-circle-outline'}
+      message={MESSAGES_BY_CODE[code ?? ''] ?? 'Something went wrong. Try again in a moment.'}
+    />
+  );
+}

@@ -1,0 +1,17 @@
+import type { Database } from '@/db/database';
+import { saveUserProduct } from '@/db/userProductRepository';
+import type { MealItem } from '@/domain/meal';
+
+/** Stores the figures that the user entered for the barcode of `item`, if it has one. */
+export async function rememberBarcode(database: Database, item: MealItem): Promise<void> {
+  const { barcode, name, carbsPer100G, portionG, portionUnit } = item;
+  if (barcode === null) return;
+  await saveUserProduct(database, {
+    barcode,
+    name,
+    carbsPer100G,
+    servingG: portionG,
+    portionUnit,
+    updatedAt: new Date().toISOString(),
+  });
+}

@@ -1,0 +1,54 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { Card, ListCard, Notice, Screen, Section, Text, TextButton } from '@/design-system';
+import { isTotalIncomplete } from '@/domain/carbs';
+import type { Meal } from '@/domain/meal';
+import { getMealTypeLabel } from '@/domain/mealType';
+
+import { ItemRow } from './ItemRow';
+import { MealActions } from './MealActions';
+import { MealLoader } from './MealLoader';
+import { MealSummary } from './MealSummary';
+import { listOmissions } from './omissions';
+import { OverrideNotice } from './OverrideNotice';
+
+function MealDetail({ meal }: { meal: Meal }): ReactNode {
+  const omissions = isTotalIncomplete(meal) ? listOmissions(meal) : [];
+  return (
+    <Screen
+      title={getMealTypeLabel(meal)}
+      headerRight={
+        <TextButton
+          label="Edit"
+          onPress={() => router.navigate({ pathname: '/review', params: { mealId: meal.id } })}
+        />
+      }
+    >
+      <MealSummary meal={meal} />
+      <OverrideNotice meal={meal} />
+      {omissions.map((omission, index) => (
+        <Notice key={index} tone="warning" icon="alert-outline" message={omission.message} />
+      ))}
+      {meal.items.length > 0 && (
+        <ListCard>
+          {meal.items.map((item) => (
+            <ItemRow key={item.id} item={item} />
+          ))}
+        </ListCard>
+      )}
+      {meal.notes !== '' && (
+        <Section title="Notes">
+          <Card>
+            <Text selectable>{meal.notes}</Text>
+          </Card>
+        </Section>
+      )}
+      <MealActions meal={meal} />
+    </Screen>
+  );
+}
+
+export function MealDetailScreen(): ReactNode {
+  return <MealLoader title="">{(meal) => <MealDetail meal={meal} />}</MealLoader>;
+}

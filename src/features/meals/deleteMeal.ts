@@ -1,0 +1,21 @@
+import type { Database } from '@/db/database';
+import { deleteMealRows } from '@/db/mealRepository';
+import type { Meal } from '@/domain/meal';
+import type { FileStorage } from '@/services/device/types';
+
+/** Deletes files that no row refers to any more. A failure leaves an orphan file and is ignored. */
+export async function deleteMealFiles(files: FileStorage, paths: (string | null)[]): Promise<void> {
+  await Promise.allSettled(
+    paths.filter((path) => path !== null).map((path) => files.deleteFile(path)),
+  );
+}
+
+/** Deletes the rows before the files, so that an interruption never leaves a meal without its photo. */
+export async function deleteMeal(
+  database: Database,
+  files: FileStorage,
+  meal: Meal,
+): Promise<void> {
+  await deleteMealRows(database, meal.id);
+  await deleteMealFiles(files, [meal.photoUri, meal.audioUri]);
+}

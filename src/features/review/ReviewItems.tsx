@@ -1,0 +1,64 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon, IconButton, ListCard, ListRow, Section, spacing } from '@/design-system';
+import type { Meal } from '@/domain/meal';
+import { ItemRow } from '@/features/meals/ItemRow';
+
+import { CorrectionOffer } from './CorrectionOffer';
+import type { EditMeal } from './mealEditor';
+import { editItem } from './mealEdits';
+
+export function ReviewItems({ meal, editMeal }: { meal: Meal; editMeal: EditMeal }): ReactNode {
+  const params = { mealId: meal.id };
+  return (
+    <Section title="Foods">
+      <ListCard>
+        {meal.items.map((item) => (
+          <View key={item.id}>
+            <ItemRow
+              item={item}
+              onPress={() =>
+                router.navigate({
+                  pathname: '/sheets/item',
+                  params: { ...params, itemId: item.id },
+                })
+              }
+            />
+            {item.source === 'ai' && meal.status === 'draft' && (
+              <CorrectionOffer
+                item={item}
+                mealId={meal.id}
+                onAccept={(changes) => editMeal((current) => editItem(current, item.id, changes))}
+              />
+            )}
+          </View>
+        ))}
+        <View style={styles.addRow}>
+          <View style={styles.addFood}>
+            <ListRow
+              leading={<Icon name="plus" color="link" />}
+              title="Add food"
+              titleVariant="label"
+              titleColor="link"
+
+              onPress={() => router.navigate({ pathname: '/sheets/item', params })}
+            />
+          </View>
+          <IconButton
+            icon="barcode-scan"
+            label="Scan a product to add"
+            color="link"
+            onPress={() => router.navigate({ pathname: '/scan', params })}
+          />
+        </View>
+      </ListCard>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  addRow: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.sm },
+  addFood: { flex: 1 },
+});

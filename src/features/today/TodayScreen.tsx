@@ -1,0 +1,55 @@
+import type { ReactNode } from 'react';
+
+import { listSavedMeals } from '@/db/mealRepository';
+import { ListCard, Screen, Section, StatusMessage } from '@/design-system';
+import { sumFinalCarbsG } from '@/domain/carbs';
+import { getDayRange } from '@/domain/dates';
+import type { Meal } from '@/domain/meal';
+import { DraftList } from '@/features/drafts/DraftList';
+import { MealRow } from '@/features/meals/MealRow';
+import { useCurrentTime } from '@/hooks/useCurrentTime';
+import { useDiaryQuery } from '@/hooks/useDiaryQuery';
+
+import { DayTotal } from './DayTotal';
+import { InputMethodBar } from './InputMethodBar';
+import { TodayHeader } from './TodayHeader';
+
+function MealList({ meals }: { meals: Meal[] }): ReactNode {
+  if (meals.length === 0) {
+    return (
+      <StatusMessage
+        icon="silverware-variant"
+        title="No meals yet today"
+        message="Take a photo, scan a pack, say it or type it."
+      />
+    );
+  }
+  return (
+    <Section title="Meals">
+      <ListCard>
+        {meals.map((meal) => (
+          <MealRow key={meal.id} meal={meal} />
+        ))}
+      </ListCard>
+    </Section>
+  );
+}
+
+export function TodayScreen(): ReactNode {
+  const now = useCurrentTime();
+  const today = getDayRange(now);
+  const meals = useDiaryQuery(['savedMeals', today], (database) => listSavedMeals(database, today));
+
+  return (
+    <Screen footer={<InputMethodBar />}>
+      <TodayHeader now={now} />
+      {meals && (
+        <>
+          <DayTotal totalCarbsG={sumFinalCarbsG(meals)} />
+          <DraftList />
+          <MealList meals={meals} />
+        </>
+      )}
+    </Screen>
+  );
+}
