@@ -20,6 +20,7 @@ class Amount:
     has_article: bool = False
     is_plural: bool = False
     """Whether the food's name is in the plural."""
+    name_terms: frozenset[str] = frozenset()
     context_terms: frozenset[str] = frozenset()
     """The other terms of the description, which choose between portions of one measure."""
 

@@ -1,21 +1,27 @@
 """Chooses the catalog food that best fits a description."""
 
-from collections.abc import Collection, Sequence
+import math
+from collections.abc import Collection, Iterable, Sequence
 from dataclasses import dataclass
 
 from farro.analysis.estimates import FoodMatch
-from farro.analysis.names import NEGATION_PREFIX, FoodName, NameIndex
+from farro.analysis.names import FoodName, NameIndex
 from farro.analysis.vocabulary.variants import DECISIVE_TERMS, OPTIONAL_TERMS, RELATED_TERMS
 from farro.catalog.models import Food
 
 DOUBTFUL_QUALITY = 0.3
 
+_PARTIAL_QUALITY = 0.6
+_QUALITY_LOSS_PER_WEIGHT = 0.15
 _CONTEXT_STRENGTH = 0.9
 _RELATED_STRENGTH = 0.7
 _OTHER_NAME_STRENGTH = 0.5
 _MISSING_TERM_PENALTY = 1.2
 _OPTIONAL_TERM_WEIGHT = 0.05
 _DECISIVE_TERM_WEIGHT = 1.0
+_IGNORED_DECISIVE_TERM_PENALTY = 0.6
+_DROPPED_NAME_TERM_PENALTY = 1.0
+_OMITTED_TERM_PENALTY = 0.4
 _POPULARITY_BONUS = 0.015
 _NAMED_FOOD_BONUS = 0.12
 _MIN_PARTIAL_NAME_SCORE = 0.25
@@ -26,12 +32,16 @@ _NEGLIGIBLE_CARBS_PER_100_G = 3
 
 @dataclass(frozen=True, slots=True)
 class FoodQuery:
-    name_terms: tuple[str, ...]
+    name_terms: frozenset[str]
     """The terms of the noun: "chocolate", "cake"."""
+    head_term: str | None
+    """A food outside the category of `named_food` matches only if its name has this head."""
     context_terms: frozenset[str] = frozenset()
     """The terms that describe it: "homemade", "icing"."""
     named_food: Food | None = None
     """The food that has `name_terms` as a name, if there is one."""
+    omitted_terms: frozenset[str] = frozenset()
+    """The terms that follow "without"."""
 
 
 class FoodMatcher:
@@ -46,7 +56,9 @@ class FoodMatcher:
 
     def match_query(self, query: FoodQuery) -> FoodMatch | None:
         """Returns `query.named_food`, or a variant of it that explains more of the context."""
-        if query.named_food and query.context_terms.isdisjoint(self._known_terms):
+        if query.named_food and self._known_terms.isdisjoint(
+            query.context_terms | query.omitted_terms
+        ):
             return FoodMatch(query.named_food, 1)
         ranking = self._rank_foods(query)
         if not ranking or (query.named_food is None and ranking[0][0] < _MIN_PARTIAL_NAME_SCORE):
@@ -59,11 +71,28 @@ class FoodMatcher:
         )
         return FoodMatch(best_food, self._rate_match(query, best_food), runners_up)
 
+    def find_contained_names(self, terms: Collection[str]) -> list[FoodName]:
+        """Returns the names that need no other terms than `terms`, most specific first."""
+        known_terms = {*terms, *_get_related_terms(terms)}
+        allowed_terms = known_terms | OPTIONAL_TERMS
+        names = {
+            name
+            for term in known_terms - OPTIONAL_TERMS
+            for name in self.index.names_by_term.get(term, ())
+            if name.terms <= allowed_terms
+        }
+
+        def get_rank(name: FoodName) -> tuple[float, int, str]:
+            weight = math.fsum(self._weights[term] for term in name.terms & known_terms)
+            return -weight, -name.food.popularity, name.food.id
+
+        return sorted(names, key=get_rank)
+
     def _rank_foods(self, query: FoodQuery) -> list[tuple[float, Food]]:
         strengths = _get_term_strengths(query)
         named_food = query.named_food
         synonyms = self.index.names_by_food_id[named_food.id] if named_food else []
-        head_terms = {query.name_terms[-1], *(name.head_term for name in synonyms)}
+        head_terms = {query.head_term, *(name.head_term for name in synonyms)}
         names = {name: 0 for term in strengths for name in self.index.names_by_term.get(term, ())}
         scores: dict[str, tuple[float, Food]] = {}
         for name in names:
@@ -74,7 +103,7 @@ class FoodMatcher:
             elif is_same_category:
                 is_variant = not name.terms.isdisjoint(head_terms)
             else:
-                is_variant = name.head_term == query.name_terms[-1] and not name.is_list
+                is_variant = name.head_term == query.head_term and not name.is_list
             if is_variant:
                 score = self._score_name(
                     name, query, strengths, synonyms if is_same_category else ()
@@ -99,33 +128,41 @@ class FoodMatcher:
         score = _POPULARITY_BONUS * name.food.popularity
         score += _NAMED_FOOD_BONUS * (name.food is query.named_food)
         for term in terms:
-            score += self._weights[term] * strengths.get(term, -_MISSING_TERM_PENALTY)
+            score += self._weights.get(term, 0) * strengths.get(term, -_MISSING_TERM_PENALTY)
         for term in (food_terms - terms).intersection([*query.name_terms, *query.context_terms]):
             score += self._weights[term] * _OTHER_NAME_STRENGTH
+        for term in query.name_terms - terms - food_terms:
+            score -= self._weights.get(term, 0) * _DROPPED_NAME_TERM_PENALTY
+        score -= _OMITTED_TERM_PENALTY * len(query.omitted_terms & food_terms - query.name_terms)
+        if _ignores_decisive_term(query, name.food, food_terms):
+            score -= _IGNORED_DECISIVE_TERM_PENALTY
         return round(score, 6)
 
     def _rate_match(self, query: FoodQuery, food: Food) -> float:
         food_terms = self.index.terms_by_food_id[food.id]
-        unexplained_terms = {
-            term
-            for term in (*query.name_terms, *query.context_terms)
-            if food_terms.isdisjoint((term, *RELATED_TERMS.get(term, ())))
-            and not term.startswith(NEGATION_PREFIX)
-        }
-        has_carbs = food.carbs_per_100_g > _NEGLIGIBLE_CARBS_PER_100_G
-        if has_carbs and unexplained_terms & DECISIVE_TERMS:
+        if _ignores_decisive_term(query, food, food_terms):
             return DOUBTFUL_QUALITY
         if query.named_food is None:
-            return 0.6
-        return max(0.6, 1 - 0.15 * sum(self._weights.get(term, 0) for term in unexplained_terms))
+            return _PARTIAL_QUALITY
+        unexplained_terms = (query.name_terms | query.context_terms) - food_terms
+        unexplained_weight = math.fsum(self._weights.get(term, 0) for term in unexplained_terms)
+        return max(_PARTIAL_QUALITY, 1 - _QUALITY_LOSS_PER_WEIGHT * unexplained_weight)
+
+
+def _ignores_decisive_term(query: FoodQuery, food: Food, food_terms: frozenset[str]) -> bool:
+    return food.carbs_per_100_g > _NEGLIGIBLE_CARBS_PER_100_G and any(
+        food_terms.isdisjoint((term, *RELATED_TERMS.get(term, ())))
+        for term in DECISIVE_TERMS & query.context_terms
+    )
+
+
+def _get_related_terms(terms: Iterable[str]) -> list[str]:
+    return [related for term in terms for related in RELATED_TERMS.get(term, ())]
 
 
 def _get_term_strengths(query: FoodQuery) -> dict[str, float]:
-    related_terms = (
-        related for term in query.context_terms for related in RELATED_TERMS.get(term, ())
-    )
     return {
-        **dict.fromkeys(related_terms, _RELATED_STRENGTH),
+        **dict.fromkeys(_get_related_terms(query.context_terms), _RELATED_STRENGTH),
         **dict.fromkeys(query.context_terms, _CONTEXT_STRENGTH),
         **dict.fromkeys(query.name_terms, 1.0),
     }

@@ -4,6 +4,7 @@ import math
 from collections import Counter, defaultdict
 from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
+from itertools import pairwise
 
 from farro.analysis.tokens import Token, tokenize
 from farro.analysis.vocabulary.links import Link
@@ -19,6 +20,7 @@ class FoodName:
     terms: frozenset[str]
     head_term: str
     """The noun that the other terms modify: "cake" in "carrot cake with icing"."""
+    has_link: bool
     is_list: bool
     """Whether the name joins several foods: "fish and chips"."""
 
@@ -35,17 +37,20 @@ def get_content_terms(tokens: Iterable[Token]) -> list[str]:
 
 
 def get_head_term(tokens: Sequence[Token]) -> str:
-    link_indexes = (index for index, token in enumerate(tokens) if index and token.link)
-    index = next(link_indexes, None)
-    is_postmodified = index is not None and tokens[index].link not in (Link.AND, Link.OR)
-    return tokens[index - 1].term if index and is_postmodified else tokens[-1].term
+    for token, next_token in pairwise(tokens):
+        if next_token.link not in (None, Link.AND, Link.OR):
+            return token.term
+    return tokens[-1].term
 
 
 class NameIndex:
     def __init__(self, foods: Sequence[Food]) -> None:
+        self.foods_by_id = {food.id: food for food in foods}
         self.foods_by_phrase: dict[tuple[str, ...], Food] = {}
         self.names_by_term: dict[str, list[FoodName]] = defaultdict(list)
         self.names_by_food_id: dict[str, list[FoodName]] = defaultdict(list)
+        self.plural_modifiers: set[tuple[str, str]] = set()
+        """Each plural that comes before another term in a name: ("sports", "drink")."""
         by_popularity = sorted(foods, key=lambda food: -food.popularity)
         for food in by_popularity:
             self._add_name(food, food.name)
@@ -73,8 +78,18 @@ class NameIndex:
         tokens = tokenize(text)
         phrase = tuple(token.term for token in tokens if token.link is not Link.COMMA)
         self.foods_by_phrase.setdefault(phrase, food)
-        is_list = any(token.link is Link.AND for token in tokens)
-        name = FoodName(food, frozenset(get_content_terms(tokens)), get_head_term(tokens), is_list)
+        name = FoodName(
+            food=food,
+            terms=frozenset(get_content_terms(tokens)),
+            head_term=get_head_term(tokens),
+            has_link=any(token.link for token in tokens),
+            is_list=len(tokens) > 1 and tokens[-2].link is Link.AND,
+        )
         self.names_by_food_id[food.id].append(name)
+        self.plural_modifiers.update(
+            (token.word, next_token.term)
+            for token, next_token in pairwise(tokens)
+            if token.is_plural
+        )
         for term in name.terms:
             self.names_by_term[term].append(name)

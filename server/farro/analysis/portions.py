@@ -12,13 +12,18 @@ from farro.analysis.unit_weights import (
     get_measure_portion,
     is_countable,
 )
-from farro.analysis.vocabulary.categories import DRINKS
-from farro.analysis.vocabulary.measures import GRAMS_PER_UNIT, MILLILITERS_PER_UNIT
+from farro.analysis.vocabulary.categories import DRINKS, PRODUCE
+from farro.analysis.vocabulary.measures import (
+    GRAMS_PER_UNIT,
+    MILLILITERS_PER_UNIT,
+    PACKAGE_MEASURES,
+)
 from farro.catalog.models import Food
 
 _MIN_AMBIGUOUS_COUNT = 13
 _MAX_BARE_COUNT_WEIGHT_G = 1000
 _ASSUMED_PLURAL_COUNT = 2
+_MAX_ITEM_G = 150
 
 
 def estimate_portion(food: Food, amount: Amount) -> Portion | None:
@@ -66,12 +71,20 @@ def _convert_household_amount(food: Food, amount: Amount) -> Portion:
     return replace(unit, weight_g=math.nan if is_ambiguous else weight_g)
 
 
+def _is_eaten_in_numbers(food: Food) -> bool:
+    """Tells whether a plural means several items: "tacos" does, "carrots" and "Quavers" do not."""
+    item = food.portions[0]
+    is_produce = food.category in PRODUCE
+    return not is_produce and item.unit not in PACKAGE_MEASURES and item.weight_g <= _MAX_ITEM_G
+
+
 def _assume_portion(food: Food, amount: Amount) -> Portion:
     weight_g = food.typical_portion_g
-    if is_countable(food):
-        item = get_item_portion(food, amount)
-        if amount.has_article and not amount.is_plural:
-            return item
-        if amount.is_plural and not amount.has_article:
-            weight_g = max(weight_g, _ASSUMED_PLURAL_COUNT * item.weight_g)
+    if not is_countable(food):
+        return Portion(weight_g, PortionBasis.ASSUMED)
+    # "A pizza" is not one slice.
+    if amount.has_article and not amount.is_plural and food.portions[0].unit != "slice":
+        return get_item_portion(food, amount)
+    if amount.is_plural and not amount.has_article and _is_eaten_in_numbers(food):
+        weight_g = max(weight_g, _ASSUMED_PLURAL_COUNT * food.portions[0].weight_g)
     return Portion(weight_g, PortionBasis.ASSUMED)

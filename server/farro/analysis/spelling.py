@@ -30,7 +30,9 @@ def is_ordinary_word(word: str) -> bool:
     """Tells whether `word`, which names no catalog food, can be assumed to name no other food."""
     if word in ORDINARY_WORDS or (word.isascii() and (len(word) < 3 or not word.isalpha())):
         return True
-    frequency = _load_dictionary()[word]
+    dictionary = _load_dictionary()
+    # Words arrive without their apostrophes: "todays", "couldnt".
+    frequency = max(dictionary[word], dictionary[f"{word[:-1]}'{word[-1]}"])
     return frequency >= _MIN_COMMON_WORD_FREQUENCY or (
         frequency > 0 and word.endswith(NON_FOOD_SUFFIXES)
     )

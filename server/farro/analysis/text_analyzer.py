@@ -12,6 +12,10 @@ from farro.analysis.text.dish_estimator import estimate_dish
 from farro.analysis.text.dishes import Dish, group_dishes
 from farro.analysis.text.phrases import split_phrases
 from farro.analysis.text.queries import build_query
+from farro.analysis.text.recipes import fold_recipes
+from farro.analysis.text.restatements import remove_restatements
+from farro.analysis.text.reworded_names import join_reworded_names
+from farro.analysis.text.senses import resolve_sense
 from farro.analysis.text.spans import Role, Span, label_spans
 from farro.analysis.tokens import tokenize
 from farro.catalog.models import Food
@@ -29,8 +33,12 @@ class TextAnalyzer:
     def estimate_meal(self, text: str) -> MealEstimate:
         items: list[FoodEstimate | StatedCarbs] = []
         unrecognized_phrases: list[str] = []
-        for dish in self._parse_dishes(text):
-            item = estimate_dish(dish, self._match_dish(dish), _get_text(text, dish.phrase.name))
+        dishes = self._parse_dishes(text)
+        for dish in dishes:
+            match = self._match_dish(dish)
+            if match:
+                match = resolve_sense(match, dish, dishes, self._matcher.index.foods_by_id)
+            item = estimate_dish(dish, match, _get_text(text, dish.phrase.name))
             if item is None:
                 unrecognized_phrases.append(_get_text(text, dish.phrase.spans))
                 continue
@@ -38,7 +46,11 @@ class TextAnalyzer:
             if isinstance(item, FoodEstimate):
                 spans = self._find_unexplained_words(dish, item.match.food)
                 unrecognized_phrases += [_get_text(text, [span]) for span in spans]
-        return MealEstimate(tuple(items), tuple(unrecognized_phrases))
+        is_called_total = any(s.term == "total" for dish in dishes[-1:] for s in dish.phrase.spans)
+        return MealEstimate(
+            tuple(apply_stated_total(items, is_called_total=is_called_total)),
+            tuple(unrecognized_phrases),
+        )
 
     def match_food(self, description: str) -> FoodMatch | None:
         """Matches text that describes a single food, such as "white rice, steamed"."""
@@ -51,8 +63,11 @@ class TextAnalyzer:
 
     def _parse_dishes(self, text: str) -> list[Dish]:
         tokens = tokenize(text, self._corrector.correct_word)
-        clauses = split_clauses(label_spans(tokens, self._matcher.index))
-        return group_dishes(phrase for clause in clauses for phrase in split_phrases(clause))
+        phrases = []
+        for clause in split_clauses(label_spans(tokens, self._matcher.index)):
+            clause.spans = list(join_reworded_names(clause.spans, self._matcher))
+            phrases += split_phrases(clause)
+        return list(fold_recipes(remove_restatements(group_dishes(phrases)), self._matcher))
 
     def _match_dish(self, dish: Dish) -> FoodMatch | None:
         query = build_query(dish)

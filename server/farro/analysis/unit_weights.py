@@ -44,9 +44,11 @@ def get_item_portion(food: Food, amount: Amount) -> Portion:
     """Returns the weight of one item, for an amount without a measure: "2 large eggs"."""
     units = _get_units(food)
     sizes = _get_sizes(amount)
-    whole_units = [unit for unit in units if unit.nouns <= amount.context_terms]
+    whole_units = [unit for unit in units if unit.nouns <= amount.name_terms | amount.context_terms]
     is_fraction = amount.count is not None and amount.count < 1
-    if units and units[0] not in whole_units and (is_fraction or "whole" in sizes):
+    is_sliced = bool(units) and "slice" in units[0].nouns
+    is_whole = is_fraction or "whole" in sizes or (is_sliced and amount.is_plural)
+    if units and units[0] not in whole_units and is_whole:
         candidates = [unit for unit in whole_units if unit.nouns or "whole" in unit.sizes]
     else:
         candidates = _filter_by_size(whole_units, sizes)
@@ -67,19 +69,25 @@ def get_measure_portion(food: Food, measure: str, amount: Amount) -> Portion:
     group = next((group for group in measures.EQUIVALENT_MEASURES if measure in group), ())
     exact_units = [unit for unit in units if measure in unit.nouns]
     similar_units = [unit for unit in units if not unit.nouns.isdisjoint(group)]
+    qualifiers = amount.context_terms - measures.MEASURES
     is_drink = food.category in DRINKS
     is_item = measure in measures.ITEM_MEASURES or (is_drink and measure == "cup")
     item_units = [unit for unit in units if is_item and not unit.nouns]
 
     candidates = _filter_by_size(exact_units, sizes)
-    if not exact_units or is_drink:
+    qualified_units = [unit for unit in similar_units if unit.nouns & qualifiers]
+    if qualified_units:
+        candidates = qualified_units
+    elif not exact_units or is_drink:
         candidates = candidates or _filter_by_size(item_units, sizes)
     if candidates := candidates or exact_units:
         portion = _select_unit(food, candidates, amount)
         is_imprecise = measure in measures.IMPRECISE_MEASURES
         return Portion(portion.weight_g, PortionBasis.APPROXIMATE) if is_imprecise else portion
     if weight_g := _get_generic_weight(food, measure):
-        return _scale_portion(weight_g, sizes, PortionBasis.APPROXIMATE)
+        is_exact = is_drink and measure in measures.STANDARD_MEASURES
+        basis = PortionBasis.MEASURED if is_exact else PortionBasis.APPROXIMATE
+        return _scale_portion(weight_g, sizes, basis)
     if similar_units:
         weight_g = _select_unit(food, similar_units, amount).weight_g
         return Portion(weight_g, PortionBasis.APPROXIMATE)
@@ -101,14 +109,14 @@ def _get_generic_weight(food: Food, measure: str) -> float | None:
 def _select_unit(food: Food, units: Sequence[_Unit], amount: Amount) -> Portion:
     """Prefers the stated size, then the fewest unstated terms, then the most typical weight."""
     sizes = _get_sizes(amount)
-    stated_terms = {*amount.context_terms, amount.measure, "medium", "regular"}
+    stated_terms = {*amount.name_terms, *amount.context_terms, amount.measure, "medium", "regular"}
     sized_units = _filter_by_size(units, sizes)
     unit = min(
         sized_units or units,
         key=lambda unit: (
             len((unit.nouns | unit.sizes) - stated_terms),
-            len(unit.sizes),
-            -len(unit.nouns),
+            -len(unit.nouns & amount.context_terms),
+            len(unit.nouns | unit.sizes),
             abs(math.log(unit.weight_g / food.typical_portion_g)),
         ),
     )
@@ -133,7 +141,7 @@ def _filter_by_size(units: Sequence[_Unit], sizes: Collection[str]) -> list[_Uni
 
 def _get_sizes(amount: Amount) -> tuple[str, ...]:
     if amount.inches is None:
-        return amount.sizes
+        return ("personal",) if "personal" in amount.sizes else amount.sizes
     sizes = [size for size, limit in measures.MAX_INCHES_BY_SIZE.items() if amount.inches <= limit]
     return (*amount.sizes, *sizes[:1])
 

@@ -6,7 +6,7 @@ from collections.abc import Sequence
 from farro.analysis.amounts import Amount
 from farro.analysis.text.phrases import Phrase
 from farro.analysis.text.quantities import Dimension
-from farro.analysis.text.spans import Role, Span
+from farro.analysis.text.spans import Role, Span, get_span_terms
 from farro.analysis.vocabulary.measures import MEASURE_VOLUMES_ML, MEASURES
 
 _PER_ITEM_TERMS = frozenset({"each", "per"})
@@ -33,9 +33,10 @@ def read_amount(phrase: Phrase) -> Amount:
         carbs_g=values.get(Dimension.CARB_GRAMS),
         carbs_per_100_g=values.get(Dimension.CARB_GRAMS_PER_100_G),
         is_approximate=any(span.quantity.is_approximate for span in spans if span.quantity),
-        has_article=any(span.role is Role.ARTICLE for span in phrase.leading),
+        has_article=phrase.has_article,
         is_plural=last_token is not None and last_token.is_plural,
-        context_terms=frozenset(token.term for span in spans for token in span.tokens),
+        name_terms=frozenset(get_span_terms(phrase.name)),
+        context_terms=frozenset(get_span_terms([*phrase.leading, *phrase.trailing])),
     )
 
 
@@ -72,7 +73,13 @@ def _is_per_item(spans: Sequence[Span], index: int) -> bool:
 
 def _find_measure(phrase: Phrase) -> str | None:
     """Prefers any other measure to "serving", and falls back on the name's own: "cereal bar"."""
-    terms = [span.term for span in phrase.spans if span.role is Role.MEASURE]
+    terms: list[str] = []
+    for span in phrase.spans:
+        # In "a pack of 2 biscuits", the number counts biscuits.
+        if span.has_dimension(Dimension.COUNT):
+            terms = []
+        elif span.role is Role.MEASURE:
+            terms.append(span.term)
     if terms:
         return min(terms, key=lambda term: term == "serving")
     last_term = phrase.name[-1].tokens[-1].term if phrase.name else None

@@ -5,9 +5,7 @@ from dataclasses import dataclass, field, replace
 
 from farro.analysis.text.compounds import is_first_filling
 from farro.analysis.text.spans import Role, Span
-from farro.analysis.vocabulary.links import MEAL_TERMS, Link
-
-_ADJECTIVE_LINKS = (Link.COMMA, Link.AND, Link.OR)
+from farro.analysis.vocabulary.links import LIST_LINKS, MEAL_TERMS, Link
 
 
 @dataclass(slots=True)
@@ -25,11 +23,11 @@ def split_clauses(spans: Iterable[Span]) -> list[Clause]:
     for clause in _split_at_links(spans):
         if clauses and _is_continued_by(clauses[-1], clause):
             clauses[-1].spans += clause.spans
-        elif clauses and _shares_name_with(clauses[-1], clause):
-            first, *rest = clause.spans
+            continue
+        clauses.append(clause)
+        while len(clauses) > 1 and _shares_name_with(clauses[-2], clauses[-1]):
+            first, *rest = clauses.pop().spans
             clauses[-1].spans += [replace(first, is_coordinated=True), *rest]
-        else:
-            clauses.append(clause)
     for clause in clauses:
         _promote_ordinary_name(clause, is_only_clause=len(clauses) == 1)
     return clauses
@@ -50,20 +48,21 @@ def _split_at_links(spans: Iterable[Span]) -> list[Clause]:
 
 def _is_continued_by(clause: Clause, next_clause: Clause) -> bool:
     """Tells whether a link only interrupts the words before a food: "a cup of hot, sweet tea"."""
-    if any(span.role is Role.FOOD for span in clause.spans):
+    if clause.has_noun or clause.link is Link.WITHOUT:
         return False
     last, first = clause.spans[-1], next_clause.spans[0]
-    if clause.has_noun or last.term in MEAL_TERMS or clause.link is Link.WITHOUT:
-        return False
-    if first.term == "of":
-        return True
+    has_quantity = any(span.quantity for span in clause.spans)
+    if first.term == "of" or (has_quantity and next_clause.link is Link.CONTAINS):
+        return not any(span.quantity for span in next_clause.spans[:2])
     if last.role is Role.MEASURE:
         return next_clause.link is not Link.SEPARATE and not (
-            next_clause.has_noun and next_clause.link in _ADJECTIVE_LINKS
+            next_clause.has_noun and next_clause.link in LIST_LINKS
         )
     has_determiner = any(span.role is Role.ARTICLE or span.term == "of" for span in clause.spans)
-    is_unfinished = has_determiner and last.role in (Role.WORD, Role.SIZE)
-    return is_unfinished and next_clause.link in _ADJECTIVE_LINKS and first.role is not Role.ARTICLE
+    is_unfinished = (
+        has_determiner and last.role in (Role.WORD, Role.SIZE) and last.term not in MEAL_TERMS
+    )
+    return is_unfinished and next_clause.link in LIST_LINKS and first.role is not Role.ARTICLE
 
 
 def _shares_name_with(clause: Clause, next_clause: Clause) -> bool:
@@ -71,9 +70,17 @@ def _shares_name_with(clause: Clause, next_clause: Clause) -> bool:
     has_amount = any(span.is_amount or span.role is Role.ARTICLE for span in next_clause.spans[:1])
     if has_amount or not clause.has_noun or not next_clause.has_noun:
         return False
-    return next_clause.link is Link.OR or (
-        next_clause.link is Link.AND and is_first_filling(clause.spans[-1], next_clause.spans)
+    is_list = next_clause.link is Link.AND or (
+        next_clause.link is Link.COMMA and _has_inner_list(next_clause)
     )
+    return next_clause.link is Link.OR or (
+        is_list and is_first_filling(clause.spans[-1], next_clause.spans)
+    )
+
+
+def _has_inner_list(clause: Clause) -> bool:
+    has_and = any(token.link is Link.AND for token in clause.spans[0].tokens)
+    return has_and or any(span.is_coordinated for span in clause.spans)
 
 
 def _promote_ordinary_name(clause: Clause, *, is_only_clause: bool) -> None:
@@ -83,5 +90,5 @@ def _promote_ordinary_name(clause: Clause, *, is_only_clause: bool) -> None:
         return
     index = indexes[-1]
     is_last = index == len(clause.spans) - 1
-    if (is_only_clause and is_last) or any(span.is_amount for span in clause.spans[:index]):
+    if is_last and (is_only_clause or any(span.is_amount for span in clause.spans)):
         clause.spans[index] = replace(clause.spans[index], role=Role.FOOD)

@@ -8,10 +8,12 @@ from farro.analysis.estimates import FoodEstimate, FoodMatch, Portion, PortionBa
 from farro.analysis.portions import estimate_portion, get_stated_weight, is_possible_weight
 from farro.analysis.text.amount_reader import read_amount
 from farro.analysis.text.dishes import Dish
+from farro.analysis.text.omissions import apply_omissions
 from farro.analysis.vocabulary.categories import MAX_ADDITION_WEIGHTS_G
 from farro.catalog.models import Food
 
 _UNNAMED_CARBS_NAME = "Carbohydrate"
+_MAX_STATED_CARBS_G = 1000
 _UNKNOWN_FOOD_PORTION_G = 100
 
 
@@ -30,7 +32,7 @@ def estimate_dish(
     if host_food and portion.basis is PortionBasis.ASSUMED:
         limit_g = MAX_ADDITION_WEIGHTS_G.get((host_food.category, match.food.category), math.inf)
         portion = replace(portion, weight_g=min(portion.weight_g, limit_g))
-    return FoodEstimate(match, portion)
+    return apply_omissions(FoodEstimate(match, portion), dish)
 
 
 def _estimate_stated_carbs(name: str, food: Food | None, amount: Amount) -> StatedCarbs | None:
@@ -40,9 +42,9 @@ def _estimate_stated_carbs(name: str, food: Food | None, amount: Amount) -> Stat
     carbs_g = amount.carbs_g
     if carbs_g is None:
         carbs_g = portion.weight_g * (amount.carbs_per_100_g or 0) / 100
-    elif portion.basis is not PortionBasis.STATED and carbs_g > portion.weight_g:
-        portion = Portion(carbs_g, PortionBasis.ASSUMED)
-    if not (is_possible_weight(portion.weight_g) and 0 <= carbs_g <= portion.weight_g):
+    is_weight_fixed = portion.basis is PortionBasis.STATED or amount.carbs_g is None
+    max_carbs_g = portion.weight_g if is_weight_fixed else _MAX_STATED_CARBS_G
+    if not (is_possible_weight(portion.weight_g) and 0 <= carbs_g <= max_carbs_g):
         return None
     return StatedCarbs(name, food, portion, carbs_g, is_total_stated=amount.carbs_g is not None)
 

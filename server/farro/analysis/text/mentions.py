@@ -47,16 +47,28 @@ def _list_mentions_at(tokens: Sequence[Token], index: int, names: NameIndex) -> 
         phrase += (tokens[end_index - 1].term,)
         if phrase not in names.phrase_prefixes:
             return
+        # "Oats milk" lists two foods, unlike "oat milk".
+        if len(phrase) > 1 and _is_list_entry(tokens[end_index - 2], tokens[end_index - 1], names):
+            return
         food = names.foods_by_phrase.get(phrase)
-        if food and not _overlaps_amount(tokens, index, end_index):
+        if food and not _is_false_mention(tokens, index, end_index):
             yield Mention(end_index, food)
 
 
-def _overlaps_amount(tokens: Sequence[Token], index: int, end_index: int) -> bool:
+def _is_list_entry(token: Token, next_token: Token, names: NameIndex) -> bool:
+    is_plural_food = token.is_plural and (token.term,) in names.foods_by_phrase
+    is_modifier = (token.word, next_token.term) in names.plural_modifiers
+    return is_plural_food and not is_modifier and next_token.link is None
+
+
+def _is_false_mention(tokens: Sequence[Token], index: int, end_index: int) -> bool:
     reader = NumberReader(tokens)
     first, last = tokens[index], tokens[end_index - 1]
     # "ice cream cup of tea"
     if last.term in MEASURES and reader.get_word(end_index) == "of":
+        return True
+    # "sauce free"
+    if reader.get_word(end_index) == "free" and reader.get_word(end_index + 1) != "range":
         return True
     if reader.read_number(index - 1) is None:
         return False

@@ -18,6 +18,7 @@ _NUMERAL_PATTERN = re.compile(r"-?\.?\d[\d.,/e]*")
 _DECIMAL_PATTERN = re.compile(r"\d{0,9}[.,]?\d{1,9}")
 _FRACTION_PATTERN = re.compile(r"(\d{1,2})/([1-9]\d?)")
 _AMBIGUOUS_SEPARATOR_PATTERN = re.compile(r"[1-9]\d{0,2}(,\d{3}|\.\d\d0)")
+_SHORT_HUNDREDS_UNITS = frozenset({"g", "grams", "ml", "mls", "milliliters", "millilitres"})
 _RANGE_WORDS = frozenset({"-", "to", "or"})
 
 
@@ -102,6 +103,8 @@ class NumberReader:
             if word in CARDINALS and CARDINALS[word] < limit:
                 total += CARDINALS[word]
                 limit = 10 if CARDINALS[word] >= 20 else 0
+            elif self._is_short_hundreds(index, start_index):
+                total, limit = 100 * total + CARDINALS[word], 10
             elif word in SCALES and limit != SCALES[word]:
                 limit = SCALES[word]
                 total += (total % limit or 1) * limit - total % limit
@@ -112,3 +115,9 @@ class NumberReader:
         if word == "point" and 0 < next_value < 10:
             return Number(total + next_value / 10, index + 2)
         return Number(total, index) if index > start_index else None
+
+    def _is_short_hundreds(self, index: int, start_index: int) -> bool:
+        """ "One fifty grams" is 150 g, but "two twenty ounce bottles" is two bottles."""
+        is_tens = index == start_index + 1 and CARDINALS.get(self.get_word(index), 0) >= 20
+        unit_words = {self.get_word(index + 1), self.get_word(index + 2)}
+        return is_tens and not unit_words.isdisjoint(_SHORT_HUNDREDS_UNITS)

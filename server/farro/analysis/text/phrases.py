@@ -1,6 +1,6 @@
 """Splits clauses into phrases that each hold one food with its amount and adjectives."""
 
-from collections.abc import Iterator, Sequence
+from collections.abc import Collection, Iterator, Sequence
 from dataclasses import dataclass, field
 from itertools import pairwise
 
@@ -8,6 +8,7 @@ from farro.analysis.text.clauses import Clause
 from farro.analysis.text.compounds import is_compound
 from farro.analysis.text.quantities import Dimension
 from farro.analysis.text.spans import Role, Span
+from farro.analysis.vocabulary.categories import INGREDIENTS_BY_CATEGORY
 from farro.analysis.vocabulary.links import MEAL_TERMS, Link
 from farro.catalog.models import Food
 
@@ -33,18 +34,33 @@ class Phrase:
 
     @property
     def head(self) -> Span | None:
-        """The last catalog name, which the rest of a compound modifies."""
-        return next((span for span in reversed(self.name) if span.role is Role.FOOD), None)
+        """The last catalog name that is not an ingredient of the one before it."""
+        head = None
+        ingredients: Collection[str] = ()
+        for span in self.name:
+            if span.role is Role.FOOD and span.food and span.food.category not in ingredients:
+                head, ingredients = span, INGREDIENTS_BY_CATEGORY.get(span.food.category, ())
+        return head
 
     @property
     def food(self) -> Food | None:
         return self.head.food if self.head else None
 
     @property
+    def has_article(self) -> bool:
+        return any(span.role is Role.ARTICLE for span in self.leading)
+
+    @property
     def has_amount(self) -> bool:
-        return any(span.quantity for span in self.spans) or any(
-            span.is_amount for span in self.leading
-        )
+        return self.has_quantity or any(span.is_amount for span in self.leading)
+
+    @property
+    def has_quantity(self) -> bool:
+        return any(span.quantity for span in self.spans)
+
+    @property
+    def has_weight(self) -> bool:
+        return any(span.has_dimension(*_WEIGHT_DIMENSIONS) for span in self.spans)
 
 
 def split_phrases(clause: Clause) -> list[Phrase]:
@@ -97,7 +113,7 @@ def _find_gap_boundary(phrase: Phrase, gap: Sequence[Span], *, ends_with_amount:
     """Returns how many of the spans between two foods belong to the first, which is `phrase`."""
     starts = [index for index, span in enumerate(gap) if span.quantity or span.role is Role.ARTICLE]
     boundary = 0
-    has_amount = phrase.has_amount or any(span.role is Role.ARTICLE for span in phrase.leading)
+    has_amount = phrase.has_amount or phrase.has_article
     for start, end in pairwise([*starts, len(gap)]):
         span = gap[start]
         if span.quantity is None or any(other.term == "of" for other in gap[start:end]):

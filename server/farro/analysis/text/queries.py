@@ -1,36 +1,51 @@
 """Builds the catalog query for a dish."""
 
-from collections.abc import Iterable, Sequence
+from collections.abc import Sequence
 from itertools import takewhile
 
 from farro.analysis.matcher import FoodQuery
-from farro.analysis.names import NEGATION_PREFIX, get_content_terms
+from farro.analysis.names import NEGATION_PREFIX
 from farro.analysis.text.dishes import Dish
-from farro.analysis.text.spans import Role, Span
+from farro.analysis.text.spans import Span, get_span_terms
+from farro.analysis.vocabulary.categories import CLASS_TERMS
 from farro.analysis.vocabulary.links import MEAL_TERMS
+from farro.analysis.vocabulary.measures import MEASURES, SHAPES
 
 
 def build_query(dish: Dish) -> FoodQuery | None:
     """Returns None when `dish` is only an amount."""
-    phrase = dish.phrase
-    name_terms = _get_terms([phrase.head] if phrase.head else phrase.name)
-    if not name_terms:
+    nouns = [dish.phrase.head] if dish.phrase.head else dish.phrase.name
+    if not nouns:
         return None
-    context = _get_terms([*_get_adjectives(phrase.leading), *phrase.name, *phrase.trailing])
-    for detail in dish.details:
-        context += _get_terms(detail.spans)
-    for omission in dish.omissions:
-        context += [NEGATION_PREFIX + term for term in _get_terms(omission.spans)]
-    return FoodQuery(tuple(name_terms), frozenset(context).difference(name_terms), phrase.food)
-
-
-def _get_adjectives(leading: Sequence[Span]) -> Iterable[Span]:
-    """In "a light serving of plain yogurt", only "plain" describes the yogurt."""
-    return takewhile(
-        lambda span: span.term != "of" and span.term not in MEAL_TERMS,
-        (span for span in reversed(leading) if span.role is not Role.MEASURE),
+    name_terms = frozenset(get_span_terms(nouns))
+    shapes = [span.term for span in dish.phrase.leading if span.term in SHAPES]
+    head_term = shapes[-1] if shapes else nouns[-1].head_term
+    return FoodQuery(
+        name_terms=name_terms,
+        head_term=None if dish.recipe else head_term,
+        context_terms=frozenset([*get_description_terms(dish), *shapes]) - name_terms,
+        named_food=dish.food,
+        omitted_terms=frozenset(
+            get_span_terms(span for phrase in dish.omissions for span in phrase.name)
+        ),
     )
 
 
-def _get_terms(spans: Iterable[Span]) -> list[str]:
-    return get_content_terms(token for span in spans if not span.quantity for token in span.tokens)
+def get_description_terms(dish: Dish) -> list[str]:
+    """Includes the class of each ingredient, so that "with ham" also matches "with meat"."""
+    phrase = dish.phrase
+    spans = [*_get_adjectives(phrase.leading), *phrase.name, *phrase.trailing]
+    spans += [span for detail in dish.details for span in detail.spans]
+    categories = {span.food.category for span in spans if span.food and span is not phrase.head}
+    omitted_terms = get_span_terms(span for omission in dish.omissions for span in omission.spans)
+    return [
+        *get_span_terms(spans),
+        *(term for category, term in CLASS_TERMS.items() if category in categories),
+        *(NEGATION_PREFIX + term for term in omitted_terms),
+    ]
+
+
+def _get_adjectives(leading: Sequence[Span]) -> list[Span]:
+    """In "a light serving of plain yogurt", only "plain" describes the yogurt."""
+    spans = (span for span in reversed(leading) if span.term not in MEASURES - SHAPES)
+    return list(takewhile(lambda span: span.term != "of" and span.term not in MEAL_TERMS, spans))

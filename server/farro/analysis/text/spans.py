@@ -1,10 +1,10 @@
 """Labels each part of a description as a food, a quantity, a link and so on."""
 
-from collections.abc import Iterator, Sequence
+from collections.abc import Iterable, Iterator, Sequence
 from dataclasses import dataclass
 from enum import Enum, auto
 
-from farro.analysis.names import NameIndex
+from farro.analysis.names import NameIndex, get_content_terms, get_head_term
 from farro.analysis.spelling import is_ordinary_word
 from farro.analysis.text.mentions import find_mentions
 from farro.analysis.text.quantities import Dimension, Quantity, QuantityReader
@@ -54,8 +54,20 @@ class Span:
     def is_amount(self) -> bool:
         return self.role in (Role.QUANTITY, Role.MEASURE)
 
+    @property
+    def head_term(self) -> str:
+        return get_head_term(self.tokens)
+
+    @property
+    def starts_phrase(self) -> bool:
+        return self.role in (Role.QUANTITY, Role.ARTICLE, Role.LINK) or self.term == "of"
+
     def has_dimension(self, *dimensions: Dimension) -> bool:
         return self.quantity is not None and self.quantity.dimension in dimensions
+
+
+def get_span_terms(spans: Iterable[Span]) -> list[str]:
+    return [term for span in spans if not span.quantity for term in get_content_terms(span.tokens)]
 
 
 def label_spans(tokens: Sequence[Token], names: NameIndex) -> Iterator[Span]:

@@ -4,6 +4,7 @@ DRINKS = frozenset({"alcohol", "coffee_and_tea", "juices", "milk", "soft_drinks"
 
 PROTEINS = frozenset({"cheese", "eggs", "meat", "poultry", "seafood"})
 FILLINGS = PROTEINS | {"vegetables"}
+PRODUCE = frozenset({"fruit", "potatoes", "vegetables"})
 SEASONINGS = frozenset({"condiments", "sauces", "spreads"})
 FLAVORS = frozenset({"confectionery", "fruit", "nuts", "spreads", "sugars", "condiments"})
 
@@ -12,17 +13,35 @@ ENCASED_DISHES = frozenset({"burgers", "mexican", "sandwiches"})
 
 MIXED_DISHES = frozenset({
     "east_asian", "meat_dishes", "pasta_dishes", "rice_dishes", "salads", "savory_pastries",
-    "south_asian",
+    "south_asian", "middle_eastern", "ready_meals",
 })  # fmt: skip
+
+SAVORY_DISHES = ENCASED_DISHES | MIXED_DISHES | {"pizza", "soups"}
+
+TOPPED_FOODS = frozenset({"cereals", "milk", "pancakes", "yogurt"})
+"""What follows "with" was added at the table: yogurt with strawberries is not strawberry yogurt."""
+
+BABY_FOOD = "baby_food"
+
+CLASS_TERMS = {
+    "cheese": "cheese", "fruit": "fruit", "meat": "meat", "nuts": "nut", "poultry": "poultry",
+    "seafood": "seafood", "vegetables": "vegetable",
+}  # fmt: skip
+"""The term that a recipe's name may use for any food of a category."""
 
 BAKED_SWEETS = frozenset({"bars", "cakes", "cookies", "pastries"})
 
 RECIPES = frozenset({
     *ENCASED_DISHES, *MIXED_DISHES, *BAKED_SWEETS, *DRINKS, "cereals", "confectionery", "crackers",
     "desserts", "eggs", "frozen_desserts", "pancakes", "pizza", "sauces", "snacks", "soups",
-    "yogurt",
+    "yogurt", "nuts", "spreads", "pulses",
 })  # fmt: skip
 """Their figures include whatever they are "made with" or "filled with"."""
+
+COURSES = SAVORY_DISHES | BAKED_SWEETS | (DRINKS - {"milk"}) | {"snacks", "frozen_desserts"}
+"""One of these ends a list of ingredients: "a wrap filled with ham, lettuce and crisps"."""
+
+BRANDED_FOODS = frozenset({"bars", "cereals", "crackers", "snacks", "soft_drinks"})
 
 INGREDIENTS_BY_CATEGORY = {
     **dict.fromkeys(MIXED_DISHES, FILLINGS | {"sauces"}),
@@ -31,6 +50,7 @@ INGREDIENTS_BY_CATEGORY = {
     "confectionery": FLAVORS,
     "mexican": FILLINGS | {"pulses"},
     "pizza": FILLINGS | {"sauces"},
+    "ready_meals": FILLINGS | {"grains", "meat_dishes", "potatoes", "sauces"},
     "sandwiches": FILLINGS,
     "soups": FILLINGS | {"pulses"},
 }

@@ -1,7 +1,13 @@
 """Nouns that end a compound name, with the foods that may come before them."""
 
 from farro.analysis.tokens import stem_word
-from farro.analysis.vocabulary.categories import FILLINGS, FLAVORS, SEASONINGS
+from farro.analysis.vocabulary.categories import (
+    BAKED_SWEETS,
+    DRINKS,
+    FILLINGS,
+    FLAVORS,
+    SEASONINGS,
+)
 
 
 def _stem_words(words: str) -> frozenset[str]:
@@ -9,33 +15,71 @@ def _stem_words(words: str) -> frozenset[str]:
 
 
 FILLED_HEADS = _stem_words("""
-    baguette bake burrito casserole crisps curry omelet panini pasty pie pizza quesadilla quiche
-    risotto sandwich soup stew sub taco toastie wrap
+    baguette bake burrito casserole crisps curry flavored omelet panini pasty pie pizza quesadilla
+    quiche risotto sandwich soup stew sub taco toastie turnover wrap
 """)
 
 _SAVORY_HEADS = FILLED_HEADS | _stem_words("""
-    biryani broth burger cheeseburger chips dip dressing dumpling empanada enchilada fajita gravy
-    kebab lasagna lasagne meatball nugget paratha patty ravioli sauce tamale tortellini turnover
+    biryani broth burger cheeseburger dip dressing dumpling empanada enchilada fajita kebab
+    lasagna lasagne meatball nugget paratha patty ravioli tamale tortellini
 """)
 
-_SWEET_HEADS = _stem_words("""
-    bar biscuit brownie cake candy cereal cheesecake cobbler cookie cracker crumble cupcake danish
-    doughnut drink flapjack jam jelly juice latte milkshake mousse muffin oil pancake pastry pie
-    pudding sauce scone shake smoothie soda sorbet spread squash syrup tart turnover yogurt
+_BAKED_HEADS = _stem_words("""
+    bar biscuit brownie cake candy cereal cheesecake cobbler cookie crumble cupcake danish
+    doughnut flapjack muffin pastry pie scone tart turnover waffle popcorn
+""")
+
+_FLAVORED_HEADS = _stem_words("""
+    creamer drink gelato jam jelly juice latte lemonade milkshake mousse nectar
+    pancake popsicle pudding sauce shake smoothie soda sorbet spread squash sundae syrup yogurt
 """)
 
 MODIFIER_CATEGORIES_BY_HEADS = (
     (_SAVORY_HEADS, FILLINGS | SEASONINGS | {"meat_dishes", "pulses", "salads", "south_asian"}),
-    (_SWEET_HEADS, FLAVORS | {"vegetables"}),
+    (_BAKED_HEADS, FLAVORS | {"vegetables"}),
+    (_FLAVORED_HEADS, FLAVORS - SEASONINGS),
+    (_stem_words("bar cake cereal cookie cracker"), {"cereals", "grains"}),
+    (_stem_words("juice sauce smoothie"), {"vegetables"}),
 )
 
-CLASS_HEADS = _stem_words("""
-    bar beer biscuit bread bun burger cake candy cereal cheese chips chocolate cocktail coffee
-    cookie cracker crisps dressing drink juice lettuce milk noodle pasta pastry pizza potato roll
-    sandwich sauce sausage snack soda soup steak sub tea water wine yogurt
-""")
-"""These may follow the name of a food of their own category: "Cheerios cereal"."""
+CATEGORIES_BY_CLASS_NOUN = {
+    stem_word(noun): frozenset(categories)
+    for nouns, categories in (
+        ("bar", {*BAKED_SWEETS, "confectionery", "frozen_desserts"}),
+        ("beer cocktail wine", {"alcohol"}),
+        ("beverage drink", DRINKS),
+        ("biscuit cookie", {"bars", "cakes", "cookies"}),
+        ("bread", {"bread"}),
+        ("bun roll pastry", {"bread", "confectionery", "pastries"}),
+        ("burger cheeseburger hamburger", {"burgers"}),
+        ("cake", {"cakes"}),
+        ("candy sweet", {"confectionery", "low_treatments"}),
+        ("cereal", {"cereals"}),
+        ("cheese", {"cheese"}),
+        ("chip crisp snack", {"snacks"}),
+        ("chocolate", {"confectionery"}),
+        ("coffee tea", {"coffee_and_tea"}),
+        ("cracker", {"crackers"}),
+        ("dip dressing sauce", {"condiments", "sauces"}),
+        ("fries", {"potatoes"}),
+        ("granola", {"bars"}),
+        ("juice", {"juices"}),
+        ("meal dinner", {"ready_meals"}),
+        ("formula", {"milk"}),
+        ("noodle pasta", {"east_asian", "pasta_dishes"}),
+        ("pizza", {"pizza", "savory_pastries"}),
+        ("sandwich sub", {"burgers", "sandwiches"}),
+        ("shake soda", {"soft_drinks"}),
+        ("soup", {"soups"}),
+        ("turnover", {"savory_pastries"}),
+        ("yogurt", {"yogurt"}),
+    )
+    for noun in nouns.split()
+}
+"""After the name of a food of these categories, the noun adds nothing: "Cheerios cereal"."""
 
 JOINING_TERMS = _stem_words("based coated covered dipped filled flavored stuffed style type")
 
 CASING_HEADS = _stem_words("bun roll shell tortilla wrap")
+
+BAKED_IN_HEADS = _stem_words("caramel cereal cinnamon creme fruit icing oats raisins")

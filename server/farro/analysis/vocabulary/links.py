@@ -19,6 +19,8 @@ class Link(Enum):
     CONTAINS = auto()
     """An ingredient."""
     WITHOUT = auto()
+    SPECIFIES = auto()
+    """Another name for the same food: "a sports drink, specifically Powerade"."""
     ORIGIN = auto()
     """Where the food came from: "pizza from school"."""
     PURPOSE = auto()
@@ -29,31 +31,46 @@ LINK_PHRASES = {
     Link.SEPARATE: (
         ".", ";", "!", "?", "\n", "plus", "then", "also", "alongside", "along with",
         "alongside with", "together with", "as well as", "paired with", "pairing it with",
-        "served with", "accompanied by", "accompanied with", "complemented by",
-        "complemented with", "followed by", "down with", "off with", "it with", "perfectly with",
-        "a side of", "side of", "while", "after", "before", "but", "i", "we", "he", "she",
+        "served with", "accompanied by", "accompanied with", "complemented by", "complemented with",
+        "followed by", "down with", "off with", "it with", "perfectly with", "a side of", "side of",
+        "while", "after", "before", "but", "i", "we", "he", "she",
     ),
-    Link.AND: ("and", "&", "+", "n"),
-    Link.COMMA: (",", "(", ")", ":", "=", "-", "that", "which", "specifically", "like"),
-    Link.OR: ("or", "/", "nor"),
+    Link.AND: ("and", "&", "+", "/", "n"),
+    Link.COMMA: (
+        ",", "(", ")", ":", "=", "-", "that", "which", "like", "weighing", "weighed",
+        "weighing in at", "totaling", "totalling", "measuring",
+    ),
+    Link.OR: ("or", "and / or", "nor"),
     Link.WITH: ("with", "w", "w /", "topped with", "spread with"),
     Link.ON: (
         "on", "in", "over", "into", "atop", "on top of", "served on", "served in", "served over",
-        "spread on", "between",
+        "spread on", "wrapped in", "nestled in", "between",
     ),
     Link.CONTAINS: (
-        "made with", "made from", "made of", "made using", "prepared with", "prepared from",
-        "crafted with", "crafted from", "filled with", "stuffed with", "packed with",
-        "loaded with", "containing", "consisting of", "featuring", "including",
+        "made with", "made from", "made of", "made using", "using", "prepared with",
+        "prepared from", "crafted with", "crafted from", "filled with", "stuffed with",
+        "packed with", "loaded with", "containing", "consisting of", "featuring", "including",
+        "that included", "which included", "that contained", "which contained", "which contains",
+        "which had", "that had", "mix of", "mixture of", "blend of", "combination of",
+        "studded with", "enriched with", "layered with", "bursting with", "brimming with",
+        "coated in", "coated with", "made up of", "combining", "blending", "that combined",
+        "that blended", "blended with", "adorned with", "rich with", "rich in", "complete with",
     ),
     Link.WITHOUT: (
         "without", "with no", "with out", "w / o", "no", "not", "minus", "except", "hold the",
         "instead of", "rather than", "skipped", "skip", "didnt", "wasnt", "left the", "sans",
-        "excluding", "other than", "free of", "free from", "never",
+        "excluding", "exclude", "omitting", "avoiding", "leaving out", "other than", "free of",
+        "free from", "never",
+    ),
+    Link.SPECIFIES: (
+        "specifically", "namely", "known as", "also known as", "which is", "which was", "called",
+        "such as",
     ),
     Link.ORIGIN: ("from",),
     Link.PURPOSE: ("for", "to", "as", "during", "because", "making", "keeping", "providing"),
 }  # fmt: skip
+
+LIST_LINKS = frozenset({Link.AND, Link.COMMA, Link.OR})
 
 NAME_LINKS = frozenset({Link.AND, Link.WITH, Link.ON, Link.CONTAINS})
 """Interchangeable inside a food's name: "macaroni with cheese" is "macaroni and cheese"."""
@@ -63,3 +80,6 @@ MEAL_TERMS = frozenset({
     "morning", "afternoon", "evening", "choice", "option", "tooth", "touch", "way", "finish",
 })  # fmt: skip
 """An adjective before one of these describes the occasion and not a food."""
+
+REPETITION_TERMS = frozenset({"again", "another", "extra", "later", "more", "second"})
+"""These mark a second helping of a food that was already named."""

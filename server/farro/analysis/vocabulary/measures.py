@@ -1,6 +1,6 @@
 """Units, household measures and sizes, with the values used when a food has none of its own."""
 
-GRAMS_PER_UNIT = {"g": 1.0, "kg": 1000.0, "oz": 28.3495, "lb": 453.592}
+GRAMS_PER_UNIT = {"g": 1.0, "kg": 1000.0, "oz": 28.349523, "lb": 453.59237}
 
 MILLILITERS_PER_UNIT = {
     "ml": 1.0, "cl": 10.0, "dl": 100.0, "liter": 1000.0, "floz": 29.5735, "quart": 946.0,
@@ -36,6 +36,9 @@ SERVING_MEASURES = ("serving", "order")
 ITEM_MEASURES = frozenset({"piece", "bar", "cone", "patty", "fillet", *SERVING_MEASURES})
 """These may stand for the food itself: "a large piece of cookie" is a large cookie."""
 
+SHAPES = frozenset({"bar", "cone"})
+"""These may be part of the name: "a bar of granola" is a granola bar."""
+
 BULK_MEASURE_SERVINGS = {"loaf": 14.0, "bunch": 2.5, "punnet": 3.0, "head": 5.0, "row": 0.6}
 """The number of typical portions in each measure."""
 
@@ -49,12 +52,14 @@ MEASURES = frozenset({
     *BULK_MEASURE_SERVINGS, *MORSEL_WEIGHTS_G,
 })  # fmt: skip
 
+STANDARD_MEASURES = frozenset({"cup", "floz", "pint", "tablespoon", "teaspoon"})
+
 IMPRECISE_MEASURES = frozenset({"bowl", "plate", "handful", "scoop", "spoon", "serving", "ladle"})
 
 SIZE_FACTORS = {
     "mini": 0.4, "funsize": 0.35, "kid": 0.6, "small": 0.7, "thin": 0.75, "personal": 1.0,
     "individual": 1.0, "medium": 1.0, "regular": 1.0, "whole": 1.0, "level": 1.0, "thick": 1.35,
-    "heaped": 1.5, "large": 1.4, "kingsize": 1.7, "extralarge": 1.8,
+    "heaped": 1.5, "large": 1.4, "kingsize": 1.7, "extralarge": 1.8, "footlong": 2.0,
 }  # fmt: skip
 
 EQUIVALENT_SIZES = {

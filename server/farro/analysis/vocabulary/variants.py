@@ -3,6 +3,7 @@
 RELATED_TERMS = {
     "diet": ("unsweetened", "light", "lowsugar"),
     "unsweetened": ("diet", "lowsugar"),
+    "no:sugar": ("unsweetened", "diet"),
     "lowsugar": ("light",),
     "light": ("lowsugar", "diet"),
     "uncooked": ("dry", "raw", "dried"),
@@ -12,17 +13,11 @@ RELATED_TERMS = {
     "nonfat": ("lowfat",),
     "wholegrain": ("wholewheat",),
     "wholewheat": ("wholegrain",),
-    "frosting": ("icing", "iced", "frosted"),
     "frosted": ("icing", "iced"),
-    "icing": ("iced", "frosted", "frosting"),
-    "covered": ("coated",),
-    "coating": ("coated",),
-    "coated": ("covered",),
+    "icing": ("iced", "frosted"),
     "cheesy": ("cheese",),
     "fruity": ("fruit",),
     "meaty": ("meat",),
-    "tinned": ("canned",),
-    "canned": ("tinned",),
 }
 """A term in the input also matches these terms of a name, less strongly."""
 

@@ -1,0 +1,34 @@
+"""Takes the bread out of a dish that was eaten without it."""
+
+from dataclasses import replace
+
+from farro.analysis.estimates import FoodEstimate, FoodMatch, PortionBasis
+from farro.analysis.text.dishes import Dish
+from farro.analysis.vocabulary.categories import ENCASED_DISHES
+
+_CASING_WEIGHT_SHARE = 0.35
+_CASING_CARBS_PER_100_G = 50
+_MIN_REMAINING_CARB_SHARE = 0.1
+_DERIVED_QUALITY = 0.4
+
+
+def apply_omissions(estimate: FoodEstimate, dish: Dish) -> FoodEstimate:
+    """Assumes that the bread is a fixed share of the dish's weight."""
+    food, portion = estimate.match.food, estimate.portion
+    heads = [omission.head for omission in dish.omissions if omission.head]
+    casing = next((head for head in heads if head.food and head.food.category == "bread"), None)
+    if casing is None or food.category not in ENCASED_DISHES:
+        return estimate
+    weight_share = 1 - _CASING_WEIGHT_SHARE
+    casing_carb_share = _CASING_WEIGHT_SHARE * _CASING_CARBS_PER_100_G / food.carbs_per_100_g
+    factor = max(1 - casing_carb_share, _MIN_REMAINING_CARB_SHARE) / weight_share
+    filling = replace(
+        food,
+        name=f"{food.name} without {casing.tokens[-1].word}",
+        carbs_per_100_g=round(food.carbs_per_100_g * factor, 1),
+        fiber_per_100_g=round(food.fiber_per_100_g * factor, 1),
+        alternative_ids=(),
+    )
+    if portion.basis is not PortionBasis.STATED:
+        portion = replace(portion, weight_g=portion.weight_g * weight_share)
+    return FoodEstimate(FoodMatch(filling, _DERIVED_QUALITY), portion)

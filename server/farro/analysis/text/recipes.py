@@ -1,0 +1,121 @@
+"""Folds foods into the dish before them when the catalog has a recipe that includes them.
+
+"A bagel with egg, cheese and bacon" is one bacon and egg bagel.
+"""
+
+from collections.abc import Iterator, Sequence
+from itertools import takewhile
+
+from farro.analysis.matcher import FoodMatcher
+from farro.analysis.names import FoodName
+from farro.analysis.text.dishes import Dish
+from farro.analysis.text.ingredients import is_ingredient
+from farro.analysis.text.queries import get_description_terms
+from farro.analysis.text.spans import get_span_terms
+from farro.analysis.vocabulary.categories import (
+    BABY_FOOD,
+    CLASS_TERMS,
+    DRINKS,
+    ENCASED_DISHES,
+    SAVORY_DISHES,
+    TOPPED_FOODS,
+)
+from farro.analysis.vocabulary.links import Link
+
+_MAX_PART_COUNT = 6
+_MIN_REWORDED_TERM_COUNT = 3
+
+
+def fold_recipes(dishes: Sequence[Dish], matcher: FoodMatcher) -> Iterator[Dish]:
+    remaining = list(dishes)
+    while remaining:
+        dish = remaining.pop(0)
+        parts = list(takewhile(_may_be_part, remaining[:_MAX_PART_COUNT])) if dish.food else []
+        if parts:
+            folded = _fold_baby_food(dish, parts) or _fold_named_recipe(dish, parts, matcher)
+            for part in parts:
+                if part in folded or _is_already_counted(part, dish):
+                    dish.details += [part.phrase, *part.details]
+                    dish.omissions += part.omissions
+                    remaining.remove(part)
+        yield dish
+
+
+def _may_be_part(dish: Dish) -> bool:
+    phrase = dish.phrase
+    if _is_measured_casing(dish):
+        return True
+    if dish.food is None or phrase.has_amount or phrase.link in (Link.SEPARATE, Link.PURPOSE):
+        return False
+    return dish.host is not None or not phrase.has_article
+
+
+def _is_measured_casing(dish: Dish) -> bool:
+    """Tells whether `dish` is the bread of "a ham sandwich on 2 slices of rye"."""
+    host_food = dish.host.food if dish.host else None
+    if not dish.food or not host_food or dish.phrase.link not in (Link.ON, Link.CONTAINS):
+        return False
+    return dish.food.category == "bread" and host_food.category in ENCASED_DISHES
+
+
+def _is_already_counted(part: Dish, dish: Dish) -> bool:
+    """Tells whether `part` repeats what the name says: "a jam sandwich with strawberry jam"."""
+    head = part.phrase.head
+    if (
+        not (head and head.food and dish.food and part.host)
+        or dish.food.category == head.food.category
+    ):
+        return False
+    is_repeated = head.head_term in get_span_terms(dish.phrase.name)
+    return dish.food.category in SAVORY_DISHES and (is_repeated or _is_measured_casing(part))
+
+
+def _fold_baby_food(dish: Dish, parts: list[Dish]) -> list[Dish]:
+    """Every food listed around "baby food" is in the same jar."""
+    for other in (dish, *parts):
+        if other.food and other.food.category == BABY_FOOD:
+            dish.recipe = other.food
+            return parts
+    return []
+
+
+def _fold_named_recipe(dish: Dish, parts: list[Dish], matcher: FoodMatcher) -> list[Dish]:
+    """Sets `dish.recipe` and returns the parts that it includes."""
+    terms = [term for other in (dish, *parts) for term in get_description_terms(other)]
+    for name in matcher.find_contained_names(terms):
+        included = [part for part in parts if _is_named_in(part, name, dish)]
+        if included and _is_recipe_for(dish, name, included[0].phrase.link):
+            dish.recipe = name.food
+            return [
+                part
+                for part in parts
+                if part in included or is_ingredient(part.phrase, Link.WITH, name.food)
+            ]
+    return []
+
+
+def _is_named_in(part: Dish, name: FoodName, dish: Dish) -> bool:
+    head = part.phrase.head
+    if head is None or head.food is None:
+        return False
+    if head.food.category in DRINKS and part.host is None:
+        return False
+    terms = name.terms.difference(get_span_terms(dish.phrase.name))
+    return head.head_term in terms or CLASS_TERMS.get(head.food.category) in terms
+
+
+def _is_recipe_for(dish: Dish, name: FoodName, link: Link) -> bool:
+    head, category = dish.phrase.head, name.food.category
+    if head is None or head.food is None or head.head_term not in name.terms:
+        return False
+    is_same_category = category == head.food.category
+    # "2 sausages and mash" counts sausages, not plates.
+    if dish.phrase.has_quantity and head.tokens[-1].is_plural and name.head_term != head.head_term:
+        return False
+    if link is Link.CONTAINS:
+        return is_same_category or category in SAVORY_DISHES
+    # "Bread with banana" is not banana bread.
+    is_specific = name.has_link or len(name.terms) >= _MIN_REWORDED_TERM_COUNT
+    if category in SAVORY_DISHES:
+        return is_specific
+    return is_specific and is_same_category and link is Link.WITH and category not in TOPPED_FOODS

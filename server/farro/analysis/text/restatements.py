@@ -1,0 +1,84 @@
+"""Removes dishes that only describe another dish a second time."""
+
+from collections.abc import Sequence
+
+from farro.analysis.text.dishes import Dish
+from farro.analysis.text.phrases import Phrase
+from farro.analysis.text.quantities import Dimension
+from farro.analysis.text.spans import get_span_terms
+from farro.analysis.vocabulary.categories import BRANDED_FOODS, ENCASED_DISHES, FILLINGS, RECIPES
+from farro.analysis.vocabulary.compounds import CATEGORIES_BY_CLASS_NOUN
+from farro.analysis.vocabulary.links import REPETITION_TERMS, Link
+
+
+def remove_restatements(dishes: Sequence[Dish]) -> list[Dish]:
+    hosts = {dish.host for dish in dishes}
+    kept: list[Dish] = []
+    for dish in dishes:
+        if kept and _is_apposition(dish.phrase, kept[-1].phrase):
+            _merge_apposition(dish, kept[-1])
+        elif dish in hosts or not any(_refers_to(dish, earlier.phrase) for earlier in kept):
+            kept.append(dish)
+    return [dish for dish in kept if not _is_itemized(dish, kept)]
+
+
+def _is_apposition(phrase: Phrase, previous: Phrase) -> bool:
+    """Tells whether `phrase` renames the food before it: "a sports drink, Powerade"."""
+    if not phrase.food or not previous.food or (phrase.has_weight and previous.has_weight):
+        return False
+    if phrase.link is Link.SPECIFIES:
+        return True
+    if phrase.link is Link.ORIGIN:
+        return not phrase.has_amount or phrase.food.category == previous.food.category
+    if phrase.link is Link.CONTAINS:
+        return phrase.food is previous.food or _is_class_of(phrase, previous, is_bare=True)
+    is_branded = phrase.food.category == previous.food.category in BRANDED_FOODS
+    is_set_off = phrase.link is Link.COMMA and previous.has_amount and not phrase.has_amount
+    return is_branded and is_set_off and not phrase.has_article and _is_class_of(previous, phrase)
+
+
+def _merge_apposition(dish: Dish, previous: Dish) -> None:
+    phrase = dish.phrase
+    previous.details += [phrase, *dish.details]
+    if phrase.has_weight or (phrase.has_amount and not previous.phrase.has_quantity):
+        previous.phrase.trailing += [span for span in phrase.spans if span.is_amount]
+    if _is_class_of(previous.phrase, phrase) and not _is_class_of(phrase, phrase, is_bare=True):
+        previous.recipe = phrase.food
+
+
+def _refers_to(dish: Dish, earlier: Phrase) -> bool:
+    """Tells whether `dish` is the "the coffee" of "coffee and toast, with sugar in the coffee"."""
+    phrase = dish.phrase
+    if not phrase.head or not earlier.head or any(detail.food for detail in dish.details):
+        return False
+    is_same_name = set(get_span_terms(phrase.name)) <= set(get_span_terms(earlier.spans))
+    if not (is_same_name and phrase.head.head_term == earlier.head.head_term):
+        return False
+    words = {token.word for span in phrase.spans for token in span.tokens}
+    if not words.isdisjoint(REPETITION_TERMS) or phrase.has_weight:
+        return False
+    if phrase.has_amount:
+        counts = [span for span in phrase.spans if span.has_dimension(Dimension.COUNT)]
+        return "one" in words and len(counts) == 1 and earlier.has_article
+    return not phrase.has_article and (phrase.link is not Link.AND or bool(words & {"the", "my"}))
+
+
+def _is_class_of(general: Phrase, specific: Phrase, *, is_bare: bool = False) -> bool:
+    if not general.head or not specific.food or (is_bare and len(general.head.tokens) > 1):
+        return False
+    return specific.food.category in CATEGORIES_BY_CLASS_NOUN.get(general.head.head_term, ())
+
+
+def _is_itemized(dish: Dish, dishes: Sequence[Dish]) -> bool:
+    """Tells whether measured parts replace `dish`: "porridge made with 40 g of oats and milk"."""
+    if dish.food is None or dish.food.category not in RECIPES or dish.phrase.has_weight:
+        return False
+    if any(detail.food and detail.food.category not in FILLINGS for detail in dish.details):
+        return False
+    parts = [other for other in dishes if other.host is dish and other.phrase.has_amount]
+    categories = {part.food.category for part in parts if part.food}
+    if dish.food.category in ENCASED_DISHES:
+        return "bread" in categories and len(get_span_terms(dish.phrase.name)) == 1
+    if not parts or parts[0].phrase.link is not Link.CONTAINS:
+        return False
+    return len(parts) > 1 or dish.food.category in categories
