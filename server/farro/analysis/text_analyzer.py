@@ -17,6 +17,7 @@ from farro.analysis.text.restatements import remove_restatements
 from farro.analysis.text.reworded_names import join_reworded_names
 from farro.analysis.text.senses import resolve_sense
 from farro.analysis.text.spans import Role, Span, label_spans
+from farro.analysis.text.stated_totals import apply_stated_total
 from farro.analysis.tokens import tokenize
 from farro.catalog.models import Food
 
