@@ -4,9 +4,8 @@ import { composeAsync, isAvailableAsync } from 'expo-mail-composer';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 
+import { PDF_PAGE } from './pdfPage';
 import type { DocumentService, PickedDocument } from './types';
-
-const A4_SIZE_POINTS = { width: 595, height: 842 };
 
 function createPickedDocument(name: string, file: File): PickedDocument {
   return {
@@ -43,7 +42,15 @@ export const documentService: DocumentService = {
     await composeAsync({ subject, body, attachments: attachmentUris });
   },
   async printToPdf(html) {
-    const { uri } = await printToFileAsync({ html, ...A4_SIZE_POINTS });
+    const { width, height, margin } = PDF_PAGE;
+    const { uri } = await printToFileAsync({
+      html,
+      width,
+      height,
+      margins: { top: margin, right: margin, bottom: margin, left: margin },
+      // Android's WebView would otherwise apply the system's font scale, which overflows the page.
+      textZoom: 100,
+    });
     return uri;
   },
 };
