@@ -1,18 +1,18 @@
 """Estimates a meal from a photo and an optional note."""
 
 import asyncio
-from typing import TYPE_CHECKING
 
 import httpx
 
 from farro.analysis.photo.errors import PhotoAnalysisTimeoutError, PhotoAnalysisUnavailableError
+from farro.analysis.photo.estimator import PhotoEstimator
 from farro.analysis.photo.image import prepare_image
 from farro.analysis.photo.vision_model import DetectedFood, VisionModelClient
+from farro.analysis.response import ResponseBuilder
 from farro.analysis.schemas import AnalysisResponse
+from farro.analysis.text_analyzer import TextAnalyzer
+from farro.catalog.loader import load_catalog
 from farro.config import Settings
-
-if TYPE_CHECKING:
-    from farro.analysis.text_analyzer import TextAnalyzer
 
 TIMEOUT_SECONDS = 25
 """Leaves time for the upload within the app's 30-second timeout."""
@@ -24,11 +24,11 @@ class PhotoAnalyzer:
     def __init__(
         self,
         vision_model: VisionModelClient | None,
-        text_analyzer: "TextAnalyzer",
+        estimator: PhotoEstimator,
         timeout_seconds: float = TIMEOUT_SECONDS,
     ) -> None:
         self._vision_model = vision_model
-        self._text_analyzer = text_analyzer
+        self._estimator = estimator
         self._timeout_seconds = timeout_seconds
         self._decode_semaphore = asyncio.Semaphore(MAX_CONCURRENT_DECODES)
 
@@ -38,8 +38,7 @@ class PhotoAnalyzer:
                 detected_foods = await self._detect_foods(image, note.strip())
         except TimeoutError as error:
             raise PhotoAnalysisTimeoutError from error
-        response = self._text_analyzer.analyze("; ".join(food.name for food in detected_foods))
-        return response.model_copy(update={"confidence": "low"})
+        return await asyncio.to_thread(self._estimator.estimate_meal, detected_foods, note)
 
     async def _detect_foods(self, image: bytes, note: str) -> list[DetectedFood]:
         if self._vision_model is None:
@@ -50,11 +49,12 @@ class PhotoAnalyzer:
 
 
 def create_photo_analyzer(
-    settings: Settings, text_analyzer: "TextAnalyzer", http_client: httpx.AsyncClient
+    settings: Settings, text_analyzer: TextAnalyzer, http_client: httpx.AsyncClient
 ) -> PhotoAnalyzer:
+    estimator = PhotoEstimator(text_analyzer, ResponseBuilder(load_catalog()))
     if settings.vision_model_url is None:
-        return PhotoAnalyzer(None, text_analyzer)
+        return PhotoAnalyzer(None, estimator)
     # llama.cpp ignores the name when it serves one model.
     model_name = settings.vision_model_name or ""
     vision_model = VisionModelClient(http_client, str(settings.vision_model_url), model_name)
-    return PhotoAnalyzer(vision_model, text_analyzer)
+    return PhotoAnalyzer(vision_model, estimator)

@@ -2,7 +2,7 @@
 
 from io import BytesIO
 
-from PIL import Image, ImageOps
+from PIL import ExifTags, Image, ImageOps
 
 from farro.analysis.photo.errors import InvalidImageError
 
@@ -23,11 +23,8 @@ def prepare_image(upload: bytes) -> bytes:
         raise InvalidImageError(_TOO_LARGE_MESSAGE) from error
     except (OSError, SyntaxError, ValueError) as error:
         raise InvalidImageError(_UNREADABLE_MESSAGE) from error
-    # Only pixels are copied to the new image, and transparent ones become white.
-    canvas = Image.new("RGB", image.size, "white")
-    canvas.paste(image, mask=image)
     output = BytesIO()
-    canvas.save(output, "JPEG", quality=OUTPUT_JPEG_QUALITY)
+    image.save(output, "JPEG", quality=OUTPUT_JPEG_QUALITY)
     return output.getvalue()
 
 
@@ -37,4 +34,10 @@ def _decode_thumbnail(upload: bytes) -> Image.Image:
         if image.width * image.height > MAX_MEGAPIXELS * 1_000_000:
             raise InvalidImageError(_TOO_LARGE_MESSAGE)
         image.thumbnail((MAX_OUTPUT_SIDE_PX, MAX_OUTPUT_SIDE_PX), reducing_gap=1)
-        return ImageOps.exif_transpose(image).convert("RGBA")
+        pixels = image.convert("RGBA")
+        orientation = image.getexif().get(ExifTags.Base.Orientation)
+    # A new image has none of the upload's metadata, on whose malformed tags exif_transpose raises.
+    canvas = Image.new("RGB", pixels.size, "white")
+    canvas.paste(pixels, mask=pixels)
+    canvas.getexif()[ExifTags.Base.Orientation] = orientation
+    return ImageOps.exif_transpose(canvas)

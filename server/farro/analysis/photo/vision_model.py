@@ -21,6 +21,7 @@ PROMPT = (
     "once, and do not also list its ingredients. `grams` is the edible weight as served, or null "
     "if you cannot judge it. If the photo shows no food, reply with an empty list."
 )
+NOTE_PROMPT = "Follow this note from the person eating, and leave out what they will not eat:"
 REPLY_SCHEMA: JsonValue = {
     "type": "object",
     "properties": {
@@ -44,7 +45,7 @@ REPLY_SCHEMA: JsonValue = {
 }
 
 
-class DetectedFood(BaseModel):
+class DetectedFood(BaseModel, str_strip_whitespace=True):
     name: str
     preparation: str | None = None
     grams: float | None = Field(default=None, allow_inf_nan=False)
@@ -94,7 +95,7 @@ class VisionModelClient:
 
     def _build_request_body(self, jpeg: bytes, note: str) -> JsonValue:
         image_url = f"data:image/jpeg;base64,{b64encode(jpeg).decode()}"
-        text = f"{PROMPT}\nThe person eating it adds: {note}" if note else PROMPT
+        text = f"{PROMPT}\n{NOTE_PROMPT}\n{note}" if note else PROMPT
         return {
             "model": self._model_name,
             "messages": [
