@@ -79,6 +79,9 @@ CREATE TABLE `product_cache` (
 	`brand` text,
 	`carbs_per_100_g` real,
 	`serving_g` real,
+	`portion_unit` text NOT NULL,
+	`includes_fiber` integer NOT NULL,
+	`is_prepared` integer NOT NULL,
 	`fetched_at` text NOT NULL
 );
 --> statement-breakpoint

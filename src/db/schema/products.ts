@@ -1,4 +1,4 @@
-import { real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import { PORTION_UNITS } from '@/domain/meal';
 
@@ -9,6 +9,9 @@ export const productCache = sqliteTable('product_cache', {
   brand: text(),
   carbsPer100G: real('carbs_per_100_g'),
   servingG: real(),
+  portionUnit: text({ enum: PORTION_UNITS }).notNull(),
+  includesFiber: integer({ mode: 'boolean' }).notNull(),
+  isPrepared: integer({ mode: 'boolean' }).notNull(),
   fetchedAt: text().notNull(),
 });
 
