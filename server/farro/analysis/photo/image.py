@@ -21,7 +21,7 @@ def prepare_image(upload: bytes) -> bytes:
         image = _decode_thumbnail(upload)
     except Image.DecompressionBombError as error:
         raise InvalidImageError(_TOO_LARGE_MESSAGE) from error
-    except (OSError, SyntaxError, ValueError) as error:
+    except (IndexError, OSError, SyntaxError, ValueError) as error:
         raise InvalidImageError(_UNREADABLE_MESSAGE) from error
     output = BytesIO()
     image.save(output, "JPEG", quality=OUTPUT_JPEG_QUALITY)
