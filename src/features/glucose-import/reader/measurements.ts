@@ -1,0 +1,136 @@
+import { parseChunks } from './csvChunks';
+import { ImportError } from './ImportError';
+import { createEffectParser, createTimeParser, createValueParser, getCell } from './rowParsers';
+import { recordSkippedRow } from './skippedRows';
+import type { Table } from './table';
+import { listTimeColumns, type TimeLayout } from './timeColumns';
+import type { Checkpoint, Column, DeviceKind, Measurement, SkippedRows } from './types';
+import { getColumnDeviceKind, isGlucoseName } from './valueColumns';
+import { normalizeLabel } from './vocabulary';
+
+const LATER_HEADER_NAME = /date ?time$|^(date|timestamp)$/;
+const SECTION_LINE = /^-{5}/;
+
+/** One value column below one header. */
+interface Series {
+  column: Column;
+  deviceKind: DeviceKind | null;
+  parseRowValue: ReturnType<typeof createValueParser>;
+  measurements: Measurement[];
+}
+
+export interface TableContent {
+  /** The measurements of each value column, in file order. */
+  seriesList: Measurement[][];
+  skippedRows: SkippedRows;
+}
+
+function createSeries(table: Table, column: Column): Series {
+  return {
+    column,
+    deviceKind: getColumnDeviceKind(column, table.format),
+    parseRowValue: createValueParser(table, column),
+    measurements: [],
+  };
+}
+
+/** If `row` is a header, returns those of `valueColumns` that still hold glucose below it. */
+function parseLaterHeader(
+  row: string[],
+  dateColumn: Column,
+  valueColumns: Column[],
+): Column[] | null {
+  if (row.some((cell) => /^\s*\d/.test(cell))) return null;
+  const names = row.map(normalizeLabel);
+  const filledNames = names.filter(Boolean);
+  const isHeader = filledNames.some(
+    (name) => name === dateColumn.name || LATER_HEADER_NAME.test(name),
+  );
+  if (!isHeader || filledNames.length < 2) return null;
+  if (dateColumn.name && names[dateColumn.index] !== dateColumn.name) return [];
+  return valueColumns.flatMap((column) => {
+    const name = names[column.index] ?? '';
+    return name === column.name || isGlucoseName(name) ? [{ ...column, name }] : [];
+  });
+}
+
+/** Throws if an unquoted "11,8" has become two cells, which would be read as 11. */
+function assertUnsplitValue(table: Table, row: string[], { index }: Column): void {
+  if (table.delimiter !== ',' || row.length <= table.headerCellCount) return;
+  const joinedCells = `${row[index]},${row[index + 1]}`.trim();
+  if (/^[0-3]?\d,\d\d?$/.test(joinedCells)) throw new ImportError('splitDecimal', joinedCells);
+}
+
+/** Parses every row below the header. Each data row gives measurements or is counted as skipped. */
+export async function collectMeasurements(
+  table: Table,
+  timeLayout: TimeLayout,
+  valueColumns: Column[],
+  checkpoint: Checkpoint,
+): Promise<TableContent> {
+  const parseRowTime = createTimeParser(table, timeLayout);
+  const parseRowEffect = createEffectParser(table);
+  const skippedRows: SkippedRows = {};
+  let activeSeries = valueColumns.map((column) => createSeries(table, column));
+  const allSeries = [...activeSeries];
+
+  function skipInvalidRow(reason: 'invalidTime' | 'invalidValue', cell: string): void {
+    // Otherwise every "Låg" of a file in a legacy encoding would be dropped.
+    if (cell.includes('\ufffd')) throw new ImportError('notUtf8');
+    recordSkippedRow(skippedRows, reason, cell);
+  }
+
+  function readUntimedRow(row: string[]): void {
+    if (SECTION_LINE.test(row[0] ?? '')) return;
+    const laterColumns = parseLaterHeader(row, timeLayout.dateColumn, valueColumns);
+    if (laterColumns) {
+      activeSeries = laterColumns.map((column) => createSeries(table, column));
+      allSeries.push(...activeSeries);
+      return;
+    }
+    const timeCells = listTimeColumns(timeLayout).map((column) => getCell(row, column));
+    const timeText = timeCells.join(' ').trim();
+    const isSetting = table.format.hasUntimedSettings && timeText === '';
+    const hasValue = activeSeries.some((series) => series.parseRowValue(row) !== 'absent');
+    if (hasValue && !isSetting && parseRowEffect(row) !== 'ignore') {
+      skipInvalidRow('invalidTime', timeText);
+    } else {
+      recordSkippedRow(skippedRows, 'notGlucose');
+    }
+  }
+
+  function readRow(row: string[]): void {
+    const time = parseRowTime(row);
+    if (!time) return readUntimedRow(row);
+    const effect = parseRowEffect(row);
+    if (effect === 'ignore') return recordSkippedRow(skippedRows, 'notGlucose');
+
+    const rowKind = effect === 'sensor' || effect === 'meter' ? effect : table.format.deviceKind;
+    let hasValue = false;
+    for (const { column, deviceKind, parseRowValue, measurements } of activeSeries) {
+      const value = parseRowValue(row);
+      if (value === 'absent') continue;
+      hasValue = true;
+      assertUnsplitValue(table, row, column);
+      if (value === 'invalid') skipInvalidRow('invalidValue', getCell(row, column));
+      else measurements.push({ time, value, deviceKind: deviceKind ?? rowKind ?? null });
+    }
+    if (hasValue) return;
+
+    const sensorSeries = activeSeries.find((series) => series.deviceKind === 'sensor');
+    if (sensorSeries && (effect === 'low' || effect === 'high')) {
+      const value = { amount: null, unit: null, flag: effect };
+      sensorSeries.measurements.push({ time, value, deviceKind: 'sensor' });
+    } else {
+      recordSkippedRow(skippedRows, 'notGlucose');
+    }
+  }
+
+  let remainingPreambleCount = table.preambleRowCount;
+  for (const { rows, endIndex } of parseChunks(table.text, table.delimiter)) {
+    rows.slice(remainingPreambleCount).forEach(readRow);
+    remainingPreambleCount = Math.max(0, remainingPreambleCount - rows.length);
+    await checkpoint(endIndex / table.text.length);
+  }
+  return { seriesList: allSeries.map((series) => series.measurements), skippedRows };
+}

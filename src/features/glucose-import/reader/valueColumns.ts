@@ -1,0 +1,96 @@
+import { MAX_GLUCOSE_MG_DL } from '@/domain/glucose';
+
+import type { ExportFormat } from './formats';
+import type { Table } from './table';
+import type { Column, DeviceKind, FileUnit } from './types';
+import { parseValue } from './valueCells';
+import {
+  findUnit,
+  GENERIC_VALUE_NAME,
+  GLUCOSE_NAME,
+  METER_NAME,
+  OTHER_QUANTITY_NAME,
+  parseUnit,
+  SENSOR_NAME,
+} from './vocabulary';
+
+function isLocatedBy(column: Column, locator: RegExp | number): boolean {
+  return typeof locator === 'number' ? column.index === locator : locator.test(column.name);
+}
+
+export function isGlucoseName(name: string): boolean {
+  return (GLUCOSE_NAME.test(name) || findUnit(name) !== null) && !OTHER_QUANTITY_NAME.test(name);
+}
+
+export function getColumnDeviceKind(column: Column, format: ExportFormat): DeviceKind | null {
+  const describedKind = format.valueColumns?.find(([locator]) => isLocatedBy(column, locator))?.[1];
+  if (describedKind) return describedKind;
+  const isSensor = SENSOR_NAME.test(column.name);
+  if (isSensor === METER_NAME.test(column.name)) return null;
+  return isSensor ? 'sensor' : 'meter';
+}
+
+/** Returns the unit in the column's name, or in a row of units below the header. */
+export function getColumnUnit(column: Column): FileUnit | null {
+  return findUnit(column.name) ?? parseUnit(column.leadingCells[0] ?? '');
+}
+
+/** Returns the nearest column that holds a unit for each row of `valueColumn`. */
+export function findUnitColumn(columns: Column[], valueColumn: Column): Column | undefined {
+  const { index } = valueColumn;
+  return [...columns.slice(index + 1), ...columns.slice(0, index).reverse()].find(
+    (column) =>
+      !OTHER_QUANTITY_NAME.test(column.name) &&
+      !/note|comment/.test(column.name) &&
+      [...new Set(column.leadingCells)].some(parseUnit),
+  );
+}
+
+const isEmpty = (column: Column): boolean => !column.leadingCells.some(Boolean);
+
+function hasAmounts(column: Column): boolean {
+  return column.leadingCells.some((cell) => {
+    const amount = cell && parseValue(cell)?.amount;
+    return typeof amount === 'number' && amount <= MAX_GLUCOSE_MG_DL;
+  });
+}
+
+/** Returns all of `columns` if they hold separate readings, one if they repeat it, or else none. */
+function selectDistinctColumns(columns: Column[], format: ExportFormat): Column[] {
+  const [firstColumn] = columns;
+  if (!firstColumn || columns.length === 1) return columns;
+
+  const hasSharedRow = firstColumn.leadingCells.some(
+    (_, rowIndex) => columns.filter((column) => column.leadingCells[rowIndex]).length > 1,
+  );
+  const namesWithoutUnit = columns.map((column) => column.name.replace(/ ?(mg|mmol).*/, ''));
+  if (hasSharedRow && new Set(namesWithoutUnit).size === 1) {
+    return new Set(columns.map(getColumnUnit)).size === columns.length ? [firstColumn] : [];
+  }
+  const areDistinct = columns.every(
+    (column) => getColumnDeviceKind(column, format) || !(hasSharedRow || isEmpty(column)),
+  );
+  return areDistinct ? columns : [];
+}
+
+/** Returns the columns that hold glucose, or none if the user has to choose. */
+export function findValueColumns({ columns, format }: Table, timeColumns: Column[]): Column[] {
+  if (format.valueColumns) {
+    return format.valueColumns.flatMap(
+      ([locator]) => columns.find((column) => isLocatedBy(column, locator)) ?? [],
+    );
+  }
+  const candidates = columns.filter((column) => !timeColumns.includes(column));
+  const glucoseColumns = candidates.filter((column) => isGlucoseName(column.name));
+  const genericColumns = candidates.filter((column) => GENERIC_VALUE_NAME.test(column.name));
+  const namedColumns = [glucoseColumns, genericColumns].find((group) => group.some(hasAmounts));
+  if (namedColumns) {
+    const numericColumns = namedColumns.filter((column) => hasAmounts(column) || isEmpty(column));
+    return selectDistinctColumns(numericColumns, format);
+  }
+  if (glucoseColumns.length > 0) {
+    return selectDistinctColumns(glucoseColumns.filter(getColumnUnit), format);
+  }
+  const numericColumns = candidates.filter(hasAmounts);
+  return numericColumns.length === 1 ? numericColumns.filter((column) => !column.label) : [];
+}
