@@ -1,19 +1,29 @@
-import type { AnalysisService } from '@/services/api/analysisService';
 import type { NetworkMonitor } from '@/services/device/types';
 import { ServiceError } from '@/services/ServiceError';
 import type { Services } from '@/services/Services';
 
 import { createFakeAnalysisService } from './fakeAnalysisService';
+import { createFakeProductService } from './fakeProductService';
+import { createFakeTranscriptionService } from './fakeTranscriptionService';
 import type { ScenarioStore } from './scenarios';
+import { withSimulatedBarcode } from './withSimulatedBarcode';
 
 /** Wraps `services` so that each call goes to the real or the fake service, as `scenarios` says then. */
 export function applyScenarios(services: Services, scenarios: ScenarioStore): Services {
   const isOffline = (): boolean => scenarios.getState().network === 'offline';
+  const isRefused = (): boolean => scenarios.getState().permissions === 'refused';
 
-  function selectAnalysisService(): AnalysisService {
+  function selectRemoteServices(): Pick<Services, 'analysis' | 'transcription' | 'products'> {
     if (isOffline()) throw new ServiceError('unreachable');
-    const { analysis } = scenarios.getState();
-    return analysis === 'real' ? services.analysis : createFakeAnalysisService(analysis);
+    const { analysis, transcription, products } = scenarios.getState();
+    return {
+      analysis: analysis === 'real' ? services.analysis : createFakeAnalysisService(analysis),
+      transcription:
+        transcription === 'real'
+          ? services.transcription
+          : createFakeTranscriptionService(transcription),
+      products: products === 'real' ? services.products : createFakeProductService(products),
+    };
   }
 
   const network: NetworkMonitor = {
@@ -32,7 +42,22 @@ export function applyScenarios(services: Services, scenarios: ScenarioStore): Se
     ...services,
     network,
     analysis: {
-      analyzeText: async (text, options) => selectAnalysisService().analyzeText(text, options),
+      analyzeText: async (...args) => selectRemoteServices().analysis.analyzeText(...args),
+      analyzeImage: async (...args) => selectRemoteServices().analysis.analyzeImage(...args),
     },
+    transcription: {
+      transcribeAudio: async (...args) =>
+        selectRemoteServices().transcription.transcribeAudio(...args),
+    },
+    products: {
+      fetchProduct: async (...args) => selectRemoteServices().products.fetchProduct(...args),
+    },
+    permissions: {
+      ...services.permissions,
+      isGranted: async (name) => !isRefused() && services.permissions.isGranted(name),
+      requestPermission: async (name) =>
+        !isRefused() && services.permissions.requestPermission(name),
+    },
+    CameraPreview: withSimulatedBarcode(services.CameraPreview, scenarios),
   };
 }

@@ -20,6 +20,7 @@ export function createFakeAnalysisService(
   async function simulateRequest({ signal }: RequestOptions): Promise<AnalysisResult> {
     switch (scenario) {
       case 'fixed reply':
+      case 'no vision model':
         return parseAnalysisResult(FIXED_REPLY);
       case 'no food':
         return parseAnalysisResult({ items: [] });
@@ -32,5 +33,11 @@ export function createFakeAnalysisService(
     }
   }
 
-  return { analyzeText: (_text, options) => simulateRequest(options) };
+  return {
+    analyzeText: (_text, options) => simulateRequest(options),
+    async analyzeImage(_uri, _note, options) {
+      if (scenario === 'no vision model') throw new ServiceError('photo_analysis_unavailable');
+      return simulateRequest(options);
+    },
+  };
 }

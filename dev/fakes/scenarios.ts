@@ -3,7 +3,19 @@ import { createStore, type StoreApi } from 'zustand';
 /** The choices in the dev panel. "real" passes each call on to the real service. */
 export const SCENARIO_OPTIONS = {
   network: ['real', 'offline'],
-  analysis: ['real', 'fixed reply', 'no food', 'timeout', 'server error', 'expired token'],
+  analysis: [
+    'real',
+    'fixed reply',
+    'no food',
+    'timeout',
+    'server error',
+    'expired token',
+    'no vision model',
+  ],
+  transcription: ['real', 'fixed reply', 'no speech', 'timeout', 'server error'],
+  products: ['real', 'fixed reply', 'drink', 'prepared', 'missing carbs', 'not found', 'timeout'],
+  barcode: ['real', 'in view'],
+  permissions: ['real', 'refused'],
 } as const;
 
 export type Scenarios = {
@@ -12,5 +24,13 @@ export type Scenarios = {
 export type ScenarioStore = StoreApi<Scenarios>;
 
 export function createScenarioStore(initialScenarios: Partial<Scenarios> = {}): ScenarioStore {
-  return createStore<Scenarios>(() => ({ network: 'real', analysis: 'real', ...initialScenarios }));
+  return createStore<Scenarios>(() => ({
+    network: 'real',
+    analysis: 'real',
+    transcription: 'real',
+    products: 'real',
+    barcode: 'real',
+    permissions: 'real',
+    ...initialScenarios,
+  }));
 }

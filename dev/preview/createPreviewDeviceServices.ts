@@ -4,6 +4,7 @@ import { sqliteFiles } from '@/services/device/sqliteFiles';
 import type { DeviceServices, KeyValueStorage } from '@/services/device/types';
 
 import { showFakeDialog } from '../fakes/DialogHost';
+import { browserCaptureServices } from './browserCaptureServices';
 import { BrowserDateTimeField } from './BrowserDateTimeField';
 import { browserDocumentService } from './browserDocumentService';
 import { createBrowserFileStorage } from './browserFileStorage';
@@ -17,6 +18,7 @@ const browserStorage: KeyValueStorage = {
 /** Replaces the native modules that a browser lacks. */
 export async function createPreviewDeviceServices(): Promise<DeviceServices> {
   return {
+    ...browserCaptureServices,
     secureStorage: browserStorage,
     preferenceStorage: browserStorage,
     databaseFiles: sqliteFiles,

@@ -4,8 +4,11 @@ import { TextInput } from 'react-native';
 
 import { showFakeDialog } from '../../dev/fakes/DialogHost';
 import { createFakeAnalysisService } from '../../dev/fakes/fakeAnalysisService';
+import { createFakeProductService } from '../../dev/fakes/fakeProductService';
+import { createFakeTranscriptionService } from '../../dev/fakes/fakeTranscriptionService';
 import { createMemoryFileStorage } from '../../dev/fakes/memoryFileStorage';
 import { createFakeAuthService } from './fakeAuthService';
+import { createFakeCaptureServices } from './fakeCaptureServices';
 import { createMemoryDatabaseFiles } from './memoryDatabaseFiles';
 
 function createMemoryStorage() {
@@ -41,6 +44,9 @@ export function createTestServices(overrides = {}) {
   return {
     auth: createFakeAuthService(),
     analysis: createFakeAnalysisService('fixed reply'),
+    transcription: createFakeTranscriptionService('fixed reply'),
+    products: createFakeProductService('fixed reply'),
+    ...createFakeCaptureServices(),
     secureStorage: createMemoryStorage(),
     preferenceStorage: createMemoryStorage(),
     databaseFiles: createMemoryDatabaseFiles(),

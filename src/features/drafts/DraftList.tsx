@@ -1,35 +1,46 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { listDrafts } from '@/db/mealRepository';
-import { ListCard, ListRow, Section } from '@/design-system';
-import { formatDayAndTime } from '@/domain/dates';
-import { getMealTitle } from '@/domain/mealTitle';
+import { ListCard, Notice, Section } from '@/design-system';
+import type { Meal } from '@/domain/meal';
+import { formatCount } from '@/domain/numbers';
 import { getDraftRoute } from '@/features/meals/draftRoute';
-import { MealTile } from '@/features/meals/MealTile';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
-import { useDiaryQuery } from '@/hooks/useDiaryQuery';
 
-import { getDraftExpiry } from './draftExpiry';
+import { DraftRow } from './DraftRow';
+import { useDrafts } from './useDrafts';
+import { useIsOnline } from './useIsOnline';
+
+/** Offers to analyze the oldest of the drafts that need the server. */
+function PendingDraftsNotice({ drafts }: { drafts: Meal[] }): ReactNode {
+  const isOnline = useIsOnline();
+  const pendingDrafts = drafts.filter((draft) => draft.pendingAnalysis ?? draft.audioUri);
+  const oldestDraft = pendingDrafts.at(-1);
+  if (!oldestDraft || isOnline === undefined) return null;
+
+  return isOnline ? (
+    <Notice
+      tone="brand"
+      icon="cloud-check-outline"
+      message={`${formatCount(pendingDrafts.length, 'draft is', 'drafts are')} ready to analyse`}
+      actions={[{ label: 'Analyse', onPress: () => router.navigate(getDraftRoute(oldestDraft)) }]}
+    />
+  ) : (
+    <Notice tone="warning" icon="cloud-off-outline" message="Analyse when back online" />
+  );
+}
 
 export function DraftList(): ReactNode {
   const now = useCurrentTime();
-  const drafts = useDiaryQuery(['drafts'], listDrafts);
-  if (!drafts?.length) return null;
+  const drafts = useDrafts(now);
+  if (drafts.length === 0) return null;
 
   return (
     <Section title="Drafts" detail="Not in the total">
+      <PendingDraftsNotice drafts={drafts} />
       <ListCard>
         {drafts.map((draft) => (
-          <ListRow
-            key={draft.id}
-            leading={<MealTile meal={draft} />}
-            title={getMealTitle(draft)}
-            titleVariant="label"
-            subtitle={`Expires: ${formatDayAndTime(getDraftExpiry(draft), now)}`}
-            hasChevron
-            onPress={() => router.navigate(getDraftRoute(draft))}
-          />
+          <DraftRow key={draft.id} draft={draft} now={now} />
         ))}
       </ListCard>
     </Section>

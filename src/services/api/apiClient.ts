@@ -1,4 +1,4 @@
-import { AxiosError, type AxiosInstance, create, isCancel } from 'axios';
+import { type AxiosError, type AxiosInstance, create, isCancel } from 'axios';
 import { z } from 'zod';
 
 import { ServiceError } from '../ServiceError';
@@ -18,9 +18,11 @@ const errorBodySchema = z.object({ code: z.string(), message: z.string() }) sati
 >;
 
 function convertToServiceError(error: AxiosError): ServiceError {
-  const { code, response } = error;
-  if (isCancel(error)) return new ServiceError('cancelled');
-  if (code === AxiosError.ETIMEDOUT) return new ServiceError('timeout');
+  const { config, response } = error;
+  if (isCancel(error)) {
+    const { reason } = config?.signal as AbortSignal;
+    return new ServiceError(reason?.name === 'TimeoutError' ? 'timeout' : 'cancelled');
+  }
   if (!response) return new ServiceError('unreachable');
   const body = errorBodySchema.safeParse(response.data);
   return body.success
@@ -28,12 +30,15 @@ function convertToServiceError(error: AxiosError): ServiceError {
     : new ServiceError('invalid_response', `HTTP ${response.status} response has no error code`);
 }
 
-/** Creates an HTTP client whose requests reject with `ServiceError`. */
+/** Creates an HTTP client whose requests reject with `ServiceError`, after `timeoutMs` at most. */
 export function createApiClient(apiUrl: string, timeoutMs = REQUEST_TIMEOUT_MS): AxiosInstance {
-  const client = create({
-    baseURL: apiUrl,
-    timeout: timeoutMs,
-    transitional: { clarifyTimeoutError: true },
+  const client = create({ baseURL: apiUrl });
+  // On iOS, axios's own `timeout` limits only the idle time, so a slow transfer would outlast it.
+  client.interceptors.request.use((config) => {
+    const signals = [AbortSignal.timeout(timeoutMs)];
+    if (config.signal) signals.push(config.signal as AbortSignal);
+    config.signal = AbortSignal.any(signals);
+    return config;
   });
   client.interceptors.response.use(undefined, (error: AxiosError) =>
     Promise.reject(convertToServiceError(error)),

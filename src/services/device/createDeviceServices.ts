@@ -5,6 +5,7 @@ import * as SecureStore from 'expo-secure-store';
 import KeyValueStore from 'expo-sqlite/kv-store';
 import { Alert, Appearance } from 'react-native';
 
+import { captureServices } from './captureServices';
 import { DateTimeField } from './DateTimeField';
 import { documentService } from './documentService';
 import { createFileStorage } from './fileStorage';
@@ -15,6 +16,7 @@ import type { DeviceServices } from './types';
 
 export function createDeviceServices(): DeviceServices {
   return {
+    ...captureServices,
     secureStorage: {
       getItem: SecureStore.getItem,
       setItem: SecureStore.setItemAsync,

@@ -2,6 +2,8 @@ import type { ComponentType } from 'react';
 
 import type { DatabaseFiles } from '@/db/connection';
 
+import type { CaptureServices } from './captureTypes';
+
 export interface KeyValueStorage {
   getItem(key: string): string | null;
   setItem(key: string, value: string): Promise<void>;
@@ -78,7 +80,7 @@ export interface DateTimeFieldProps {
 
 export type HapticEffect = 'impact' | 'selection' | 'success';
 
-export interface DeviceServices {
+export interface DeviceServices extends CaptureServices {
   secureStorage: KeyValueStorage;
   preferenceStorage: KeyValueStorage;
   databaseFiles: DatabaseFiles;

@@ -1,0 +1,85 @@
+import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+
+import { Button, Notice, TotalBar } from '@/design-system';
+import { buildMealItem } from '@/domain/mealDefaults';
+import { CameraPanel } from '@/features/camera/CameraPanel';
+import { foodFormSchema, getFoodFormErrors, getFormCarbsG } from '@/features/foods/foodForm';
+import { formatCarbs } from '@/features/foods/portionLabels';
+import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { useServices } from '@/providers/ServicesContext';
+
+import { LabelFields, type ProductFieldsProps } from './LabelFields';
+import type { ScannedProduct } from './lookUpProduct';
+import { ProductCredit } from './ProductCredit';
+import { getInitialProductForm } from './productFields';
+import { ProductPortion } from './ProductPortion';
+import { ProductSummary } from './ProductSummary';
+import { useAddProduct } from './useAddProduct';
+
+interface ProductPanelProps {
+  product: ScannedProduct;
+  /** The meal in Review that the product is added to. */
+  mealId: string | undefined;
+}
+
+/** Asks for the portion of `product`, and for whatever its record lacks. */
+export function ProductPanel({ product, mealId }: ProductPanelProps): ReactNode {
+  const { createId } = useServices();
+  const [initialFood] = useState(() => getInitialProductForm(product));
+  const [food, setFood] = useState(initialFood);
+  const [isSubmitted, setIsSubmitted] = useState(false);
+  const [showsLabelFields, setShowsLabelFields] = useState(!food.name || !food.carbsPer100G);
+  const isEdited = food.name !== initialFood.name || food.carbsPer100G !== initialFood.carbsPer100G;
+
+  const disableGuard = useDiscardGuard({
+    hasChanges: isEdited,
+    title: 'Discard what you typed?',
+    message: 'It has not been saved.',
+  });
+  const addition = useAddProduct(mealId, disableGuard);
+
+  function submitForm(): void {
+    setIsSubmitted(true);
+    const { data } = foodFormSchema.safeParse(food);
+    if (!data) return;
+    const source = isEdited ? 'user' : product.source;
+    addition.mutate(buildMealItem(createId(), { ...data, source, edited: isEdited }));
+  }
+
+  const carbsG = getFormCarbsG(food);
+  const formula = `${food.portionG} ${food.portionUnit} × ${food.carbsPer100G} ÷ 100`;
+  const fieldProps: ProductFieldsProps = {
+    product,
+    food,
+    errors: getFoodFormErrors(food, isSubmitted),
+    onChange: (changes) => setFood({ ...food, ...changes }),
+  };
+
+  return (
+    <CameraPanel
+      footer={
+        <TotalBar caption={carbsG === null ? 'This portion' : formula} total={formatCarbs(carbsG)}>
+          <Button label={mealId === undefined ? 'Review' : 'Add'} onPress={submitForm} />
+        </TotalBar>
+      }
+    >
+      <ProductSummary
+        product={product}
+        onCheckLabel={showsLabelFields ? undefined : () => setShowsLabelFields(true)}
+      />
+      {showsLabelFields && <LabelFields {...fieldProps} />}
+      {product.isPrepared && (
+        <Notice
+          tone="warning"
+          icon="scale"
+          message="This figure is for the prepared food. Measure it ready to eat, not as sold."
+        />
+      )}
+      <View>
+        <ProductPortion {...fieldProps} />
+        <ProductCredit product={product} />
+      </View>
+    </CameraPanel>
+  );
+}
