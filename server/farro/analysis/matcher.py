@@ -6,7 +6,7 @@ from dataclasses import dataclass
 
 from farro.analysis.estimates import FoodMatch
 from farro.analysis.names import FoodName, NameIndex
-from farro.analysis.vocabulary.variants import DECISIVE_TERMS, OPTIONAL_TERMS, RELATED_TERMS
+from farro.analysis.vocabulary.variants import DIET_TERMS, DRY_TERMS, OPTIONAL_TERMS, RELATED_TERMS
 from farro.catalog.models import Food
 
 DOUBTFUL_QUALITY = 0.3
@@ -27,6 +27,7 @@ _NAMED_FOOD_BONUS = 0.12
 _MIN_PARTIAL_NAME_SCORE = 0.25
 _RUNNER_UP_MARGIN = 0.35
 _MAX_RUNNER_UP_COUNT = 5
+_MIN_DRY_CARBS_PER_100_G = 42
 _NEGLIGIBLE_CARBS_PER_100_G = 3
 
 
@@ -50,7 +51,7 @@ class FoodMatcher:
         self._weights = {
             **self.index.term_rarities,
             **dict.fromkeys(OPTIONAL_TERMS, _OPTIONAL_TERM_WEIGHT),
-            **dict.fromkeys(DECISIVE_TERMS, _DECISIVE_TERM_WEIGHT),
+            **dict.fromkeys(DIET_TERMS | DRY_TERMS, _DECISIVE_TERM_WEIGHT),
         }
         self._known_terms = frozenset({*self._weights, *RELATED_TERMS})
 
@@ -150,9 +151,13 @@ class FoodMatcher:
 
 
 def _ignores_decisive_term(query: FoodQuery, food: Food, food_terms: frozenset[str]) -> bool:
-    return food.carbs_per_100_g > _NEGLIGIBLE_CARBS_PER_100_G and any(
+    """A food without carbohydrate has no diet form, and a dense one is dry already."""
+    decisive_terms = set(DIET_TERMS if food.carbs_per_100_g > _NEGLIGIBLE_CARBS_PER_100_G else ())
+    if _NEGLIGIBLE_CARBS_PER_100_G < food.carbs_per_100_g < _MIN_DRY_CARBS_PER_100_G:
+        decisive_terms |= DRY_TERMS
+    return any(
         food_terms.isdisjoint((term, *RELATED_TERMS.get(term, ())))
-        for term in DECISIVE_TERMS & query.context_terms
+        for term in decisive_terms & (query.name_terms | query.context_terms)
     )
 
 

@@ -1,23 +1,20 @@
 """Estimates a meal from its description."""
 
-from collections.abc import Iterator, Sequence
+from collections.abc import Sequence
 
 from farro.analysis.estimates import FoodEstimate, FoodMatch, MealEstimate, StatedCarbs
 from farro.analysis.matcher import FoodMatcher
 from farro.analysis.response import ResponseBuilder
 from farro.analysis.schemas import AnalysisResponse
 from farro.analysis.spelling import SpellingCorrector
-from farro.analysis.text.clauses import split_clauses
 from farro.analysis.text.dish_estimator import estimate_dish
-from farro.analysis.text.dishes import Dish, group_dishes
-from farro.analysis.text.phrases import split_phrases
+from farro.analysis.text.dishes import Dish
+from farro.analysis.text.parser import parse_dishes
 from farro.analysis.text.queries import build_query
-from farro.analysis.text.recipes import fold_recipes
-from farro.analysis.text.restatements import remove_restatements
-from farro.analysis.text.reworded_names import join_reworded_names
 from farro.analysis.text.senses import resolve_sense
-from farro.analysis.text.spans import Role, Span, label_spans
+from farro.analysis.text.spans import Role, Span
 from farro.analysis.text.stated_totals import apply_stated_total
+from farro.analysis.text.unexplained import find_unexplained_spans
 from farro.analysis.tokens import tokenize
 from farro.catalog.models import Food
 
@@ -45,7 +42,7 @@ class TextAnalyzer:
                 continue
             items.append(item)
             if isinstance(item, FoodEstimate):
-                spans = self._find_unexplained_words(dish, item.match.food)
+                spans = find_unexplained_spans(dish.phrase, item.match.food, self._matcher.index)
                 unrecognized_phrases += [_get_text(text, [span]) for span in spans]
         is_called_total = any(s.term == "total" for dish in dishes[-1:] for s in dish.phrase.spans)
         return MealEstimate(
@@ -63,26 +60,11 @@ class TextAnalyzer:
         return self._match_dish(main_dish)
 
     def _parse_dishes(self, text: str) -> list[Dish]:
-        tokens = tokenize(text, self._corrector.correct_word)
-        phrases = []
-        for clause in split_clauses(label_spans(tokens, self._matcher.index)):
-            clause.spans = list(join_reworded_names(clause.spans, self._matcher))
-            phrases += split_phrases(clause)
-        return list(fold_recipes(remove_restatements(group_dishes(phrases)), self._matcher))
+        return parse_dishes(tokenize(text, self._corrector.correct_word), self._matcher)
 
     def _match_dish(self, dish: Dish) -> FoodMatch | None:
         query = build_query(dish)
         return self._matcher.match_query(query) if query else None
-
-    def _find_unexplained_words(self, dish: Dish, food: Food) -> Iterator[Span]:
-        """Skips the catalog's own adjectives and brands when they come before the food's name."""
-        index = self._matcher.index
-        is_before_head = dish.phrase.head is not None
-        for span in dish.phrase.name:
-            is_before_head = is_before_head and span is not dish.phrase.head
-            known_terms = index.names_by_term if is_before_head else index.terms_by_food_id[food.id]
-            if span.role is Role.UNKNOWN and span.term not in known_terms:
-                yield span
 
 
 def _get_text(text: str, spans: Sequence[Span]) -> str:

@@ -78,8 +78,10 @@ def get_measure_portion(food: Food, measure: str, amount: Amount) -> Portion:
     qualified_units = [unit for unit in similar_units if unit.nouns & qualifiers]
     if qualified_units:
         candidates = qualified_units
-    elif not exact_units or is_drink:
+    elif not exact_units or is_drink or measure in measures.SHAPES:
         candidates = candidates or _filter_by_size(item_units, sizes)
+    if not exact_units and not is_drink and measure not in measures.MEASURE_VOLUMES_ML:
+        candidates = candidates or _filter_by_size(units, sizes)
     if candidates := candidates or exact_units:
         portion = _select_unit(food, candidates, amount)
         is_imprecise = measure in measures.IMPRECISE_MEASURES

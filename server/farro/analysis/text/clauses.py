@@ -5,6 +5,7 @@ from dataclasses import dataclass, field, replace
 
 from farro.analysis.text.compounds import is_first_filling
 from farro.analysis.text.spans import Role, Span
+from farro.analysis.vocabulary.compounds import JOINING_TERMS
 from farro.analysis.vocabulary.links import LIST_LINKS, MEAL_TERMS, Link
 
 
@@ -48,6 +49,8 @@ def _split_at_links(spans: Iterable[Span]) -> list[Clause]:
 
 def _is_continued_by(clause: Clause, next_clause: Clause) -> bool:
     """Tells whether a link only interrupts the words before a food: "a cup of hot, sweet tea"."""
+    if clause.spans[-1].term in JOINING_TERMS and next_clause.link is Link.COMMA:
+        return next_clause.has_noun and not next_clause.spans[0].starts_phrase
     if clause.has_noun or clause.link is Link.WITHOUT:
         return False
     last, first = clause.spans[-1], next_clause.spans[0]

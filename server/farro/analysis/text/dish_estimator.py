@@ -9,10 +9,12 @@ from farro.analysis.portions import estimate_portion, get_stated_weight, is_poss
 from farro.analysis.text.amount_reader import read_amount
 from farro.analysis.text.dishes import Dish
 from farro.analysis.text.omissions import apply_omissions
-from farro.analysis.vocabulary.categories import MAX_ADDITION_WEIGHTS_G
+from farro.analysis.vocabulary.categories import MAX_ADDITION_WEIGHTS_G, TOPPINGS
+from farro.analysis.vocabulary.links import Link
 from farro.catalog.models import Food
 
 _UNNAMED_CARBS_NAME = "Carbohydrate"
+_MAX_TOPPING_SHARE = 0.5
 _MAX_STATED_CARBS_G = 1000
 _UNKNOWN_FOOD_PORTION_G = 100
 
@@ -28,11 +30,21 @@ def estimate_dish(
     portion = estimate_portion(match.food, amount) if match else None
     if match is None or portion is None:
         return None
-    host_food = dish.host.phrase.food if dish.host else None
-    if host_food and portion.basis is PortionBasis.ASSUMED:
-        limit_g = MAX_ADDITION_WEIGHTS_G.get((host_food.category, match.food.category), math.inf)
+    if dish.host and dish.phrase.link is not Link.ON and portion.basis is PortionBasis.ASSUMED:
+        limit_g = _get_addition_limit(match.food, dish.host)
         portion = replace(portion, weight_g=min(portion.weight_g, limit_g))
     return apply_omissions(FoodEstimate(match, portion), dish)
+
+
+def _get_addition_limit(food: Food, host: Dish) -> float:
+    """The milk in "tea with milk" is not a glass of milk."""
+    if host.food is None:
+        return math.inf
+    if limit_g := MAX_ADDITION_WEIGHTS_G.get((host.food.category, food.category)):
+        return limit_g
+    is_topping = food.category in TOPPINGS
+    host_portion = estimate_portion(host.food, read_amount(host.phrase)) if is_topping else None
+    return host_portion.weight_g * _MAX_TOPPING_SHARE if host_portion else math.inf
 
 
 def _estimate_stated_carbs(name: str, food: Food | None, amount: Amount) -> StatedCarbs | None:

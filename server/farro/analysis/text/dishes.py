@@ -4,9 +4,11 @@ from collections.abc import Iterable
 from dataclasses import dataclass, field
 
 from farro.analysis.text.ingredients import is_ingredient
+from farro.analysis.text.negation import is_omitted, modifies_next_food
 from farro.analysis.text.phrases import Phrase
 from farro.analysis.text.quantities import Dimension
 from farro.analysis.text.spans import Role
+from farro.analysis.vocabulary.compounds import DESCRIPTIVE_HEADS
 from farro.analysis.vocabulary.links import LIST_LINKS, MEAL_TERMS, Link
 from farro.catalog.models import Food
 
@@ -36,7 +38,8 @@ def group_dishes(phrases: Iterable[Phrase]) -> list[Dish]:
     omission: Phrase | None = None
     link = Link.SEPARATE
     for phrase in phrases:
-        omission = phrase if _is_omitted(phrase, omission) else None
+        prefix = [omission] if omission and modifies_next_food(omission, phrase) else []
+        omission = phrase if is_omitted(phrase, omission) else None
         if omission:
             if host:
                 host.omissions.append(phrase)
@@ -52,26 +55,18 @@ def group_dishes(phrases: Iterable[Phrase]) -> list[Dish]:
         if host and host.food and is_addition and is_ingredient(phrase, link, host.food):
             host.details.append(phrase)
         elif phrase.name or _has_food_quantity(phrase):
-            dishes.append(Dish(phrase, host if is_addition else None))
+            dishes.append(Dish(phrase, host if is_addition else None, omissions=prefix))
             host = host if host and is_addition else dishes[-1]
             # Once one ingredient is measured, the rest of the list is itemized too.
             link = Link.WITH if link is Link.CONTAINS and phrase.has_quantity else link
     return dishes
 
 
-def _is_omitted(phrase: Phrase, previous_omission: Phrase | None) -> bool:
-    """ "Without" also covers a list of vegetables, but not the fries of "no bun and fries"."""
-    if phrase.link is Link.WITHOUT:
-        return True
-    if previous_omission is None or phrase.link not in LIST_LINKS or phrase.has_amount:
-        return False
-    foods = (previous_omission.food, phrase.food)
-    return all(food and food.category == "vegetables" for food in foods)
-
-
 def _attach_remark(dish: Dish, phrase: Phrase) -> bool:
     """Adds `phrase` to `dish` if it has no food of its own: "weighing 36 g", "from Subway"."""
-    is_flavor = any(span.term == "flavored" for span in phrase.trailing[:1])
+    is_flavor = not phrase.has_amount and any(
+        span.term in DESCRIPTIVE_HEADS for span in phrase.trailing[:1]
+    )
     if phrase.name and not is_flavor and (phrase.food or phrase.link is not Link.ORIGIN):
         return False
     is_bare_amount = all(span.is_amount or span.role is Role.SIZE for span in phrase.spans)

@@ -10,6 +10,7 @@ from farro.analysis.vocabulary.links import LIST_LINKS, Link
 from farro.catalog.models import Food
 
 _MAX_FILLING_CARBS_G = 7
+_MIN_FLOUR_CARBS_PER_100_G = 55
 _MIN_RECIPE_CARBS_PER_100_G = 5
 
 
@@ -42,7 +43,11 @@ def _may_be_side_dish(food: Food, host: Food) -> bool:
 def _can_contain(host: Food, food: Food, *, is_first: bool) -> bool:
     """The figure for plain coffee cannot include the milk that it was "made with"."""
     if host.category not in categories.RECIPES:
-        return False
+        return (
+            host.category in ("bread", "grains")
+            and food.carbs_per_100_g > _MIN_FLOUR_CARBS_PER_100_G
+            and food.category == "grains"
+        )
     if host.category in categories.DRINKS and host.carbs_per_100_g < _MIN_RECIPE_CARBS_PER_100_G:
         return False
     if is_first:

@@ -8,7 +8,12 @@ from farro.analysis.text.clauses import Clause
 from farro.analysis.text.compounds import is_compound
 from farro.analysis.text.quantities import Dimension
 from farro.analysis.text.spans import Role, Span
-from farro.analysis.vocabulary.categories import INGREDIENTS_BY_CATEGORY
+from farro.analysis.vocabulary.categories import (
+    DRINKS,
+    FLAVORS,
+    INGREDIENTS_BY_CATEGORY,
+    MAINS_AND_SIDES,
+)
 from farro.analysis.vocabulary.links import MEAL_TERMS, Link
 from farro.catalog.models import Food
 
@@ -27,6 +32,8 @@ class Phrase:
     name: list[Span] = field(default_factory=list)
     """From the first noun to the last. Empty when the clause has no noun."""
     trailing: list[Span] = field(default_factory=list)
+    is_name_uncertain: bool = False
+    """Whether the nouns of `name` may be a list that lacks its commas."""
 
     @property
     def spans(self) -> list[Span]:
@@ -38,6 +45,9 @@ class Phrase:
         head = None
         ingredients: Collection[str] = ()
         for span in self.name:
+            # In "corn cooked with butter or oil", the oil replaces only the butter.
+            if head and span.is_coordinated and len(span.tokens) == 1 < len(head.tokens):
+                continue
             if span.role is Role.FOOD and span.food and span.food.category not in ingredients:
                 head, ingredients = span, INGREDIENTS_BY_CATEGORY.get(span.food.category, ())
         return head
@@ -63,8 +73,9 @@ class Phrase:
         return any(span.has_dimension(*_WEIGHT_DIMENSIONS) for span in self.spans)
 
 
-def split_phrases(clause: Clause) -> list[Phrase]:
-    phrases = list(_group_compounds(clause))
+def split_phrases(clause: Clause, *, is_prose: bool) -> list[Phrase]:
+    """In prose, lists have commas, so nouns that share one article or amount are one food."""
+    phrases = list(_group_compounds(clause, is_prose=is_prose))
     if not phrases:
         return [Phrase(clause.link, leading=clause.spans)]
     phrases[0].leading = _drop_preamble(phrases[0].leading)
@@ -76,7 +87,7 @@ def split_phrases(clause: Clause) -> list[Phrase]:
     return phrases
 
 
-def _group_compounds(clause: Clause) -> Iterator[Phrase]:
+def _group_compounds(clause: Clause, *, is_prose: bool) -> Iterator[Phrase]:
     phrase: Phrase | None = None
     gap: list[Span] = []
     for span in clause.spans:
@@ -85,8 +96,11 @@ def _group_compounds(clause: Clause) -> Iterator[Phrase]:
             continue
         if phrase is None:
             phrase = Phrase(clause.link, gap, [span])
-        elif is_compound(phrase.head or phrase.name[-1], gap, span):
+        elif _continues_name(phrase, gap, span):
             phrase.name += [*gap, span]
+        elif is_prose and _is_one_noun_phrase(phrase, gap, span):
+            phrase.name += [*gap, span]
+            phrase.is_name_uncertain = True
         else:
             yield phrase
             phrase = Phrase(Link.COMMA, gap, [span])
@@ -94,6 +108,28 @@ def _group_compounds(clause: Clause) -> Iterator[Phrase]:
     if phrase:
         phrase.trailing = gap
         yield phrase
+
+
+def _continues_name(phrase: Phrase, gap: Sequence[Span], noun: Span) -> bool:
+    # "No sugar lemonade" rules out the sugar and not the lemonade.
+    if phrase.link is Link.WITHOUT and phrase.name[-1].term == "sugar":
+        return False
+    return is_compound(phrase.head or phrase.name[-1], gap, noun)
+
+
+def _is_one_noun_phrase(phrase: Phrase, gap: Sequence[Span], noun: Span) -> bool:
+    if phrase.food and noun.food and _is_side_of(noun.food, phrase.food):
+        return False
+    is_interrupted = len(gap) > 1 or any(span.starts_phrase for span in gap)
+    return (phrase.has_amount or phrase.has_article) and not is_interrupted
+
+
+def _is_side_of(food: Food, main: Food) -> bool:
+    """Tells whether two foods are a list even without a comma: "a burger fries and a cola"."""
+    is_drink = food.category in DRINKS and main.category not in DRINKS | FLAVORS
+    return is_drink or (
+        {main.category, food.category} <= MAINS_AND_SIDES and main.category != food.category
+    )
 
 
 def _drop_preamble(spans: list[Span]) -> list[Span]:

@@ -106,6 +106,8 @@ def _is_named_in(part: Dish, name: FoodName, dish: Dish) -> bool:
 
 def _is_recipe_for(dish: Dish, name: FoodName, link: Link) -> bool:
     head, category = dish.phrase.head, name.food.category
+    if name.food is dish.food and name.has_link:
+        return True
     if head is None or head.food is None or head.head_term not in name.terms:
         return False
     is_same_category = category == head.food.category

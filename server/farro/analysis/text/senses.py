@@ -16,7 +16,7 @@ from farro.analysis.vocabulary.senses import (
 from farro.catalog.models import Food
 
 _AMBIGUOUS_QUALITY = 0.55
-_MAX_DRY_PORTION_G = 100
+_MAX_DRY_PORTION_G = 90
 
 
 def resolve_sense(

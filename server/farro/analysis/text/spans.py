@@ -77,7 +77,7 @@ def label_spans(tokens: Sequence[Token], names: NameIndex) -> Iterator[Span]:
     while index < len(tokens):
         if index in mentions:
             end_index, food = mentions[index]
-            is_ordinary = end_index == index + 1 and tokens[index].word in ORDINARY_WORDS
+            is_ordinary = end_index == index + 1 and _is_listed_as_ordinary(tokens[index])
             span = Span(Role.WORD if is_ordinary else Role.FOOD, tokens[index:end_index], food)
         elif quantity := reader.read_quantity(index):
             if quantity.dimension is Dimension.UNRELATED:
@@ -90,6 +90,10 @@ def label_spans(tokens: Sequence[Token], names: NameIndex) -> Iterator[Span]:
         index += len(span.tokens)
 
 
+def _is_listed_as_ordinary(token: Token) -> bool:
+    return token.word in ORDINARY_WORDS or (token.term in ORDINARY_WORDS and not token.is_plural)
+
+
 def _get_role(token: Token) -> Role:
     if token.link:
         return Role.LINK
@@ -100,5 +104,5 @@ def _get_role(token: Token) -> Role:
     if token.term in SIZE_FACTORS:
         return Role.SIZE
     is_unit = token.term in GRAMS_PER_UNIT or token.term in MILLILITERS_PER_UNIT
-    is_ordinary = is_unit or token.term in ORDINARY_WORDS or is_ordinary_word(token.word)
+    is_ordinary = is_unit or _is_listed_as_ordinary(token) or is_ordinary_word(token.word)
     return Role.WORD if is_ordinary else Role.UNKNOWN

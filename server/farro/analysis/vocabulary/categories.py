@@ -18,6 +18,8 @@ MIXED_DISHES = frozenset({
 
 SAVORY_DISHES = ENCASED_DISHES | MIXED_DISHES | {"pizza", "soups"}
 
+MAINS_AND_SIDES = SAVORY_DISHES | {"grains", "potatoes", "pulses"}
+
 TOPPED_FOODS = frozenset({"cereals", "milk", "pancakes", "yogurt"})
 """What follows "with" was added at the table: yogurt with strawberries is not strawberry yogurt."""
 
@@ -64,3 +66,6 @@ MAX_ADDITION_WEIGHTS_G = {
     ("yogurt", "cereals"): 30.0,
 }
 """By the categories of a dish and of a food added to it without an amount."""
+
+TOPPINGS = frozenset({"cereals", "confectionery", "nuts", "spreads", "sugars"})
+"""Without an amount, these weigh at most a share of the dish that they were added to."""

@@ -83,3 +83,8 @@ JOINING_TERMS = _stem_words("based coated covered dipped filled flavored stuffed
 CASING_HEADS = _stem_words("bun roll shell tortilla wrap")
 
 BAKED_IN_HEADS = _stem_words("caramel cereal cinnamon creme fruit icing oats raisins")
+
+DESCRIPTIVE_HEADS = _stem_words(
+    "center centre coated craving crust filling fix flavored goodness taste texture twist variety"
+)
+"""A food before one of these describes another food: "with a vanilla filling"."""

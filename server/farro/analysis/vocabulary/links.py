@@ -83,3 +83,9 @@ MEAL_TERMS = frozenset({
 
 REPETITION_TERMS = frozenset({"again", "another", "extra", "later", "more", "second"})
 """These mark a second helping of a food that was already named."""
+
+HEDGE_TERMS = frozenset({
+    "about", "all", "finish", "just", "know", "many", "maybe", "much", "only", "quite", "really",
+    "sure", "think", "too", "very", "wait",
+})  # fmt: skip
+"""One of these cancels a negation: "not much rice"."""

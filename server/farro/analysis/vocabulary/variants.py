@@ -15,14 +15,19 @@ RELATED_TERMS = {
     "wholewheat": ("wholegrain",),
     "frosted": ("icing", "iced"),
     "icing": ("iced", "frosted"),
+    "caffeine": ("caffeinated",),
+    "powder": ("powdered",),
+    "powdered": ("powder",),
+    "breaded": ("coated",),
     "cheesy": ("cheese",),
     "fruity": ("fruit",),
     "meaty": ("meat",),
 }
 """A term in the input also matches these terms of a name, less strongly."""
 
-DECISIVE_TERMS = frozenset({"diet", "lowcarb", "lowsugar", "unsweetened", "dry", "uncooked"})
-"""Each can double or erase a figure, so a match that ignores one is doubtful."""
+DIET_TERMS = frozenset({"diet", "lowcarb", "lowsugar", "unsweetened"})
+DRY_TERMS = frozenset({"dried", "dry", "uncooked"})
+"""Each diet or dry term can double or erase a figure, so a match that ignores one is doubtful."""
 
 OPTIONAL_TERMS = frozenset({
     "plain", "cooked", "fresh", "regular", "flavored", "style", "type", "added", "based",
