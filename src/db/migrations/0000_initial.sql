@@ -100,6 +100,7 @@ CREATE TABLE `user_profile` (
 	`glucose_unit` text NOT NULL,
 	`is_glucose_unit_confirmed` integer DEFAULT false NOT NULL,
 	`subtracts_fiber` integer NOT NULL,
+	`is_fiber_setting_confirmed` integer DEFAULT false NOT NULL,
 	`import_time_zone` text,
 	`last_exported_at` text,
 	`disclaimer_accepted_at` text NOT NULL,

@@ -9,6 +9,7 @@ export const userProfile = sqliteTable('user_profile', {
   glucoseUnit: text({ enum: GLUCOSE_UNITS }).notNull(),
   isGlucoseUnitConfirmed: integer({ mode: 'boolean' }).notNull().default(false),
   subtractsFiber: integer({ mode: 'boolean' }).notNull(),
+  isFiberSettingConfirmed: integer({ mode: 'boolean' }).notNull().default(false),
   /** The IANA zone for imported times that have none. */
   importTimeZone: text(),
   lastExportedAt: text(),
