@@ -1,12 +1,17 @@
-import { and, gte, lt } from 'drizzle-orm';
+import { and, asc, desc, eq, gte, lt, ne, type SQL } from 'drizzle-orm';
 
 import type { TimeRange } from '@/domain/dates';
-import type { GlucoseSample } from '@/domain/glucose';
+import type { GlucoseReading, GlucoseSample, GlucoseUnit } from '@/domain/glucose';
 
 import type { Database } from './database';
 import { glucoseReadings } from './schema/glucose';
+import { userProfile } from './schema/profile';
 
-const { takenAt, valueMgDl, deviceKind, sensorLimitFlag } = glucoseReadings;
+const { id, takenAt, valueMgDl, deviceKind, sensorLimitFlag } = glucoseReadings;
+
+function buildRangeCondition(range: TimeRange): SQL | undefined {
+  return and(gte(takenAt, range.start.toISOString()), lt(takenAt, range.end.toISOString()));
+}
 
 /** Returns the samples taken in `range`, oldest first. */
 export function listSamples(database: Database, range: TimeRange): Promise<GlucoseSample[]> {
@@ -14,7 +19,75 @@ export function listSamples(database: Database, range: TimeRange): Promise<Gluco
     orm
       .select({ takenAt, valueMgDl, deviceKind, sensorLimitFlag })
       .from(glucoseReadings)
-      .where(and(gte(takenAt, range.start.toISOString()), lt(takenAt, range.end.toISOString())))
+      .where(buildRangeCondition(range))
       .orderBy(takenAt),
   );
+}
+
+/** Returns the readings taken in `range`, oldest first. */
+export function listReadings(database: Database, range: TimeRange): Promise<GlucoseReading[]> {
+  return database.read((orm) =>
+    orm.select().from(glucoseReadings).where(buildRangeCondition(range)).orderBy(takenAt),
+  );
+}
+
+async function findFirstReading(
+  database: Database,
+  condition: SQL,
+  order = asc(takenAt),
+): Promise<GlucoseReading | null> {
+  const [reading] = await database.read((orm) =>
+    orm.select().from(glucoseReadings).where(condition).orderBy(order).limit(1),
+  );
+  return reading ?? null;
+}
+
+export function findReading(database: Database, readingId: string): Promise<GlucoseReading | null> {
+  return findFirstReading(database, eq(id, readingId));
+}
+
+export function findLastReadingBefore(
+  database: Database,
+  time: Date,
+): Promise<GlucoseReading | null> {
+  return findFirstReading(database, lt(takenAt, time.toISOString()), desc(takenAt));
+}
+
+export function findFirstReadingFrom(
+  database: Database,
+  time: Date,
+): Promise<GlucoseReading | null> {
+  return findFirstReading(database, gte(takenAt, time.toISOString()));
+}
+
+/**
+ * Inserts `reading` or replaces the one that has its id, unless another has the same time and
+ * value. `entryUnit` becomes the display unit if the user has not confirmed one yet.
+ */
+export function storeReading(
+  database: Database,
+  reading: GlucoseReading,
+  entryUnit: GlucoseUnit,
+): Promise<'stored' | 'duplicate'> {
+  return database.write(async (orm) => {
+    const duplicateCount = await orm.$count(
+      glucoseReadings,
+      and(eq(takenAt, reading.takenAt), eq(valueMgDl, reading.valueMgDl), ne(id, reading.id)),
+    );
+    if (duplicateCount > 0) return 'duplicate';
+
+    await orm
+      .insert(glucoseReadings)
+      .values(reading)
+      .onConflictDoUpdate({ target: id, set: reading });
+    await orm
+      .update(userProfile)
+      .set({ glucoseUnit: entryUnit, isGlucoseUnitConfirmed: true })
+      .where(eq(userProfile.isGlucoseUnitConfirmed, false));
+    return 'stored';
+  });
+}
+
+export async function deleteReading(database: Database, readingId: string): Promise<void> {
+  await database.write((orm) => orm.delete(glucoseReadings).where(eq(id, readingId)));
 }

@@ -48,8 +48,8 @@ function weightSensorSamples(
   let weight = DEFAULT_SENSOR_INTERVAL_MS;
   return sensorSamples.map((sample, index) => {
     const intervalMs = (timesMs[index + 1] ?? Infinity) - (timesMs[index] ?? 0);
-    const isContinuous = intervalMs > 0 && intervalMs <= MAX_SENSOR_INTERVAL_MS;
-    if (isContinuous) weight = intervalMs;
+    const isContinuous = intervalMs <= MAX_SENSOR_INTERVAL_MS;
+    if (isContinuous && intervalMs > 0) weight = intervalMs;
     return { sample, weight: Math.min(weight, intervalMs), isContinuous };
   });
 }

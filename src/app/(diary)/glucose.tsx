@@ -1,0 +1,1 @@
+export { GlucoseScreen as default } from '@/features/glucose/day/GlucoseScreen';

@@ -1,0 +1,33 @@
+import { minutesInDay, minutesInHour } from 'date-fns/constants';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
+
+import { formatLongDay } from './dates';
+import { formatCount } from './numbers';
+
+const hourFormat = new Intl.DateTimeFormat(undefined, { hour: 'numeric' });
+const weekdayFormat = new Intl.DateTimeFormat(undefined, { weekday: 'short' });
+const fullDateFormat = new Intl.DateTimeFormat(undefined, { dateStyle: 'full' });
+
+/** "18" or "6 PM" */
+export function formatHour(date: Date): string {
+  return hourFormat.format(date);
+}
+
+/** "Fri" */
+export function formatWeekday(date: Date): string {
+  return weekdayFormat.format(date);
+}
+
+/** "Friday 8 January", with the year if it differs from that of `now`. */
+export function formatDayHeading(day: Date, now: Date): string {
+  return day.getFullYear() === now.getFullYear() ? formatLongDay(day) : fullDateFormat.format(day);
+}
+
+/** "just now", "5 min ago", "3 h ago" or "2 days ago" */
+export function formatAge(time: Date | string, now: Date): string {
+  const minuteCount = differenceInMinutes(now, time);
+  if (minuteCount < 1) return 'just now';
+  if (minuteCount < 2 * minutesInHour) return `${minuteCount} min ago`;
+  if (minuteCount < minutesInDay) return `${Math.floor(minuteCount / minutesInHour)} h ago`;
+  return `${formatCount(Math.floor(minuteCount / minutesInDay), 'day')} ago`;
+}

@@ -1,0 +1,36 @@
+import type { ReactNode } from 'react';
+
+import { spacing, StatusMessage, Text } from '@/design-system';
+import { formatCount } from '@/domain/numbers';
+
+import { MealsByDayList } from './MealsByDayList';
+import { useMealPages } from './useMealPages';
+
+/** The matching meals of the whole diary. Days have no totals, as only some of their meals show. */
+export function SearchResults({ searchText, now }: { searchText: string; now: Date }): ReactNode {
+  const pages = useMealPages({ searchText });
+  return (
+    <MealsByDayList
+      pages={pages}
+      now={now}
+      header={
+        <Text
+          aria-live="polite"
+          variant="bodySmall"
+          color="textSecondary"
+          style={{ paddingHorizontal: spacing.xs }}
+        >
+          {pages.totalCount ? `${formatCount(pages.totalCount, 'meal')} in your whole diary` : ''}
+        </Text>
+      }
+      emptyState={
+        <StatusMessage
+          icon="magnify"
+          tone="neutral"
+          title="No meals found"
+          message={`Nothing in your diary matches “${searchText}”. Try a shorter name.`}
+        />
+      }
+    />
+  );
+}
