@@ -5,6 +5,7 @@ from collections.abc import Sequence
 from farro.analysis.estimates import FoodEstimate
 from farro.analysis.names import get_head_term
 from farro.analysis.tokens import Token, tokenize
+from farro.analysis.vocabulary.links import Link
 from farro.catalog.models import Food
 
 
@@ -18,6 +19,8 @@ def find_counterparts(food: Food, detected: Sequence[FoodEstimate]) -> list[Food
 
 def is_generic_name(note: Sequence[Token], noted: Food, detected: Food) -> bool:
     """Tells whether `note` selects `noted` only by a plain word that also fits `detected`."""
+    if any(token.link is Link.WITHOUT for token in note):
+        return False
     terms = get_name_terms(noted).intersection(token.term for token in note)
     plain_words = {name[0].term for name in _tokenize_names(noted) if len(name) == 1}
     fits_detected = noted != detected and terms <= get_name_terms(detected)

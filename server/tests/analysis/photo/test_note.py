@@ -41,6 +41,13 @@ def test_detected_variant_is_kept_unless_the_note_contradicts_it(estimator, note
     assert get_portions(response) == expected
 
 
+@pytest.mark.parametrize("note", ["no bun", "burger without the bun"])
+def test_omitted_bun_is_subtracted_from_a_detected_burger(estimator, note):
+    [item] = estimator.estimate_meal(create_detections({"hamburger": 200}), note).items
+
+    assert item.carbs_per_100_g < 5
+
+
 def test_stated_carbs_replace_that_food(estimator):
     rice, cola = estimator.estimate_meal(RICE_AND_COLA, "rice 30 g carbs").items
 
