@@ -24,21 +24,31 @@ const DRAG_THRESHOLD = 8;
 export function ChartCursor({ children }: { children: (x: number) => ReactNode }): ReactNode {
   const [touch, setTouch] = useState<{ x: number; isReleased: boolean } | null>(null);
   const moveCursor = ({ x }: { x: number }): void => setTouch({ x, isReleased: false });
-  const config = {
-    disableReanimated: true,
+  const releaseCursor = (): void =>
+    setTouch((current) => current && { x: current.x, isReleased: true });
+
+  // The worklets Babel plugin rejects a spread in a gesture's configuration.
+  const tap = useTapGesture({
+    runOnJS: true,
+    testID: 'chart-tap',
+    maxDistance: DRAG_THRESHOLD,
     onActivate: moveCursor,
-    onDeactivate: () => setTouch((current) => current && { ...current, isReleased: true }),
-  };
-  const gesture = useSimultaneousGestures(
-    useTapGesture({ ...config, maxDistance: DRAG_THRESHOLD, testID: 'chart-tap' }),
-    useLongPressGesture({ ...config, minDuration: LONG_PRESS_DURATION_MS }),
-    usePanGesture({
-      ...config,
-      activeOffsetX: [-DRAG_THRESHOLD, DRAG_THRESHOLD],
-      failOffsetY: [-DRAG_THRESHOLD, DRAG_THRESHOLD],
-      onUpdate: moveCursor,
-    }),
-  );
+    onDeactivate: releaseCursor,
+  });
+  const longPress = useLongPressGesture({
+    runOnJS: true,
+    minDuration: LONG_PRESS_DURATION_MS,
+    onActivate: moveCursor,
+    onDeactivate: releaseCursor,
+  });
+  const pan = usePanGesture({
+    runOnJS: true,
+    activeOffsetX: [-DRAG_THRESHOLD, DRAG_THRESHOLD],
+    failOffsetY: [-DRAG_THRESHOLD, DRAG_THRESHOLD],
+    onUpdate: moveCursor,
+    onDeactivate: releaseCursor,
+  });
+  const gesture = useSimultaneousGestures(tap, longPress, pan);
 
   useEffect(() => {
     if (!touch?.isReleased) return;
