@@ -70,6 +70,11 @@ async def sign_in(
     return response
 
 
+@router.get("/session", status_code=HTTPStatus.NO_CONTENT, responses=describe_errors(*TOKEN_ERRORS))
+async def verify_session(_caller: CallerDependency) -> None:
+    """Checks the token and changes nothing. Tells a client whether a deletion took effect."""
+
+
 @router.post(
     "/signout", status_code=HTTPStatus.NO_CONTENT, responses=describe_errors(*TOKEN_ERRORS)
 )
