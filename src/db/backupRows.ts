@@ -1,0 +1,128 @@
+import { eq, getTableColumns, gt, inArray, isNull, lt, sql } from 'drizzle-orm';
+
+import type { Meal } from '@/domain/meal';
+
+import type { SqlValue } from './connection';
+import type { Orm } from './database';
+import { insertMeal, selectMeals } from './mealRows';
+import type { UserProfile } from './profileRepository';
+import { glucoseReadings, importBatches } from './schema/glucose';
+import { meals } from './schema/meals';
+import { userProducts } from './schema/products';
+import { userProfile } from './schema/profile';
+
+const { userId, ...readingColumns } = getTableColumns(glucoseReadings);
+const {
+  glucoseUnit,
+  isGlucoseUnitConfirmed,
+  subtractsFiber,
+  isFiberSettingConfirmed,
+  importTimeZone,
+} = userProfile;
+const settingColumns = {
+  glucoseUnit,
+  isGlucoseUnitConfirmed,
+  subtractsFiber,
+  isFiberSettingConfirmed,
+  importTimeZone,
+};
+
+/** The parts of a diary that are small enough to be read at once. */
+export interface UnpagedRecords {
+  settings: Pick<UserProfile, keyof typeof settingColumns>;
+  importBatches: (typeof importBatches.$inferSelect)[];
+  products: (typeof userProducts.$inferSelect)[];
+}
+
+export interface ReadingPage {
+  columns: string[];
+  rows: SqlValue[][];
+}
+
+export async function selectUnpagedRecords(orm: Orm): Promise<UnpagedRecords> {
+  const settings = await orm.select(settingColumns).from(userProfile).get();
+  if (!settings) throw new Error('Table user_profile has no row');
+  return {
+    settings,
+    importBatches: await orm.select().from(importBatches),
+    products: await orm.select().from(userProducts),
+  };
+}
+
+export async function selectMealIds(orm: Orm): Promise<string[]> {
+  const rows = await orm.select({ id: meals.id }).from(meals).orderBy(meals.eatenAt);
+  return rows.map((row) => row.id);
+}
+
+export function selectMealsById(orm: Orm, mealIds: string[]): Promise<Meal[]> {
+  return selectMeals(orm, inArray(meals.id, mealIds));
+}
+
+/** Passes every reading to `handlePage`, as raw rows because mapping them to objects is slow. */
+export async function forEachReadingPage(
+  orm: Orm,
+  pageSize: number,
+  handlePage: (page: ReadingPage) => Promise<void>,
+): Promise<void> {
+  const rowId = sql<number>`rowid`;
+  let lastRowId = 0;
+  for (;;) {
+    const rows = (await orm
+      .select({ ...readingColumns, rowId })
+      .from(glucoseReadings)
+      .where(gt(rowId, lastRowId))
+      .orderBy(rowId)
+      .limit(pageSize)
+      .values()) as SqlValue[][];
+    if (rows.length === 0) return;
+    for (const row of rows) lastRowId = Number(row.pop());
+    await handlePage({ columns: Object.keys(readingColumns), rows });
+  }
+}
+
+/** Applies each of `settings` that the user has not chosen in this diary. */
+async function mergeSettings(orm: Orm, settings: UnpagedRecords['settings']): Promise<void> {
+  await orm
+    .update(userProfile)
+    .set({
+      glucoseUnit: settings.glucoseUnit,
+      isGlucoseUnitConfirmed: settings.isGlucoseUnitConfirmed,
+    })
+    .where(eq(isGlucoseUnitConfirmed, false));
+  await orm
+    .update(userProfile)
+    .set({
+      subtractsFiber: settings.subtractsFiber,
+      isFiberSettingConfirmed: settings.isFiberSettingConfirmed,
+    })
+    .where(eq(isFiberSettingConfirmed, false));
+  await orm
+    .update(userProfile)
+    .set({ importTimeZone: settings.importTimeZone })
+    .where(isNull(importTimeZone));
+}
+
+/** Adds `records`. A stored product is replaced only by a newer one. */
+export async function mergeUnpagedRecords(orm: Orm, records: UnpagedRecords): Promise<void> {
+  await mergeSettings(orm, records.settings);
+  for (const batch of records.importBatches) {
+    await orm.insert(importBatches).values(batch).onConflictDoNothing();
+  }
+  for (const product of records.products) {
+    await orm
+      .insert(userProducts)
+      .values(product)
+      .onConflictDoUpdate({
+        target: userProducts.barcode,
+        set: product,
+        setWhere: lt(userProducts.updatedAt, product.updatedAt),
+      });
+  }
+}
+
+/** Inserts `newMeals`, replacing the stored meals that have their ids. */
+export async function upsertMeals(orm: Orm, newMeals: Meal[]): Promise<void> {
+  const mealIds = newMeals.map((meal) => meal.id);
+  await orm.delete(meals).where(inArray(meals.id, mealIds));
+  for (const meal of newMeals) await insertMeal(orm, meal);
+}

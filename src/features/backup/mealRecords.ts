@@ -1,0 +1,43 @@
+import type { Meal } from '@/domain/meal';
+import { getAccountDirectory } from '@/providers/diary';
+
+import type { MealRecord } from './archiveFormat';
+
+export function getMediaDirectory(userId: string): string {
+  return `${getAccountDirectory(userId)}/media`;
+}
+
+export function getMealFilePaths(meal: Meal): string[] {
+  return [meal.photoUri, meal.audioUri].filter((path) => path !== null);
+}
+
+function getExtension(path: string): string {
+  return path.slice(path.lastIndexOf('.') + 1);
+}
+
+/** Returns the archive entry that holds the file at `path`, which belongs to `meal`. */
+export function getMediaEntryName(meal: Meal, path: string): string {
+  return `media/${meal.id}.${getExtension(path)}`;
+}
+
+/** Removes everything that names the account. */
+export function convertToMealRecord({ userId, photoUri, audioUri, ...fields }: Meal): MealRecord {
+  return {
+    ...fields,
+    photoExtension: photoUri && getExtension(photoUri),
+    audioExtension: audioUri && getExtension(audioUri),
+  };
+}
+
+export function convertToMeal(
+  { photoExtension, audioExtension, ...fields }: MealRecord,
+  userId: string,
+): Meal {
+  const pathStem = `${getMediaDirectory(userId)}/${fields.id}`;
+  return {
+    ...fields,
+    userId,
+    photoUri: photoExtension && `${pathStem}.${photoExtension}`,
+    audioUri: audioExtension && `${pathStem}.${audioExtension}`,
+  };
+}

@@ -1,0 +1,103 @@
+import { mergeUnpagedRecords, selectMealsById, upsertMeals } from '@/db/backupRows';
+import type { Orm } from '@/db/database';
+import type { DiaryCounts } from '@/db/diaryRepository';
+import { insertReadings } from '@/db/readingRows';
+import type { Meal } from '@/domain/meal';
+import { deleteMealFiles } from '@/features/meals/deleteMeal';
+import type { Diary } from '@/providers/diary';
+import type { FileStorage } from '@/services/device/types';
+
+import { type Archive, readMealPage, readReadingPage } from './archiveReader';
+import { getMediaDirectory, getMediaEntryName, getMealFilePaths } from './mealRecords';
+import { type AdvanceProgress, type ProgressOptions, trackProgress } from './progress';
+
+interface RestoreContext {
+  archive: Archive;
+  files: FileStorage;
+  existingPaths: Set<string>;
+  advanceProgress: AdvanceProgress;
+  restoredCounts: DiaryCounts;
+  /** Deleted if the transaction fails. */
+  writtenPaths: string[];
+  /** The files of replaced meals, deleted once the transaction has committed. */
+  obsoletePaths: string[];
+}
+
+/** A saved meal supersedes its draft whatever their times, because a draft expires. */
+function supersedesMeal(meal: Meal, storedMeal: Meal): boolean {
+  if (meal.status !== storedMeal.status) return meal.status === 'saved';
+  return Date.parse(meal.updatedAt) > Date.parse(storedMeal.updatedAt);
+}
+
+async function restoreMediaFile(context: RestoreContext, meal: Meal, path: string): Promise<void> {
+  const content = await context.archive.readEntry(getMediaEntryName(meal, path));
+  context.writtenPaths.push(path);
+  await context.files.writeFile(path, content);
+  if (path === meal.photoUri) context.restoredCounts.photoCount += 1;
+}
+
+async function restoreMeals(orm: Orm, context: RestoreContext, meals: Meal[]): Promise<void> {
+  const storedMeals = await selectMealsById(
+    orm,
+    meals.map((meal) => meal.id),
+  );
+  const newerMeals: Meal[] = [];
+  for (const meal of meals) {
+    const storedMeal = storedMeals.find(({ id }) => id === meal.id);
+    const storedPaths = storedMeal ? getMealFilePaths(storedMeal) : [];
+    const paths = getMealFilePaths(meal);
+    const isNewer = !storedMeal || supersedesMeal(meal, storedMeal);
+    if (isNewer) {
+      newerMeals.push(meal);
+      context.obsoletePaths.push(...storedPaths.filter((path) => !paths.includes(path)));
+    }
+    for (const path of paths) {
+      // A file that a stored meal uses is never overwritten, because a rollback could not undo that.
+      const isNeeded = storedPaths.includes(path) ? !context.existingPaths.has(path) : isNewer;
+      if (isNeeded) await restoreMediaFile(context, meal, path);
+      context.advanceProgress({ photoCount: 1 });
+    }
+  }
+  await upsertMeals(orm, newerMeals);
+  context.restoredCounts.mealCount += newerMeals.length;
+  context.advanceProgress({ mealCount: meals.length });
+}
+
+async function restoreRecords(orm: Orm, context: RestoreContext, userId: string): Promise<void> {
+  const { archive } = context;
+  await mergeUnpagedRecords(orm, archive.manifest);
+  for (const pageName of archive.manifest.mealPages) {
+    await restoreMeals(orm, context, await readMealPage(archive, pageName, userId));
+  }
+  for (const pageName of archive.manifest.readingPages) {
+    const readings = await readReadingPage(archive, pageName, userId);
+    context.restoredCounts.readingCount += await insertReadings(orm, readings);
+    context.advanceProgress({ readingCount: readings.length });
+  }
+}
+
+/** Merges `archive` into the diary in one transaction, and counts what it added or updated. */
+export async function restoreDiary(
+  { database, userId }: Diary,
+  files: FileStorage,
+  archive: Archive,
+  options: ProgressOptions = {},
+): Promise<DiaryCounts> {
+  const context: RestoreContext = {
+    archive,
+    files,
+    existingPaths: new Set(await files.listFiles(getMediaDirectory(userId))),
+    advanceProgress: trackProgress(archive.manifest.counts, options),
+    restoredCounts: { mealCount: 0, photoCount: 0, readingCount: 0 },
+    writtenPaths: [],
+    obsoletePaths: [],
+  };
+  try {
+    await database.write((orm) => restoreRecords(orm, context, userId));
+  } catch (error) {
+    await deleteMealFiles(files, context.writtenPaths);
+    throw error;
+  }
+  await deleteMealFiles(files, context.obsoletePaths);
+  return context.restoredCounts;
+}
