@@ -14,6 +14,10 @@ export function createFakeAuthService() {
     signUp: jest.fn(createSession),
     signIn: jest.fn(createSession),
     signOut: jest.fn(async () => undefined),
+    verifySession: jest.fn(async () => undefined),
     deleteAccount: jest.fn(async () => undefined),
+    changePassword: jest.fn(async () => undefined),
+    requestPasswordReset: jest.fn(async () => undefined),
+    confirmPasswordReset: jest.fn(createSession),
   };
 }

@@ -7,9 +7,13 @@ const MESSAGES_BY_CODE: Record<string, string> = {
   unreachable: 'Can’t reach the server. Check your connection.',
   timeout: 'The server took too long to answer.',
   invalid_credentials: 'That email and password don’t match.',
+  incorrect_password: 'That is not your current password.',
+  invalid_reset_code: 'That code is wrong or has expired. Check it, or send a new one.',
+  account_deleted: 'This account has been deleted. Your diary is still on this phone.',
+  service_unavailable: 'The server is not available. Try again in a few minutes.',
   email_taken: 'There is already an account for this email. Sign in instead.',
   invalid_request: 'The server did not accept that email or password. Check them and try again.',
-  rate_limited: 'Too many attempts. Wait a few minutes, then try again.',
+  rate_limited: 'Too many attempts. Try again later.',
 };
 
 export function AuthErrorNotice({ error }: { error: Error | null }): ReactNode {

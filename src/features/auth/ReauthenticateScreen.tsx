@@ -3,43 +3,38 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { Button, Screen, Text } from '@/design-system';
+import { Screen, Text } from '@/design-system';
+import { useServices } from '@/providers/ServicesContext';
 import { useSession } from '@/providers/SessionProvider';
 
-import { AuthErrorNotice } from './AuthErrorNotice';
+import { AuthFooter } from './AuthFooter';
 import { EmailField, PasswordField } from './CredentialFields';
 import { signInFormSchema } from './credentialSchemas';
+import { ForgotPasswordLink } from './ForgotPasswordLink';
 import { useAuthenticate } from './useAuthenticate';
 
 /** Replaces an expired token while the diary stays open. */
 export function ReauthenticateScreen(): ReactNode {
+  const { auth } = useServices();
   const { session } = useSession();
-  const authentication = useAuthenticate('signIn');
+  const authentication = useAuthenticate(auth.signIn, () => router.back());
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(signInFormSchema),
     defaultValues: { email: session?.email ?? '', password: '' },
   });
-  const submitForm = handleSubmit((credentials) =>
-    authentication.mutate(credentials, { onSuccess: () => router.back() }),
-  );
+  const submitForm = handleSubmit((credentials) => authentication.mutate(credentials));
 
   return (
     <Screen
       title="Sign in again"
-      footer={
-        <Button
-          label={authentication.isError ? 'Retry' : 'Sign in'}
-          isLoading={authentication.isPending}
-          onPress={submitForm}
-        />
-      }
+      footer={<AuthFooter label="Sign in" mutation={authentication} onSubmit={submitForm} />}
     >
       <Text color="textSecondary">
         Your session has ended. Your diary and drafts are still on this phone.
       </Text>
       <EmailField control={control} name="email" readOnly />
       <PasswordField control={control} name="password" onSubmitEditing={() => submitForm()} />
-      <AuthErrorNotice error={authentication.error} />
+      <ForgotPasswordLink onPress={() => router.navigate('/reset-password')} />
     </Screen>
   );
 }

@@ -1,14 +1,17 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { Button, Screen, SegmentedControl } from '@/design-system';
+import { Screen, SegmentedControl } from '@/design-system';
 import { BrandHeader } from '@/features/onboarding/BrandHeader';
+import { useServices } from '@/providers/ServicesContext';
 
-import { AuthErrorNotice } from './AuthErrorNotice';
+import { AuthFooter } from './AuthFooter';
 import { EmailField, PasswordField } from './CredentialFields';
 import { signInFormSchema, signUpFormSchema } from './credentialSchemas';
-import { type AuthMode, useAuthenticate } from './useAuthenticate';
+import { ForgotPasswordLink } from './ForgotPasswordLink';
+import { useAuthenticate } from './useAuthenticate';
 
 const MODES = {
   signIn: { value: 'signIn', label: 'Sign in', title: 'Welcome back', schema: signInFormSchema },
@@ -20,10 +23,13 @@ const MODES = {
   },
 } as const;
 
+type AuthMode = keyof typeof MODES;
+
 export function SignInScreen(): ReactNode {
+  const { auth } = useServices();
   const [mode, setMode] = useState<AuthMode>('signIn');
-  const authentication = useAuthenticate(mode);
-  const { control, handleSubmit, clearErrors, setFocus } = useForm({
+  const authentication = useAuthenticate(auth[mode]);
+  const { control, handleSubmit, clearErrors, getValues, setFocus } = useForm({
     resolver: zodResolver(MODES[mode].schema),
     defaultValues: { email: '', password: '' },
   });
@@ -38,11 +44,7 @@ export function SignInScreen(): ReactNode {
   return (
     <Screen
       footer={
-        <Button
-          label={authentication.isError ? 'Retry' : MODES[mode].label}
-          isLoading={authentication.isPending}
-          onPress={submitForm}
-        />
+        <AuthFooter label={MODES[mode].label} mutation={authentication} onSubmit={submitForm} />
       }
     >
       <BrandHeader title={MODES[mode].title} subtitle="Your diary is stored on this phone." />
@@ -65,7 +67,13 @@ export function SignInScreen(): ReactNode {
         isNew={mode === 'signUp'}
         onSubmitEditing={() => submitForm()}
       />
-      <AuthErrorNotice error={authentication.error} />
+      {mode === 'signIn' && (
+        <ForgotPasswordLink
+          onPress={() =>
+            router.navigate({ pathname: '/forgot-password', params: { email: getValues('email') } })
+          }
+        />
+      )}
     </Screen>
   );
 }

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 export const PASSWORD_RULE = 'Use 8 to 128 characters';
 
-export const emailFieldSchema = z
+const emailFieldSchema = z
   .string()
   .trim()
   .pipe(
@@ -12,10 +12,10 @@ export const emailFieldSchema = z
     }),
   );
 
-export const currentPasswordFieldSchema = z.string().min(1, 'Enter your password');
+const currentPasswordFieldSchema = z.string().min(1, 'Enter your password');
 
 // The server counts code points, not UTF-16 units.
-export const newPasswordFieldSchema = z.string().regex(/^[^]{8,128}$/u, PASSWORD_RULE);
+const newPasswordFieldSchema = z.string().regex(/^[^]{8,128}$/u, PASSWORD_RULE);
 
 export const signInFormSchema = z.object({
   email: emailFieldSchema,
@@ -24,4 +24,16 @@ export const signInFormSchema = z.object({
 export const signUpFormSchema = z.object({
   email: emailFieldSchema,
   password: newPasswordFieldSchema,
+});
+export const passwordChangeFormSchema = z.object({
+  currentPassword: currentPasswordFieldSchema,
+  newPassword: newPasswordFieldSchema,
+});
+export const resetRequestFormSchema = z.object({ email: emailFieldSchema });
+export const resetConfirmationFormSchema = z.object({
+  code: z
+    .string()
+    .overwrite((text) => text.replace(/\s/g, ''))
+    .regex(/^\d{6}$/, 'Enter the 6 digits from the email'),
+  newPassword: newPasswordFieldSchema,
 });

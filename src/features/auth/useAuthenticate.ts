@@ -1,21 +1,19 @@
-import { useMutation, type UseMutationResult } from '@tanstack/react-query';
-import { Keyboard } from 'react-native';
-
-import { useServices } from '@/providers/ServicesContext';
 import { useSession } from '@/providers/SessionProvider';
-import type { Credentials } from '@/services/api/authService';
+import type { AuthResponse } from '@/services/api/authService';
 
-export type AuthMode = 'signIn' | 'signUp';
+import { type AuthMutation, useAuthMutation } from './useAuthMutation';
 
-export function useAuthenticate(mode: AuthMode): UseMutationResult<void, Error, Credentials> {
-  const { auth } = useServices();
+/** Sends a request that starts a session, and makes that session current. */
+export function useAuthenticate<Input extends { email: string }>(
+  requestSession: (input: Input) => Promise<AuthResponse>,
+  onSuccess?: () => void,
+): AuthMutation<Input> {
   const { replaceSession } = useSession();
-  return useMutation({
-    // The keyboard would cover the error notice.
-    onMutate: () => Keyboard.dismiss(),
-    async mutationFn(credentials: Credentials) {
-      const response = await auth[mode](credentials);
-      await replaceSession({ ...response, email: credentials.email });
+  return useAuthMutation(
+    async (input: Input) => {
+      const response = await requestSession(input);
+      await replaceSession({ ...response, email: input.email });
     },
-  });
+    { onSuccess },
+  );
 }

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
+import { PendingDeletionGate } from '@/features/account/PendingDeletionGate';
 import { useHideSplashScreen } from '@/hooks/useHideSplashScreen';
 import { PreferencesProvider, usePreferences } from '@/providers/PreferencesProvider';
 import { QueryProvider } from '@/providers/QueryProvider';
@@ -27,6 +28,7 @@ function RootStack(): ReactNode {
       </Stack.Protected>
       <Stack.Protected guard={isDisclaimerAccepted && !isSignedIn}>
         <Stack.Screen name="sign-in" options={{ headerShown: false }} />
+        <Stack.Screen name="forgot-password" />
       </Stack.Protected>
     </Stack>
   );
@@ -38,9 +40,11 @@ export function RootLayout(): ReactNode {
       <KeyboardProvider>
         <QueryProvider>
           <PreferencesProvider>
-            <SessionProvider>
-              <RootStack />
-            </SessionProvider>
+            <PendingDeletionGate>
+              <SessionProvider>
+                <RootStack />
+              </SessionProvider>
+            </PendingDeletionGate>
           </PreferencesProvider>
         </QueryProvider>
       </KeyboardProvider>

@@ -5,12 +5,22 @@ import { type ApiSchemas, createRequestConfig, parseResponseBody } from './apiCl
 
 export type Credentials = ApiSchemas['SignInRequest'];
 export type AuthResponse = ApiSchemas['AuthResponse'];
+export type PasswordChange = ApiSchemas['PasswordChangeRequest'];
+export type PasswordReset = ApiSchemas['PasswordResetConfirmation'];
+
+/** Short, because the app's launch waits for this request. */
+const SESSION_CHECK_TIMEOUT_MS = 4000;
 
 export interface AuthService {
   signUp(credentials: Credentials): Promise<AuthResponse>;
   signIn(credentials: Credentials): Promise<AuthResponse>;
   signOut(token: string): Promise<void>;
+  /** Changes nothing. Rejects with "token_expired" or "account_deleted" unless `token` is valid. */
+  verifySession(token: string): Promise<void>;
   deleteAccount(token: string): Promise<void>;
+  changePassword(change: PasswordChange, token: string): Promise<void>;
+  requestPasswordReset(email: string): Promise<void>;
+  confirmPasswordReset(reset: PasswordReset): Promise<AuthResponse>;
 }
 
 const authResponseSchema = z.object({
@@ -30,8 +40,21 @@ export function createAuthService(client: AxiosInstance): AuthService {
     async signOut(token) {
       await client.post('/auth/signout', undefined, createRequestConfig({ token }));
     },
+    async verifySession(token) {
+      await client.get('/auth/session', {
+        ...createRequestConfig({ token }),
+        timeout: SESSION_CHECK_TIMEOUT_MS,
+      });
+    },
     async deleteAccount(token) {
       await client.delete('/auth/account', createRequestConfig({ token }));
     },
+    async changePassword(change, token) {
+      await client.post('/auth/password', change, createRequestConfig({ token }));
+    },
+    async requestPasswordReset(email) {
+      await client.post('/auth/password-reset/request', { email });
+    },
+    confirmPasswordReset: (reset) => requestSession('/auth/password-reset/confirm', reset),
   };
 }

@@ -1,0 +1,1 @@
+export { SignedInPasswordResetScreen as default } from '@/features/auth/PasswordResetScreen';

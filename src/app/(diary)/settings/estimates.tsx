@@ -1,0 +1,1 @@
+export { EstimatesScreen as default } from '@/features/settings/EstimatesScreen';

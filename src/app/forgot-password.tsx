@@ -1,0 +1,1 @@
+export { SignedOutPasswordResetScreen as default } from '@/features/auth/PasswordResetScreen';

@@ -1,0 +1,44 @@
+import { useMutation } from '@tanstack/react-query';
+import { useRef } from 'react';
+import { Keyboard } from 'react-native';
+
+export interface AuthMutation<Input> {
+  mutate: (input: Input) => void;
+  reset: () => void;
+  isPending: boolean;
+  isSuccess: boolean;
+  error: Error | null;
+}
+
+/** Neither is called if the component has unmounted. */
+interface AuthCallbacks<Input> {
+  onSuccess?: (input: Input) => void;
+  onError?: (error: Error) => void;
+}
+
+/** Sends a form to the account service. Submitting again while it is pending has no effect. */
+export function useAuthMutation<Input>(
+  sendRequest: (input: Input) => Promise<void>,
+  { onSuccess, onError }: AuthCallbacks<Input> = {},
+): AuthMutation<Input> {
+  const isSendingRef = useRef(false);
+  const { mutate, reset, isPending, isSuccess, error } = useMutation({
+    mutationFn: (input: Input) => sendRequest(input),
+    onSettled: () => {
+      isSendingRef.current = false;
+    },
+  });
+  return {
+    reset,
+    isPending,
+    isSuccess,
+    error,
+    mutate(input) {
+      if (isSendingRef.current) return;
+      isSendingRef.current = true;
+      // On a small phone there is no room for both the keyboard and an error notice.
+      Keyboard.dismiss();
+      mutate(input, { onSuccess: () => onSuccess?.(input), onError });
+    },
+  };
+}
