@@ -34,6 +34,8 @@ export interface SkipDescription {
   label: string;
   hint: string | undefined;
   count: number;
+  /** Whether such a row may hold a reading that the diary will lack. */
+  needsAttention: boolean;
 }
 
 export function describeSkippedRows(skippedRows: SkippedRows): SkipDescription[] {
@@ -41,6 +43,9 @@ export function describeSkippedRows(skippedRows: SkippedRows): SkipDescription[]
     const entry = skippedRows[reason];
     if (!entry) return [];
     const hint = entry.exampleCell ? `Such as “${entry.exampleCell}”` : SKIP_REASON_HINTS[reason];
-    return [{ reason, label: SKIP_REASON_LABELS[reason], hint, count: entry.count }];
+    const needsAttention = reason !== 'duplicate' && reason !== 'notGlucose';
+    return [
+      { reason, label: SKIP_REASON_LABELS[reason], hint, count: entry.count, needsAttention },
+    ];
   });
 }

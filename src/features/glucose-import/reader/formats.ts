@@ -1,5 +1,12 @@
 import type { DeviceKind, FileUnit, LimitFlag } from './types';
-import { findUnit, GLUCOSE_NAME, METER_NAME, RECORD_TYPE_NAME, SENSOR_NAME } from './vocabulary';
+import {
+  findUnit,
+  GENERIC_VALUE_NAME,
+  GLUCOSE_NAME,
+  METER_NAME,
+  RECORD_TYPE_NAME,
+  SENSOR_NAME,
+} from './vocabulary';
 
 export type RowEffect = 'ignore' | DeviceKind | LimitFlag;
 
@@ -122,7 +129,7 @@ export const EXPORT_FORMATS: ExportFormat[] = [
     signature: [/\bcgm\b.* (mg|mmol)/, /seri[ae]/],
     flagsByAmount: { 0.1: 'low' },
   },
-  { productName: 'Glooko', signature: [/^manual reading$/, /^serial/], deviceKind: 'meter' },
+  { productName: 'Glooko', signature: [/^(manual reading|manuelles lesen)$/], deviceKind: 'meter' },
   { productName: 'mySugr', signature: [/^tags$/, /^hb ?a1c/], deviceKind: 'meter' },
   {
     productName: 'xDrip+',
@@ -152,7 +159,7 @@ export const EXPORT_FORMATS: ExportFormat[] = [
   {
     // One value column holds every quantity, and the type column says which.
     productName: null,
-    signature: [/^(value|reading|result|measurement)\b/, QUANTITY_TYPE_NAME],
+    signature: [GENERIC_VALUE_NAME, QUANTITY_TYPE_NAME],
     rowRules: [
       {
         column: QUANTITY_TYPE_NAME,

@@ -6,7 +6,7 @@ import type { Table } from './table';
 import { listTimeColumns, type TimeLayout } from './timeColumns';
 import type { Checkpoint, Column, DeviceKind, Measurement, SkippedRows } from './types';
 import { getColumnDeviceKind, isGlucoseName } from './valueColumns';
-import { normalizeLabel } from './vocabulary';
+import { normalizeLabel, NOTE_NAME } from './vocabulary';
 
 const LATER_HEADER_NAME = /date ?time$|^(date|timestamp)$/;
 const SECTION_LINE = /^-{5}/;
@@ -54,11 +54,16 @@ function parseLaterHeader(
   });
 }
 
-/** Throws if an unquoted "11,8" has become two cells, which would be read as 11. */
+/** Throws if an unquoted "11,8" has become two cells, either of which would be read as the value. */
 function assertUnsplitValue(table: Table, row: string[], { index }: Column): void {
-  if (table.delimiter !== ',' || row.length <= table.headerCellCount) return;
-  const joinedCells = `${row[index]},${row[index + 1]}`.trim();
-  if (/^[0-3]?\d,\d\d?$/.test(joinedCells)) throw new ImportError('splitDecimal', joinedCells);
+  if (table.delimiter !== ',' || !/^ ?\d\d?$/.test(row[index] ?? '')) return;
+  const hasExtraCell = row.length > table.headerCellCount;
+  const isBeforeNote = NOTE_NAME.test(table.columns[index + 1]?.name ?? '');
+  const splitText = [
+    hasExtraCell || isBeforeNote ? `${row[index]},${row[index + 1]}` : '',
+    hasExtraCell ? `${row[index - 1]},${row[index]}` : '',
+  ].find((text) => /^ ?\d+,\d\d?$/.test(text));
+  if (splitText) throw new ImportError('splitDecimal', splitText.trim());
 }
 
 /** Parses every row below the header. Each data row gives measurements or is counted as skipped. */

@@ -106,23 +106,26 @@ export function findTimeLayout(allColumns: Column[], chosenIndexes?: number[]): 
         chosenIndexes || TIME_NAME.test(column.name) || !column.leadingCells.some(isNumberCell),
     );
 
+  const timeCandidates = filterByCells(
+    candidates.filter((column) => chosenIndexes || isReadingTime(column)),
+    (cell) => parseTime(cell) !== null,
+  );
+  // Beside "Date" and "Time", a form's "Timestamp" is the time of entry.
+  const hasPlainTimeColumn = timeCandidates.some((column) => column.name === 'time');
   const dateColumn = selectColumn(filterByCells(candidates, isDateCell), [
     isReadingTime,
-    hasTimesOfDay,
     hasUtcOffsets,
+    (column) => hasTimesOfDay(column) !== hasPlainTimeColumn,
     hasUnixTimes,
     hasPlainName,
   ]);
   if (!dateColumn) return null;
 
-  const otherColumns = candidates.filter(
-    (column) => column !== dateColumn && (chosenIndexes || isReadingTime(column)),
-  );
   const timeColumn = hasTimesOfDay(dateColumn)
     ? undefined
     : selectColumn(
-        filterByCells(otherColumns, (cell) => parseTime(cell) !== null),
-        [hasPlainName],
+        timeCandidates.filter((column) => column !== dateColumn),
+        [(column) => getLabelOffsetMs(column) === getLabelOffsetMs(dateColumn), hasPlainName],
       );
   if (!timeColumn && !dateColumn.leadingCells.some((cell) => splitDateTime(cell).timeText)) {
     return null;

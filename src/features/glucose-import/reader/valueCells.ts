@@ -32,5 +32,5 @@ export function parseValue(cell: string): ParsedValue | null {
 }
 
 export function isNumberCell(cell: string): boolean {
-  return /^[\d.,]+$/.test(cell);
+  return /^\d+([.,]\d+)?$/.test(cell);
 }

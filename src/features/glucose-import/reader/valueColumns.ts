@@ -9,6 +9,7 @@ import {
   GENERIC_VALUE_NAME,
   GLUCOSE_NAME,
   METER_NAME,
+  NOTE_NAME,
   OTHER_QUANTITY_NAME,
   parseUnit,
   SENSOR_NAME,
@@ -41,12 +42,13 @@ export function findUnitColumn(columns: Column[], valueColumn: Column): Column |
   return [...columns.slice(index + 1), ...columns.slice(0, index).reverse()].find(
     (column) =>
       !OTHER_QUANTITY_NAME.test(column.name) &&
-      !/note|comment/.test(column.name) &&
+      !NOTE_NAME.test(column.name) &&
       [...new Set(column.leadingCells)].some(parseUnit),
   );
 }
 
 const isEmpty = (column: Column): boolean => !column.leadingCells.some(Boolean);
+const hasValues = (column: Column): boolean => column.leadingCells.filter(Boolean).some(parseValue);
 
 function hasAmounts(column: Column): boolean {
   return column.leadingCells.some((cell) => {
@@ -81,16 +83,15 @@ export function findValueColumns({ columns, format }: Table, timeColumns: Column
     );
   }
   const candidates = columns.filter((column) => !timeColumns.includes(column));
-  const glucoseColumns = candidates.filter((column) => isGlucoseName(column.name));
-  const genericColumns = candidates.filter((column) => GENERIC_VALUE_NAME.test(column.name));
-  const namedColumns = [glucoseColumns, genericColumns].find((group) => group.some(hasAmounts));
-  if (namedColumns) {
-    const numericColumns = namedColumns.filter((column) => hasAmounts(column) || isEmpty(column));
-    return selectDistinctColumns(numericColumns, format);
-  }
-  if (glucoseColumns.length > 0) {
-    return selectDistinctColumns(glucoseColumns.filter(getColumnUnit), format);
-  }
   const numericColumns = candidates.filter(hasAmounts);
+  const glucoseColumns = candidates.filter(
+    (column) => isGlucoseName(column.name) && (hasValues(column) || isEmpty(column)),
+  );
+  // A column that is empty in the first rows can still be the one, if its name has a unit.
+  if (glucoseColumns.some((column) => hasValues(column) || getColumnUnit(column))) {
+    return selectDistinctColumns(glucoseColumns, format);
+  }
+  const genericColumns = numericColumns.filter((column) => GENERIC_VALUE_NAME.test(column.name));
+  if (genericColumns.length > 0) return selectDistinctColumns(genericColumns, format);
   return numericColumns.length === 1 ? numericColumns.filter((column) => !column.label) : [];
 }

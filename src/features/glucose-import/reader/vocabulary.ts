@@ -49,7 +49,7 @@ export const OTHER_QUANTITY_NAME = joinPatterns(
   /target|ziel|cible|objeti|goal|threshold|limit|alert|alarm|sensitiv|correction|\bisf\b/,
   /average|\b(avg|mean|median|min|max|minimum|maximum|sd)\b|deviation/,
   /delta|change|diff|\brise\b|trend|\brate\b|predict|forecast/,
-  /bwz|bolus|input|[ck]alib|\bid\b|serial/,
+  /bwz|bolus|input|eingabe|[ck]alib|\bid\b|serial|status|range|categor|source/,
 );
 
 export const SENSOR_NAME =
@@ -71,3 +71,5 @@ export const OTHER_TIME_NAME = joinPatterns(
 );
 
 export const RECORD_TYPE_NAME = /\b(type|tipo|kind)\b|typ$|ereignisart|^(device|source|method)$/;
+
+export const NOTE_NAME = /note|notiz|comment|remark/;

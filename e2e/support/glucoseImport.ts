@@ -1,0 +1,20 @@
+import { readFileSync } from 'node:fs';
+
+import { pressButton, signUp } from './actions';
+
+export async function openImport(page) {
+  await signUp(page);
+  await page.goto('/glucose');
+  await pressButton(page, 'Import');
+}
+
+/** Picks a file that has `content`, or the sample export called `name`. */
+export async function chooseFile(
+  page,
+  name,
+  content = readFileSync(`tests/fixtures/glucose/${name}`),
+) {
+  const fileChooser = page.waitForEvent('filechooser');
+  await pressButton(page, /Choose (another )?file$/);
+  await (await fileChooser).setFiles({ name, mimeType: 'text/csv', buffer: Buffer.from(content) });
+}

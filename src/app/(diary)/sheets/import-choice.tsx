@@ -1,0 +1,1 @@
+export { ChoiceSheet as default } from '@/features/glucose-import/sheets/ChoiceSheet';

@@ -1,0 +1,1 @@
+export { ExportHelpSheet as default } from '@/features/glucose-import/sheets/ExportHelpSheet';

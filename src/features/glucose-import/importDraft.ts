@@ -1,0 +1,71 @@
+import type { Database } from '@/db/database';
+import { countDuplicateSamples, insertImportBatch } from '@/db/importBatchRepository';
+import type { Diary } from '@/providers/diary';
+
+import { scaleCheckpoint } from './reader/checkpoints';
+import { readTable } from './reader/readTable';
+import { addDuplicates, countSkippedRows } from './reader/skippedRows';
+import type { Table } from './reader/table';
+import type { Checkpoint, ImportChoices, ReadResult, SkippedRows } from './reader/types';
+
+const READING_PROGRESS_SHARE = 0.85;
+
+export interface ImportSource {
+  fileName: string;
+  table: Table;
+  choices: ImportChoices;
+}
+
+/** Here, duplicates include the readings that the diary already has. */
+export interface ImportCounts {
+  newCount: number;
+  skippedRows: SkippedRows;
+}
+
+/** A file that has been read but not stored. */
+export interface ImportDraft extends ImportSource {
+  result: ReadResult;
+  counts: ImportCounts;
+}
+
+function buildCounts({ samples, skippedRows }: ReadResult, newCount: number): ImportCounts {
+  return { newCount, skippedRows: addDuplicates(skippedRows, samples.length - newCount) };
+}
+
+export async function createImportDraft(
+  database: Database,
+  source: ImportSource,
+  checkpoint: Checkpoint,
+): Promise<ImportDraft> {
+  const result = await readTable(
+    source.table,
+    source.choices,
+    new Date(),
+    scaleCheckpoint(checkpoint, 0, READING_PROGRESS_SHARE),
+  );
+  const duplicateCount = await countDuplicateSamples(
+    database,
+    result.samples,
+    scaleCheckpoint(checkpoint, READING_PROGRESS_SHARE, 1),
+  );
+  return { ...source, result, counts: buildCounts(result, result.samples.length - duplicateCount) };
+}
+
+/** Stores all of the draft's new readings or, if the write or `checkpoint` rejects, none. */
+export async function storeImportDraft(
+  { database, userId }: Diary,
+  { fileName, choices, result }: ImportDraft,
+  batchId: string,
+  checkpoint: Checkpoint,
+): Promise<ImportCounts> {
+  const { samples, skippedRows, usesTimeZone } = result;
+  const batch = {
+    id: batchId,
+    fileName,
+    rowCount: samples.length + countSkippedRows(skippedRows),
+    importedAt: new Date().toISOString(),
+  };
+  const timeZone = usesTimeZone ? choices.timeZone : null;
+  const newImport = { batch, userId, samples, timeZone };
+  return buildCounts(result, await insertImportBatch(database, newImport, checkpoint));
+}

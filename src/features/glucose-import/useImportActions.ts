@@ -1,0 +1,104 @@
+import { useRef } from 'react';
+
+import { useHaptics } from '@/hooks/useHaptics';
+import { useProfile } from '@/hooks/useProfile';
+import { useRefreshDiary } from '@/hooks/useRefreshDiary';
+import { useDiary } from '@/providers/DiaryProvider';
+import { useServices } from '@/providers/ServicesContext';
+import { STORAGE_FAILURE_MESSAGE } from '@/providers/storageFailureMessage';
+import type { PickedDocument } from '@/services/device/types';
+
+import { createImportDraft, type ImportSource, storeImportDraft } from './importDraft';
+import { type ImportStep, runImportTask, useImportStore } from './importStore';
+import { getPendingImport } from './pendingImport';
+import { readDocumentText } from './reader/documentText';
+import { ImportError } from './reader/ImportError';
+import { detectTable } from './reader/table';
+import { getDeviceTimeZone } from './reader/timeZones';
+import type { ImportChoices } from './reader/types';
+
+interface ImportActions {
+  chooseFile: () => Promise<void>;
+  changeChoices: (changes: Partial<ImportChoices>) => Promise<void>;
+  confirmImport: () => Promise<void>;
+}
+
+function buildRefusedStep(error: unknown): ImportStep {
+  const { message } = error instanceof ImportError ? error : new ImportError('unreadable');
+  return { name: 'refused', message };
+}
+
+/** The transitions of `useImportStore`. None of them rejects. */
+export function useImportActions(): ImportActions {
+  const diary = useDiary();
+  const { importTimeZone } = useProfile();
+  const { documents, preferenceStorage, createId, showDialog } = useServices();
+  const playHaptic = useHaptics();
+  const refreshDiary = useRefreshDiary();
+  const isPickingRef = useRef(false);
+
+  function readSource(step: ImportStep, loadSource: () => Promise<ImportSource>): Promise<void> {
+    return runImportTask(step, async (checkpoint, signal) => {
+      try {
+        const draft = await createImportDraft(diary.database, await loadSource(), checkpoint);
+        return { name: 'preview', draft };
+      } catch (error) {
+        return signal.aborted ? { name: 'start' } : buildRefusedStep(error);
+      }
+    });
+  }
+
+  function readDocument(document: PickedDocument): Promise<void> {
+    return readSource({ name: 'reading', fileName: document.name }, async () => ({
+      fileName: document.name,
+      table: detectTable(await readDocumentText(document).finally(() => document.deleteCopy())),
+      choices: { timeZone: importTimeZone ?? getDeviceTimeZone() },
+    }));
+  }
+
+  return {
+    async chooseFile() {
+      // The native picker rejects a second call while it is open.
+      if (isPickingRef.current) return;
+      isPickingRef.current = true;
+      try {
+        const document = await documents.pickDocument();
+        if (document) await readDocument(document);
+      } catch (error) {
+        useImportStore.setState({ step: buildRefusedStep(error) });
+      } finally {
+        isPickingRef.current = false;
+      }
+    },
+
+    async changeChoices(changes) {
+      const { step } = useImportStore.getState();
+      if (step.name !== 'preview' && step.name !== 'rereading') return;
+      const draft = { ...step.draft, choices: { ...step.draft.choices, ...changes } };
+      await readSource({ name: 'rereading', draft }, async () => draft);
+    },
+
+    async confirmImport() {
+      const { step } = useImportStore.getState();
+      if (step.name !== 'preview') return;
+      const { draft } = step;
+      const pendingImport = getPendingImport(preferenceStorage, diary.userId);
+      await runImportTask({ name: 'storing', draft }, async (checkpoint, signal) => {
+        try {
+          const batchId = createId();
+          await pendingImport.record(batchId);
+          const counts = await storeImportDraft(diary, draft, batchId, checkpoint);
+          playHaptic('success');
+          return { name: 'summary', draft, counts };
+        } catch {
+          if (signal.aborted) showDialog('Import cancelled', 'Nothing was added to your diary.');
+          else showDialog('Could not import the readings', STORAGE_FAILURE_MESSAGE);
+          return step;
+        } finally {
+          await pendingImport.clear();
+          refreshDiary();
+        }
+      });
+    },
+  };
+}

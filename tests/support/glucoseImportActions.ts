@@ -1,0 +1,59 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
+
+import { glucoseReadings } from '@/db/schema/glucose';
+
+import { advanceTime, pressButton } from './actions';
+import { launchSignedIn } from './renderApp';
+
+export function createDocument(content, fields = {}) {
+  const bytes = Buffer.from(content);
+  return {
+    name: 'glucose.csv',
+    sizeBytes: bytes.length,
+    readText: jest.fn(async () => bytes.toString()),
+    readBytes: async (offset, length) => bytes.subarray(offset, offset + length),
+    deleteCopy: jest.fn(),
+    ...fields,
+  };
+}
+
+export async function openImport(options = {}) {
+  const app = await launchSignedIn(options);
+  await act(() => router.navigate('/glucose'));
+  await pressButton('Import');
+  return app;
+}
+
+/** Waits until the file has been read or stored. */
+export async function waitForImportTask() {
+  await waitFor(() => {
+    expect(screen.queryByRole('progressbar')).toBeNull();
+    expect(screen.queryByRole('button', { busy: true })).toBeNull();
+  });
+  await advanceTime(0);
+}
+
+export async function chooseDocument({ services }, document) {
+  services.documents.pickDocument.mockResolvedValueOnce(document);
+  await pressButton(/Choose (another )?file$/);
+  await waitForImportTask();
+}
+
+export async function openPreview(content, options = {}) {
+  const app = await openImport(options);
+  await chooseDocument(app, createDocument(content));
+  return app;
+}
+
+export async function confirmImport() {
+  await waitForImportTask();
+  await pressButton('Import');
+  await waitForImportTask();
+}
+
+export function listStoredReadings({ database }) {
+  return database.read((orm) =>
+    orm.select().from(glucoseReadings).orderBy(glucoseReadings.takenAt),
+  );
+}
