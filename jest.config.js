@@ -9,6 +9,7 @@ const TRANSFORMED_PACKAGES = [
   '@expo',
   'standard-navigation',
   '@shopify/flash-list',
+  'd3-',
 ];
 
 function createProject(platform) {
@@ -22,6 +23,7 @@ function createProject(platform) {
       // The Node build of axios, so that client tests can reach a local HTTP server.
       '^axios$': require.resolve('axios'),
     },
+    transform: { '\\.mjs$': 'babel-jest' },
     transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
     setupFilesAfterEnv: ['<rootDir>/tests/support/setup.ts'],
   };
