@@ -90,6 +90,27 @@ test('filled diary', async ({ page }) => {
   await captureScreen(page, 'today');
   await pressButton(page, /^Pasta & Tomato sauce, /);
   await captureScreen(page, 'meal');
+  await page.getByRole('button', { name: 'Delete meal' }).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'meal-earlier');
   await pressButton(page, 'Delete meal');
   await captureScreen(page, 'meal-delete');
+  await page.goto('/meal?mealId=missing');
+  await page.getByText('Meal not found').waitFor();
+  await captureScreen(page, 'meal-not-found');
+});
+
+test('quick carbs', async ({ page }) => {
+  await signUp(page);
+  await pressButton(page, 'Quick carbs');
+  await captureScreen(page, 'quick-carbs-empty');
+  await selectOption(page, '15 g');
+  await page.getByRole('checkbox').click();
+  await captureScreen(page, 'quick-carbs');
+});
+
+test('error boundary', async ({ page }) => {
+  await page.addInitScript(() => localStorage.setItem('preferences', 'not JSON'));
+  await page.goto('/');
+  await page.getByText('Something went wrong').waitFor();
+  await captureScreen(page, 'error');
 });

@@ -3,9 +3,14 @@ import { MAX_NAME_LENGTH } from './limits';
 import type { Meal, MealItem } from './meal';
 import { truncateText } from './text';
 
-/** Returns the items with the most carbohydrate first. */
-function sortItemsByCarbs(items: readonly MealItem[]): MealItem[] {
-  return [...items].sort((first, second) => getItemCarbsG(second) - getItemCarbsG(first));
+const MAIN_ITEM_COUNT = 2;
+
+/** Returns the items with the most carbohydrate, in the meal's order. */
+function getMainItems({ items }: Meal): MealItem[] {
+  const largestItems = [...items]
+    .sort((first, second) => getItemCarbsG(second) - getItemCarbsG(first))
+    .slice(0, MAIN_ITEM_COUNT);
+  return items.filter((item) => largestItems.includes(item));
 }
 
 /** "Pasta, cooked" becomes "Pasta". */
@@ -21,14 +26,14 @@ function getTitleWithoutItems(meal: Meal): string {
 }
 
 export function getDefaultMealTitle(meal: Meal): string {
-  const names = [...new Set(sortItemsByCarbs(meal.items).map(getShortName))];
-  const mainNames = names.slice(0, 2).join(' & ');
-  const title = names.length > 2 ? `${mainNames} +${names.length - 2}` : mainNames;
+  const mainNames = [...new Set(getMainItems(meal).map(getShortName))].join(' & ');
+  const otherItemCount = meal.items.length - MAIN_ITEM_COUNT;
+  const title = otherItemCount > 0 ? `${mainNames} +${otherItemCount}` : mainNames;
   return truncateText(title || getTitleWithoutItems(meal), MAX_NAME_LENGTH);
 }
 
 export function getMealEmoji(meal: Meal): string | null {
-  return sortItemsByCarbs(meal.items)[0]?.emoji ?? (meal.isLowTreatment ? '🧃' : null);
+  return getMainItems(meal)[0]?.emoji ?? (meal.isLowTreatment ? '🧃' : null);
 }
 
 export function getMealTitle(meal: Meal): string {

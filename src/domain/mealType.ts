@@ -9,6 +9,7 @@ export const MEAL_TYPE_LABELS: Record<MealType, string> = {
 };
 
 export const LOW_TREATMENT_LABEL = 'Low treatment';
+export const LOW_TREATMENT_FIELDS = { isLowTreatment: true, mealType: 'other' } as const;
 
 export function getMealTypeLabel(meal: Meal): string {
   return meal.isLowTreatment ? LOW_TREATMENT_LABEL : MEAL_TYPE_LABELS[meal.mealType];

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 export async function advanceTime(durationMs) {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
@@ -36,6 +37,19 @@ export async function fillFood(name, portion, carbsPer100G) {
   await fillField('Food name', name);
   await fillField('Portion weight', portion);
   await fillField('Carbs per 100 g', carbsPer100G);
+}
+
+/** Edits the item `name` from Review. */
+export async function changePortion(name, portion) {
+  await pressButton(new RegExp(`^${name}, `));
+  await fillField('Portion weight', portion);
+  await pressButton('Done');
+}
+
+/** Navigates as the header's back button, Android Back and the back swipe do. */
+export async function goBack() {
+  await act(() => router.back());
+  await advanceTime(0);
 }
 
 export async function describeMeal(description) {

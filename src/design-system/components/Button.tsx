@@ -33,6 +33,7 @@ interface ButtonProps {
   icon?: IconName;
   isDisabled?: boolean;
   isLoading?: boolean;
+  accessibilityLabel?: string;
 }
 
 export function Button({
@@ -42,6 +43,7 @@ export function Button({
   icon,
   isDisabled = false,
   isLoading = false,
+  accessibilityLabel = label,
 }: ButtonProps): ReactNode {
   const colors = useColors();
   const palette: ButtonPalette = isDisabled
@@ -50,7 +52,7 @@ export function Button({
   return (
     <Pressable
       role="button"
-      aria-label={label}
+      aria-label={accessibilityLabel}
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}
       onPress={() => onPress()}

@@ -6,53 +6,39 @@ import { formatGrams } from '@/domain/numbers';
 import { useDiaryQuery } from '@/hooks/useDiaryQuery';
 import { useProfile } from '@/hooks/useProfile';
 
-import { convertCatalogFoodToOption, type FoodOption } from './foodOption';
-import { createFoodSearch, getCatalogSearch } from './foodSearch';
+import type { FoodOption } from './foodOption';
+import { createFoodSuggester } from './foodSuggester';
 import { FoodTile } from './FoodTile';
-
-const MAX_SUGGESTION_COUNT = 5;
-const MAX_OWN_SUGGESTION_COUNT = 3;
 
 interface FoodSuggestionsProps {
   query: string;
   onSelect: (option: FoodOption) => void;
 }
 
-/** Lists the user's own foods that match `query`, then the catalog's. */
+/** Mount this when the name field gets focus, so that the index is ready for the first keystroke. */
 export function FoodSuggestions({ query, onSelect }: FoodSuggestionsProps): ReactNode {
   const { subtractsFiber } = useProfile();
   const ownFoods = useDiaryQuery(['ownFoods'], listOwnFoods);
-  const searchOwnFoods = useMemo(() => createFoodSearch<FoodOption>(ownFoods ?? []), [ownFoods]);
-  const searchCatalog = getCatalogSearch();
-  // Rendering the catalog's rows first would move them under the user's finger.
-  if (!ownFoods) return null;
-
-  const ownOptions = searchOwnFoods(query, MAX_OWN_SUGGESTION_COUNT);
-  const catalogOptions = searchCatalog(query, MAX_SUGGESTION_COUNT)
-    .map((food) => convertCatalogFoodToOption(food, subtractsFiber))
-    .filter(
-      (option) =>
-        !ownOptions.some(
-          (own) => own.name === option.name && own.carbsPer100G === option.carbsPer100G,
-        ),
-    );
-  const options = [...ownOptions, ...catalogOptions].slice(0, MAX_SUGGESTION_COUNT);
-  if (options.length === 0) return null;
+  const suggestFoods = useMemo(
+    () => ownFoods && createFoodSuggester(ownFoods, subtractsFiber),
+    [ownFoods, subtractsFiber],
+  );
+  const suggestions = suggestFoods?.(query) ?? [];
+  if (suggestions.length === 0) return null;
 
   return (
     <ListCard>
-      {options.map((option, index) => {
-        const figure = `${formatGrams(option.carbsPer100G)} carbs per 100 ${option.portionUnit}`;
-        const isOwn = index < ownOptions.length;
+      {suggestions.map((suggestion, index) => {
+        const figure = `${formatGrams(suggestion.carbsPer100G)} carbs per 100 ${suggestion.portionUnit}`;
         return (
           <ListRow
             key={index}
-            leading={<FoodTile emoji={option.emoji} size={36} />}
-            title={option.name}
+            leading={<FoodTile emoji={suggestion.emoji} size={36} />}
+            title={suggestion.name}
             subtitle={figure}
-            badges={isOwn && <Badge label="Yours" tone="brand" />}
-            accessibilityLabel={`Use ${isOwn ? 'your ' : ''}${option.name}, ${figure}`}
-            onPress={() => onSelect(option)}
+            badges={suggestion.isOwn && <Badge label="Yours" tone="brand" />}
+            accessibilityLabel={`Use ${suggestion.isOwn ? 'your ' : ''}${suggestion.name}, ${figure}`}
+            onPress={() => onSelect(suggestion)}
           />
         );
       })}

@@ -94,7 +94,7 @@ export function FoodRowCard({ food, errors, onChange, onRemove }: FoodRowCardPro
           </View>
         ))}
       </View>
-      {food.foodId !== null && (
+      {!isSearching && (
         <PortionChips
           food={food}
           isOnCard

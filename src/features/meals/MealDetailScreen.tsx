@@ -5,9 +5,12 @@ import { Card, ListCard, Notice, Screen, Section, Text, TextButton } from '@/des
 import { isTotalIncomplete } from '@/domain/carbs';
 import type { Meal } from '@/domain/meal';
 import { getMealTypeLabel } from '@/domain/mealType';
+import { MealGlucoseSection } from '@/features/glucose/meal/MealGlucoseSection';
+import { EarlierMeals } from '@/features/repeat/EarlierMeals';
+import { RepeatActions } from '@/features/repeat/RepeatActions';
 
+import { DeleteMealButton } from './DeleteMealButton';
 import { ItemRow } from './ItemRow';
-import { MealActions } from './MealActions';
 import { MealLoader } from './MealLoader';
 import { MealSummary } from './MealSummary';
 import { listOmissions } from './omissions';
@@ -18,6 +21,7 @@ function MealDetail({ meal }: { meal: Meal }): ReactNode {
   return (
     <Screen
       title={getMealTypeLabel(meal)}
+      footer={<RepeatActions meal={meal} />}
       headerRight={
         <TextButton
           label="Edit"
@@ -44,7 +48,9 @@ function MealDetail({ meal }: { meal: Meal }): ReactNode {
           </Card>
         </Section>
       )}
-      <MealActions meal={meal} />
+      <MealGlucoseSection meal={meal} />
+      <EarlierMeals meal={meal} />
+      <DeleteMealButton meal={meal} />
     </Screen>
   );
 }

@@ -15,7 +15,7 @@ export function OverrideNotice({ meal }: { meal: Meal }): ReactNode {
   return (
     <Notice
       icon="pencil-outline"
-      message={`Your total is ${formatGrams(Math.abs(differenceG))} ${direction} than the estimate of ${formatGrams(estimatedCarbsG)}.`}
+      message={`${formatGrams(Math.abs(differenceG))} ${direction} than the estimate of ${formatGrams(estimatedCarbsG)}`}
     />
   );
 }

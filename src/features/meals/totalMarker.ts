@@ -23,8 +23,7 @@ export function getTotalMarker(meal: Meal): Marker | null {
 /** Says how far the estimate can be trusted, or where the figures are from if nothing was estimated. */
 export function getConfidenceMarker(meal: Meal): Marker | null {
   if (meal.items.length === 0) return null;
-  if (meal.items.some((item) => item.source === 'ai'))
-    return CONFIDENCE_MARKERS[meal.confidence ?? 'low'];
+  if (meal.confidence) return CONFIDENCE_MARKERS[meal.confidence];
   const hasProduct = meal.items.some((item) => item.source === 'product');
   return { label: hasProduct ? 'Product data' : 'Your figures', tone: 'neutral' };
 }

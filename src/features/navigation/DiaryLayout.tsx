@@ -2,6 +2,7 @@ import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { sheetRouteOptions } from '@/design-system';
+import { useOrphanFileCleanup } from '@/features/drafts/useOrphanFileCleanup';
 import { useHideSplashScreen } from '@/hooks/useHideSplashScreen';
 import { useProfileQuery } from '@/hooks/useProfile';
 import { DiaryProvider } from '@/providers/DiaryProvider';
@@ -12,6 +13,7 @@ import { stackOptions } from './stackOptions';
 function DiaryStack(): ReactNode {
   const isProfileLoaded = useProfileQuery() !== undefined;
   useHideSplashScreen(isProfileLoaded);
+  useOrphanFileCleanup();
   if (!isProfileLoaded) return null;
 
   return (

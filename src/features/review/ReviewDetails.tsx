@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { Chip, ChipGroup, ListCard, ListRow, TextField } from '@/design-system';
 import { type Meal, MEAL_TYPES } from '@/domain/meal';
 import { getDefaultMealTitle } from '@/domain/mealTitle';
-import { LOW_TREATMENT_LABEL, MEAL_TYPE_LABELS } from '@/domain/mealType';
+import { LOW_TREATMENT_FIELDS, LOW_TREATMENT_LABEL, MEAL_TYPE_LABELS } from '@/domain/mealType';
 import { formatCarbs } from '@/features/foods/portionLabels';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { useServices } from '@/providers/ServicesContext';
@@ -58,7 +58,7 @@ export function ReviewDetails({ meal, editMeal }: { meal: Meal; editMeal: EditMe
         <Chip
           label={LOW_TREATMENT_LABEL}
           isSelected={meal.isLowTreatment}
-          onPress={() => setFields({ mealType: 'other', isLowTreatment: true })}
+          onPress={() => setFields(LOW_TREATMENT_FIELDS)}
         />
       </ChipGroup>
       <TextField

@@ -26,7 +26,7 @@ export function ReviewItems({ meal, editMeal }: { meal: Meal; editMeal: EditMeal
                 })
               }
             />
-            {item.source === 'ai' && meal.status === 'draft' && (
+            {item.source !== 'user' && meal.status === 'draft' && (
               <CorrectionOffer
                 item={item}
                 mealId={meal.id}

@@ -8,6 +8,7 @@ import { formatCount } from '@/domain/numbers';
 import { formatCarbs } from '@/features/foods/portionLabels';
 import { MealLoader } from '@/features/meals/MealLoader';
 import { MealPhoto } from '@/features/meals/MealPhoto';
+import { EarlierMeals } from '@/features/repeat/EarlierMeals';
 
 import { useMealEditor, useOpenWorkingCopy } from './mealEditor';
 import { canSaveMeal } from './mealErrors';
@@ -51,6 +52,7 @@ function MealReview({ storedMeal }: { storedMeal: Meal }): ReactNode {
       ) : null}
       <MealPhoto meal={meal} />
       <ReviewDetails meal={meal} editMeal={editMeal} />
+      <EarlierMeals meal={meal} />
     </Screen>
   );
 }

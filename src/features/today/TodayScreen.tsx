@@ -1,12 +1,16 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { listSavedMeals } from '@/db/mealRepository';
-import { ListCard, Screen, Section, StatusMessage } from '@/design-system';
+import { Chip, ChipScroller, ListCard, Screen, Section, StatusMessage } from '@/design-system';
 import { sumFinalCarbsG } from '@/domain/carbs';
 import { getDayRange } from '@/domain/dates';
 import type { Meal } from '@/domain/meal';
 import { DraftList } from '@/features/drafts/DraftList';
+import { LatestGlucoseCard } from '@/features/glucose/latest/LatestGlucoseCard';
+import { InterruptedImportNotice } from '@/features/glucose-import/InterruptedImportNotice';
 import { MealRow } from '@/features/meals/MealRow';
+import { UsualMealChips } from '@/features/repeat/UsualMealChips';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { useDiaryQuery } from '@/hooks/useDiaryQuery';
 
@@ -41,11 +45,27 @@ export function TodayScreen(): ReactNode {
   const meals = useDiaryQuery(['savedMeals', today], (database) => listSavedMeals(database, today));
 
   return (
-    <Screen footer={<InputMethodBar />}>
+    <Screen
+      footer={
+        <>
+          <ChipScroller>
+            <Chip
+              icon="plus"
+              label="Quick carbs"
+              onPress={() => router.navigate('/sheets/quick-carbs')}
+            />
+            <UsualMealChips now={now} />
+          </ChipScroller>
+          <InputMethodBar />
+        </>
+      }
+    >
       <TodayHeader now={now} />
       {meals && (
         <>
           <DayTotal totalCarbsG={sumFinalCarbsG(meals)} />
+          <InterruptedImportNotice />
+          <LatestGlucoseCard />
           <DraftList />
           <MealList meals={meals} />
         </>

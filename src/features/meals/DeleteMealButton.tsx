@@ -8,7 +8,7 @@ import { useServices } from '@/providers/ServicesContext';
 
 import { deleteMeal } from './deleteMeal';
 
-export function MealActions({ meal }: { meal: Meal }): ReactNode {
+export function DeleteMealButton({ meal }: { meal: Meal }): ReactNode {
   const { persistentFiles, showDialog } = useServices();
   const deletion = useDiaryMutation({
     write: ({ database }) => deleteMeal(database, persistentFiles, meal),

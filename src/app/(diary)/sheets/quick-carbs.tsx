@@ -1,0 +1,1 @@
+export { QuickCarbsSheet as default } from '@/features/quick-carbs/QuickCarbsSheet';
