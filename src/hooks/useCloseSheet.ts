@@ -11,6 +11,7 @@ export function useCloseSheet(hasChanges: boolean): (deliverResult?: () => void)
   const isClosingRef = useRef(false);
   const disableGuard = useDiscardGuard({
     hasChanges,
+    isSheet: true,
     title: 'Discard your changes?',
     message: 'They have not been applied.',
   });

@@ -1,5 +1,6 @@
 import { usePreventRemove } from 'expo-router';
 import { useState } from 'react';
+import { Platform } from 'react-native';
 
 import { useServices } from '@/providers/ServicesContext';
 
@@ -7,6 +8,7 @@ interface DiscardGuardOptions {
   hasChanges: boolean;
   title: string;
   message: string;
+  isSheet?: boolean;
   /** Runs after the user confirms, and calls `leaveScreen` when it has finished. */
   onDiscard?: (leaveScreen: () => void) => void;
 }
@@ -19,16 +21,20 @@ export function useDiscardGuard({
   hasChanges,
   title,
   message,
+  isSheet = false,
   onDiscard = (leaveScreen) => leaveScreen(),
 }: DiscardGuardOptions): () => void {
   const { showDialog } = useServices();
   const [isLeaving, setIsLeaving] = useState(false);
 
-  const disablePrevention = usePreventRemove(hasChanges && !isLeaving, ({ repeat }) => {
+  const disablePrevention = usePreventRemove(hasChanges && !isLeaving, ({ data, repeat }) => {
     function leaveScreen(): void {
       setIsLeaving(true);
       repeat();
     }
+    // Android reports a swipe or a tap outside as POP, after it has already removed the sheet.
+    if (isSheet && Platform.OS === 'android' && data.action.type === 'POP') return leaveScreen();
+
     showDialog(title, message, [
       { text: 'Keep editing', style: 'cancel' },
       { text: 'Discard', style: 'destructive', onPress: () => onDiscard(leaveScreen) },
