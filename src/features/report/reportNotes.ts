@@ -2,6 +2,7 @@ import { ESTIMATE_DISCLAIMER, FULL_DISCLAIMER } from '@/domain/disclaimer';
 import { type GlucoseSample, SENSOR_LIMIT_FLAGS } from '@/domain/glucose';
 import type { MealItem } from '@/domain/meal';
 import { formatCount } from '@/domain/numbers';
+import { OPEN_FOOD_FACTS_URL } from '@/services/products/productService';
 
 import { describeDailyAverage } from './carbFigures';
 import { countFlags } from './mealFlags';
@@ -12,7 +13,7 @@ export const NO_MEALS_MESSAGE = 'No meals were logged in this period.';
 export const NO_READINGS_MESSAGE = 'No glucose readings were recorded in this period.';
 
 const PRODUCT_CREDIT =
-  'Contains product data from Open Food Facts (https://world.openfoodfacts.org), ' +
+  `Contains product data from Open Food Facts (${OPEN_FOOD_FACTS_URL}), ` +
   'available under the Open Database License (ODbL).';
 
 /** Editing a scanned item changes its source to "user", although it still holds product data. */

@@ -11,7 +11,7 @@ import { createDayChartRenderer } from './dayChart';
 import { renderSampleLegend } from './glucosePlot';
 import type { LogDay } from './logDays';
 import { type Markup, markup } from './markup';
-import { ASSUMED_PORTION_SYMBOL, renderMealEntries, SPARSE_PEAK_SYMBOL } from './mealEntries';
+import { renderMealEntries } from './mealEntries';
 
 /** More meter readings than this in a day are drawn but not listed. */
 const MAX_LISTED_READING_COUNT = 24;
@@ -43,12 +43,12 @@ function describeColumns({ carbs, glucose, unit }: Report): string {
   const hasReadings = Boolean(glucose?.samples.length);
   return [
     hasMeals &&
-      `Estimate: the sum of the foods’ carbs. Final: the total that was logged. ${ASSUMED_PORTION_SYMBOL} Portion assumed.`,
+      'Estimate: the sum of the foods’ carbs. Final: the total that was logged. “About” marks an assumed portion.',
     hasReadings && `Glucose is in ${unit}.`,
     hasMeals &&
       hasReadings &&
       'Before: the last reading in the hour up to the meal. Peak: the highest in the 3 h after it. ' +
-        `${SPARSE_PEAK_SYMBOL} Highest reading; the data has gaps, so the peak is unknown.`,
+        'A peak in brackets is only the highest reading, because the data has gaps.',
   ]
     .filter(Boolean)
     .join(' ');

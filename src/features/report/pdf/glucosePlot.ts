@@ -16,6 +16,8 @@ const MIN_AXIS_MAX_MG_DL = 300;
 const AXIS_STEP_MG_DL = 50;
 const TICK_MINUTES = [0, 3, 6, 9, 12, 15, 18, 21, 24].map((hour) => hour * minutesInHour);
 
+type PointKind = NonNullable<GlucoseSample['sensorLimitFlag' | 'deviceKind']>;
+
 /** A chart of glucose against the time of day. */
 export interface GlucosePlot {
   topY: number;
@@ -69,44 +71,44 @@ export function createFrameRenderer(
     markup`<svg width="${CONTENT_WIDTH}" height="${bottomY + TIME_AXIS_HEIGHT}">${background}${content}${foreground}</svg>`;
 }
 
-function renderMeterPoint(x: number, y: number): Markup {
-  return markup`<circle class="meter" cx="${x}" cy="${y}" r="2.5"/>`;
+function getPointKind(sample: GlucoseSample): PointKind {
+  return sample.sensorLimitFlag ?? sample.deviceKind;
 }
 
-/** A triangle that points toward the true value. */
-function renderLimitPoint(x: number, y: number, flag: 'low' | 'high'): Markup {
-  const direction = flag === 'low' ? 1 : -1;
+/** A flagged sample is a triangle that points toward its true value. */
+function renderPoint(kind: PointKind, x = 0, y = 0): Markup {
+  if (kind === 'sensor' || kind === 'meter') {
+    return markup`<circle class="${kind}" cx="${x}" cy="${y}" r="2.5"/>`;
+  }
+  const direction = kind === 'low' ? 1 : -1;
   return markup`<path class="limit-flag" d="M${x - 4} ${y - 3 * direction}h8l-4 ${7 * direction}Z"/>`;
 }
 
-/** Draws sensor samples as lines that break at gaps, and meter and flagged samples as points. */
+/** Draws sensor samples as lines that break at gaps, and isolated, meter and flagged ones as points. */
 export function renderSamples(
   { getX, getY }: GlucosePlot,
   samples: readonly GlucoseSample[],
 ): Markup {
   const formatPoint = ({ takenAt, valueMgDl }: GlucoseSample): string =>
     `${Math.round(getX(getMinuteOfDay(takenAt)) * 10) / 10} ${Math.round(getY(valueMgDl) * 10) / 10}`;
-  // "h0" gives a segment of one sample its round cap.
-  const tracePath = splitAtGaps(samples.filter((sample) => sample.deviceKind === 'sensor'))
-    .map((segment) => `M${segment.map(formatPoint).join(' ')}h0`)
-    .join('');
+  const segments = splitAtGaps(samples.filter((sample) => sample.deviceKind === 'sensor'));
+  const tracePath = segments.map((segment) => `M${segment.map(formatPoint).join(' ')}`).join('');
 
-  const points = samples
-    .filter((sample) => sample.deviceKind === 'meter' || sample.sensorLimitFlag !== null)
-    .map(({ takenAt, valueMgDl, sensorLimitFlag }) => {
-      const x = getX(getMinuteOfDay(takenAt));
-      const y = getY(valueMgDl);
-      return sensorLimitFlag ? renderLimitPoint(x, y, sensorLimitFlag) : renderMeterPoint(x, y);
-    });
+  const points = [
+    ...segments.filter((segment) => segment.length === 1).flat(),
+    ...samples.filter((sample) => sample.deviceKind === 'meter' || sample.sensorLimitFlag !== null),
+  ].map((sample) =>
+    renderPoint(getPointKind(sample), getX(getMinuteOfDay(sample.takenAt)), getY(sample.valueMgDl)),
+  );
   return markup`<path class="trace" d="${tracePath}"/>${points}`;
 }
 
 /** Explains the symbols that `renderSamples` uses for `samples`. */
 export function renderSampleLegend(samples: readonly GlucoseSample[]): Markup {
-  const symbols = new Set(samples.map((sample) => sample.sensorLimitFlag ?? sample.deviceKind));
+  const symbols = new Set(samples.map(getPointKind));
   return markup`
     ${symbols.has('sensor') && renderLegendItem('Sensor', renderLineSwatch('trace'))}
-    ${symbols.has('meter') && renderLegendItem('Meter', renderMeterPoint(0, 0))}
-    ${symbols.has('low') && renderLegendItem('LOW', renderLimitPoint(0, 0, 'low'))}
-    ${symbols.has('high') && renderLegendItem('HIGH', renderLimitPoint(0, 0, 'high'))}`;
+    ${symbols.has('meter') && renderLegendItem('Meter', renderPoint('meter'))}
+    ${symbols.has('low') && renderLegendItem('LOW', renderPoint('low'))}
+    ${symbols.has('high') && renderLegendItem('HIGH', renderPoint('high'))}`;
 }

@@ -12,19 +12,12 @@ import { memoize } from '../memoize';
 import type { Report } from '../report';
 import { type Markup, markup } from './markup';
 
-export const ASSUMED_PORTION_SYMBOL = '≈';
-export const SPARSE_PEAK_SYMBOL = '†';
-
 /** `Intl` calls are slow on Hermes. */
 const formatAmount = memoize(formatNumber);
 
 function renderFood(item: MealItem): Markup {
-  const portion = `${item.isPortionAssumed ? ASSUMED_PORTION_SYMBOL : ''}${formatAmount(item.portionG)}`;
+  const portion = `${item.isPortionAssumed ? 'about ' : ''}${formatAmount(item.portionG)}`;
   return markup`<span class="food"><bdi>${item.name}</bdi>&nbsp;<small>${portion}&nbsp;${item.portionUnit}&nbsp;(${formatAmount(getItemCarbsG(item))})</small></span> `;
-}
-
-function renderReadingCell(sample: GlucoseSample | null, unit: GlucoseUnit, symbol = ''): Markup {
-  return markup`<p class="number">${sample ? symbol + formatReadingValue(sample, unit) : '–'}</p>`;
 }
 
 function renderResponseCells(
@@ -33,11 +26,13 @@ function renderResponseCells(
   unit: GlucoseUnit,
 ): Markup[] {
   const { before, peak, afterTwoHours, isContinuous } = getMealResponse(meal.eatenAt, samples);
-  return [
-    renderReadingCell(before, unit),
-    renderReadingCell(peak, unit, isContinuous ? '' : SPARSE_PEAK_SYMBOL),
-    renderReadingCell(afterTwoHours, unit),
-  ];
+  const formatSample = (sample: GlucoseSample | null): string =>
+    sample ? formatReadingValue(sample, unit) : '–';
+  // Parentheses, because a footnote symbol beside a number can be misread as a digit.
+  const peakText = peak && !isContinuous ? `(${formatSample(peak)})` : formatSample(peak);
+  return [formatSample(before), peakText, formatSample(afterTwoHours)].map(
+    (text) => markup`<p class="number">${text}</p>`,
+  );
 }
 
 function renderDescription(meal: Meal): Markup {

@@ -55,6 +55,7 @@ const OVERVIEW_STYLES = `
 .block { margin-top: 14px; break-inside: avoid; }
 .value { font-size: 21px; line-height: 26px; font-weight: 300; }
 .bands td { height: 24px; }
+.bands .value { line-height: 22px; vertical-align: bottom; }
 .bands .total { width: 82px; }
 .figures td { height: 35px; line-height: 13px; }
 .tile { flex: 1; padding: 7px 12px; border-radius: 8px; background: ${colors.background}; }
@@ -74,7 +75,7 @@ const LOG_STYLES = `
 .entry + .entry { border-top: 1px solid ${colors.divider}; }
 .entry .row { align-items: baseline; gap: 0; }
 .entry .time { flex: none; width: 38px; }
-.entry .meal-type { flex: none; width: 62px; }
+.entry .meal-type { flex: none; width: 82px; }
 .entry .number { flex: none; width: 48px; }
 .food:not(:last-child)::after { content: "\\a0·"; }
 .note { white-space: pre-line; font-style: italic; }
@@ -98,6 +99,7 @@ text { font-size: 9px; fill: ${colors.textSecondary}; text-anchor: middle; }
 .median, .trace { fill: none; stroke: ${colors.glucose}; stroke-linecap: round; stroke-linejoin: round; }
 .median { stroke-width: 2.5; }
 .trace { stroke-width: 1.4; }
+.sensor { fill: ${colors.glucose}; }
 .meter { fill: white; stroke: ${colors.glucose}; stroke-width: 1.4; }
 .limit-flag { fill: ${colors.danger}; }
 .veryHigh { fill: ${colors.warning}; }
