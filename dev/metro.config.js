@@ -1,6 +1,11 @@
+const path = require('node:path');
+
 const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
+
+config.watchFolders = [path.resolve(__dirname, '..')];
+config.resolver.blockList = [...[config.resolver.blockList].flat(), /\/server\/\.venv\//];
 
 // In the browser preview, expo-sqlite loads SQLite as WebAssembly.
 config.resolver.assetExts.push('wasm');
