@@ -6,6 +6,7 @@ import { Chip, ChipScroller, ListCard, Screen, Section, StatusMessage } from '@/
 import { sumFinalCarbsG } from '@/domain/carbs';
 import { getDayRange } from '@/domain/dates';
 import type { Meal } from '@/domain/meal';
+import { InterruptedRestoreNotice } from '@/features/backup/InterruptedRestoreNotice';
 import { DraftList } from '@/features/drafts/DraftList';
 import { LatestGlucoseCard } from '@/features/glucose/latest/LatestGlucoseCard';
 import { InterruptedImportNotice } from '@/features/glucose-import/InterruptedImportNotice';
@@ -65,6 +66,7 @@ export function TodayScreen(): ReactNode {
         <>
           <DayTotal totalCarbsG={sumFinalCarbsG(meals)} />
           <InterruptedImportNotice />
+          <InterruptedRestoreNotice />
           <LatestGlucoseCard />
           <DraftList />
           <MealList meals={meals} />
