@@ -14,17 +14,18 @@ _RELATIVE_PORTION_ERRORS = {
 }
 _RELATIVE_RECIPE_ERROR = 0.08
 _MIN_UNCERTAIN_CARBS_PER_100_G = 5
+_MIN_HIGH_CONFIDENCE_QUALITY = 0.5
 _MAX_HIGH_CONFIDENCE_ERROR_G = 6
 _MAX_MEDIUM_CONFIDENCE_ERROR_G = 30
 
 
 def rate_confidence(meal: MealEstimate) -> Confidence:
     estimates = [item for item in meal.items if isinstance(item, FoodEstimate)]
-    has_doubtful_match = any(item.match.quality <= DOUBTFUL_QUALITY for item in estimates)
-    if not meal.items or meal.unrecognized_phrases or has_doubtful_match:
+    min_quality = min((item.match.quality for item in estimates), default=1)
+    if not meal.items or meal.unrecognized_phrases or min_quality <= DOUBTFUL_QUALITY:
         return "low"
     error_g = math.hypot(*map(_estimate_error, meal.items))
-    if error_g <= _MAX_HIGH_CONFIDENCE_ERROR_G:
+    if error_g <= _MAX_HIGH_CONFIDENCE_ERROR_G and min_quality >= _MIN_HIGH_CONFIDENCE_QUALITY:
         return "high"
     return "medium" if error_g <= _MAX_MEDIUM_CONFIDENCE_ERROR_G else "low"
 

@@ -5,7 +5,8 @@ from collections.abc import Collection, Iterable, Sequence
 from dataclasses import dataclass
 
 from farro.analysis.estimates import FoodMatch
-from farro.analysis.names import FoodName, NameIndex
+from farro.analysis.names import NEGATION_PREFIX, FoodName, NameIndex
+from farro.analysis.vocabulary.categories import DRINKS
 from farro.analysis.vocabulary.variants import DIET_TERMS, DRY_TERMS, OPTIONAL_TERMS, RELATED_TERMS
 from farro.catalog.models import Food
 
@@ -16,18 +17,21 @@ _QUALITY_LOSS_PER_WEIGHT = 0.15
 _CONTEXT_STRENGTH = 0.9
 _RELATED_STRENGTH = 0.7
 _OTHER_NAME_STRENGTH = 0.5
-_MISSING_TERM_PENALTY = 1.2
+_MISSING_TERM_PENALTY = 1.0
 _OPTIONAL_TERM_WEIGHT = 0.05
 _DECISIVE_TERM_WEIGHT = 1.0
 _IGNORED_DECISIVE_TERM_PENALTY = 0.6
 _DROPPED_NAME_TERM_PENALTY = 1.0
 _OMITTED_TERM_PENALTY = 0.4
+_MISSING_TERM_COST = 0.15
 _POPULARITY_BONUS = 0.015
-_NAMED_FOOD_BONUS = 0.12
+_NAMED_FOOD_BONUS = 0.15
 _MIN_PARTIAL_NAME_SCORE = 0.25
 _RUNNER_UP_MARGIN = 0.35
 _MAX_RUNNER_UP_COUNT = 5
+_MAX_POWDER_PORTION_G = 100
 _MIN_DRY_CARBS_PER_100_G = 42
+_SUGAR_FREE_CARBS_PER_100_G = 1
 _NEGLIGIBLE_CARBS_PER_100_G = 3
 
 
@@ -43,6 +47,8 @@ class FoodQuery:
     """The food that has `name_terms` as a name, if there is one."""
     omitted_terms: frozenset[str] = frozenset()
     """The terms that follow "without"."""
+    is_powder: bool = False
+    """Whether the food itself is called dry or a powder."""
 
 
 class FoodMatcher:
@@ -105,7 +111,7 @@ class FoodMatcher:
                 is_variant = not name.terms.isdisjoint(head_terms)
             else:
                 is_variant = name.head_term == query.head_term and not name.is_list
-            if is_variant:
+            if is_variant and not _is_unstated_dry_form(query, name):
                 score = self._score_name(
                     name, query, strengths, synonyms if is_same_category else ()
                 )
@@ -130,6 +136,7 @@ class FoodMatcher:
         score += _NAMED_FOOD_BONUS * (name.food is query.named_food)
         for term in terms:
             score += self._weights.get(term, 0) * strengths.get(term, -_MISSING_TERM_PENALTY)
+        score -= _MISSING_TERM_COST * len(terms - strengths.keys() - OPTIONAL_TERMS)
         for term in (food_terms - terms).intersection([*query.name_terms, *query.context_terms]):
             score += self._weights[term] * _OTHER_NAME_STRENGTH
         for term in query.name_terms - terms - food_terms:
@@ -150,6 +157,18 @@ class FoodMatcher:
         return max(_PARTIAL_QUALITY, 1 - _QUALITY_LOSS_PER_WEIGHT * unexplained_weight)
 
 
+def _is_unstated_dry_form(query: FoodQuery, name: FoodName) -> bool:
+    """Cocoa "made from powder" is still a drink."""
+    named_food = query.named_food
+    return (
+        named_food is not None
+        and named_food.category in DRINKS
+        and named_food.carbs_per_100_g < _MIN_DRY_CARBS_PER_100_G <= name.food.carbs_per_100_g
+        and named_food.typical_portion_g > _MAX_POWDER_PORTION_G
+        and not query.is_powder
+    )
+
+
 def _ignores_decisive_term(query: FoodQuery, food: Food, food_terms: frozenset[str]) -> bool:
     """A food without carbohydrate has no diet form, and a dense one is dry already."""
     decisive_terms = set(DIET_TERMS if food.carbs_per_100_g > _NEGLIGIBLE_CARBS_PER_100_G else ())
@@ -166,8 +185,11 @@ def _get_related_terms(terms: Iterable[str]) -> list[str]:
 
 
 def _get_term_strengths(query: FoodQuery) -> dict[str, float]:
+    context_terms = query.context_terms
+    if query.named_food and query.named_food.carbs_per_100_g < _SUGAR_FREE_CARBS_PER_100_G:
+        context_terms -= {*DIET_TERMS, NEGATION_PREFIX + "sugar"}
     return {
-        **dict.fromkeys(_get_related_terms(query.context_terms), _RELATED_STRENGTH),
-        **dict.fromkeys(query.context_terms, _CONTEXT_STRENGTH),
+        **dict.fromkeys(_get_related_terms(context_terms), _RELATED_STRENGTH),
+        **dict.fromkeys(context_terms, _CONTEXT_STRENGTH),
         **dict.fromkeys(query.name_terms, 1.0),
     }

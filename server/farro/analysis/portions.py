@@ -15,6 +15,7 @@ from farro.analysis.unit_weights import (
 from farro.analysis.vocabulary.categories import DRINKS, PRODUCE
 from farro.analysis.vocabulary.measures import (
     GRAMS_PER_UNIT,
+    IMPRECISE_MEASURES,
     MILLILITERS_PER_UNIT,
     PACKAGE_MEASURES,
 )
@@ -75,7 +76,11 @@ def _is_eaten_in_numbers(food: Food) -> bool:
     """Tells whether a plural means several items: "tacos" does, "carrots" and "Quavers" do not."""
     item = food.portions[0]
     is_produce = food.category in PRODUCE
-    return not is_produce and item.unit not in PACKAGE_MEASURES and item.weight_g <= _MAX_ITEM_G
+    return (
+        not is_produce
+        and item.unit not in (*PACKAGE_MEASURES, *IMPRECISE_MEASURES)
+        and item.weight_g <= _MAX_ITEM_G
+    )
 
 
 def _assume_portion(food: Food, amount: Amount) -> Portion:

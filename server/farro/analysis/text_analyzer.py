@@ -1,6 +1,7 @@
 """Estimates a meal from its description."""
 
 from collections.abc import Sequence
+from itertools import dropwhile
 
 from farro.analysis.estimates import FoodEstimate, FoodMatch, MealEstimate, StatedCarbs
 from farro.analysis.matcher import FoodMatcher
@@ -68,6 +69,10 @@ class TextAnalyzer:
 
 
 def _get_text(text: str, spans: Sequence[Span]) -> str:
-    """Returns the part of `text` from the first to the last span that is not an ordinary word."""
-    tokens = [token for span in spans if span.role is not Role.WORD for token in span.tokens]
+    """Returns the part of `text` that `spans` cover, without the ordinary words that lead it."""
+    tokens = [
+        token
+        for span in dropwhile(lambda span: span.role is Role.WORD, spans)
+        for token in span.tokens
+    ]
     return text[tokens[0].start : tokens[-1].end] if tokens else ""

@@ -32,6 +32,7 @@ class Token:
     start: int
     end: int
     link: Link | None = None
+    is_corrected: bool = False
 
     @property
     def is_plural(self) -> bool:
@@ -40,11 +41,11 @@ class Token:
 
 def tokenize(text: str, correct_spelling: Callable[[str], str] = str) -> list[Token]:
     """Returns the tokens of `text`. `correct_spelling` may turn one word into several."""
-    tokens = [
-        Token(word, stem_word(word), match.start(), match.end())
-        for match in _TOKEN_PATTERN.finditer(text)
-        for word in correct_spelling(_normalize_word(match.group())).split(" ")
-    ]
+    tokens = []
+    for match in _TOKEN_PATTERN.finditer(text):
+        typed = _normalize_word(match.group())
+        for word in correct_spelling(typed).split(" "):
+            tokens.append(Token(word, stem_word(word), *match.span(), is_corrected=word != typed))
     return list(_replace_phrases(tokens))
 
 

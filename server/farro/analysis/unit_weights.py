@@ -10,10 +10,11 @@ from farro.analysis.estimates import Portion, PortionBasis
 from farro.analysis.names import get_content_terms
 from farro.analysis.tokens import tokenize
 from farro.analysis.vocabulary import measures
-from farro.analysis.vocabulary.categories import DRINKS
+from farro.analysis.vocabulary.categories import DRINKS, SLICED_FOODS
 from farro.catalog.models import Food, HouseholdPortion
 
 _DENSITY_MEASURES = ("floz", "cup", "tablespoon", "teaspoon")
+_SLICES_PER_WHOLE = 8
 _DEFAULT_SOLID_DENSITY = 0.7
 
 
@@ -50,8 +51,14 @@ def get_item_portion(food: Food, amount: Amount) -> Portion:
     is_whole = is_fraction or "whole" in sizes or (is_sliced and amount.is_plural)
     if units and units[0] not in whole_units and is_whole:
         candidates = [unit for unit in whole_units if unit.nouns or "whole" in unit.sizes]
+        if not candidates and is_sliced and not amount.is_plural and food.category in SLICED_FOODS:
+            return Portion(_SLICES_PER_WHOLE * units[0].weight_g, PortionBasis.ASSUMED)
     else:
         candidates = _filter_by_size(whole_units, sizes)
+    named_units = [
+        unit for unit in whole_units if unit.nouns - amount.name_terms - measures.MEASURES
+    ]
+    candidates = candidates or named_units
     if not candidates and units:
         siblings = [unit for unit in units if unit.nouns == units[0].nouns]
         candidates = _filter_by_size(siblings, sizes) or _filter_by_size(units, sizes)
@@ -80,7 +87,11 @@ def get_measure_portion(food: Food, measure: str, amount: Amount) -> Portion:
         candidates = qualified_units
     elif not exact_units or is_drink or measure in measures.SHAPES:
         candidates = candidates or _filter_by_size(item_units, sizes)
-    if not exact_units and not is_drink and measure not in measures.MEASURE_VOLUMES_ML:
+    if (
+        not exact_units
+        and not is_drink
+        and measure in (*measures.PACKAGE_MEASURES, *measures.SERVING_MEASURES)
+    ):
         candidates = candidates or _filter_by_size(units, sizes)
     if candidates := candidates or exact_units:
         portion = _select_unit(food, candidates, amount)

@@ -2,12 +2,13 @@
 
 import math
 from collections.abc import Sequence
+from itertools import takewhile
 
 from farro.analysis.amounts import Amount
 from farro.analysis.text.phrases import Phrase
 from farro.analysis.text.quantities import Dimension
 from farro.analysis.text.spans import Role, Span, get_span_terms
-from farro.analysis.vocabulary.measures import MEASURE_VOLUMES_ML, MEASURES
+from farro.analysis.vocabulary.measures import MEASURE_VOLUMES_ML, MEASURES, STANDARD_MEASURES
 
 _PER_ITEM_TERMS = frozenset({"each", "per"})
 _SCALED_DIMENSIONS = (
@@ -21,11 +22,12 @@ _SCALED_DIMENSIONS = (
 def read_amount(phrase: Phrase) -> Amount:
     spans = phrase.spans
     values = _read_values(spans)
+    measure = _find_measure(phrase)
     last_token = phrase.name[-1].tokens[-1] if phrase.name else None
     return Amount(
         count=values.get(Dimension.COUNT),
-        measure=_find_measure(phrase),
-        sizes=tuple(span.term for span in spans if span.role is Role.SIZE),
+        measure=measure,
+        sizes=_find_sizes(spans, measure),
         grams=values.get(Dimension.GRAMS),
         ounces=values.get(Dimension.OUNCES),
         milliliters=values.get(Dimension.MILLILITERS),
@@ -56,7 +58,9 @@ def _read_values(spans: Sequence[Span]) -> dict[Dimension, float]:
                 values[scaled] *= value
             values[Dimension.COUNT] = count * value
         elif dimension is Dimension.COUNT:
-            values[dimension] = count * value
+            # "1 cup 2 tbsp" has two amounts for one food.
+            is_second = dimension in values and _is_volume_count(spans, index)
+            values[dimension] = math.nan if is_second else count * value
             multiplier *= value
         elif dimension is Dimension.ADDED_COUNT:
             values[Dimension.COUNT] = count + value
@@ -67,8 +71,20 @@ def _read_values(spans: Sequence[Span]) -> dict[Dimension, float]:
     return values
 
 
+def _is_volume_count(spans: Sequence[Span], index: int) -> bool:
+    neighbors = [span.term for span in spans[index - 1 : index + 2 : 2]]
+    return len(neighbors) == 2 and STANDARD_MEASURES.issuperset(neighbors)
+
+
 def _is_per_item(spans: Sequence[Span], index: int) -> bool:
     return any(span.term in _PER_ITEM_TERMS for span in spans[max(index - 2, 0) : index + 2])
+
+
+def _find_sizes(spans: Sequence[Span], measure: str | None) -> tuple[str, ...]:
+    """The size in "a cup of small grapes" does not change the cup."""
+    if measure in STANDARD_MEASURES:
+        spans = list(takewhile(lambda span: span.term != measure, spans))
+    return tuple(span.term for span in spans if span.role is Role.SIZE)
 
 
 def _find_measure(phrase: Phrase) -> str | None:
@@ -82,5 +98,9 @@ def _find_measure(phrase: Phrase) -> str | None:
             terms.append(span.term)
     if terms:
         return min(terms, key=lambda term: term == "serving")
-    last_term = phrase.name[-1].tokens[-1].term if phrase.name else None
-    return last_term if last_term in MEASURES and last_term not in MEASURE_VOLUMES_ML else None
+    if not phrase.name:
+        return None
+    last = phrase.name[-1].tokens[-1]
+    is_counted = phrase.has_quantity or (phrase.has_article and not last.is_plural)
+    is_item = last.term in MEASURES and last.term not in MEASURE_VOLUMES_ML
+    return last.term if is_counted and is_item else None

@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from itertools import takewhile
 
 from farro.analysis.text.spans import Span
-from farro.analysis.vocabulary.categories import FILLINGS, FLAVORS
+from farro.analysis.vocabulary.categories import FAMILIES, FILLINGS, FLAVORS
 from farro.analysis.vocabulary.compounds import (
     FILLED_HEADS,
     JOINING_TERMS,
@@ -26,7 +26,7 @@ def is_compound(modifier: Span, gap: Sequence[Span], noun: Span) -> bool:
         return False
     if modifier.food is None or noun.food is None:
         return True
-    if modifier.tokens[-1].is_plural:
+    if modifier.tokens[-1].is_plural or (noun.head_term == "juice" and len(noun.tokens) > 1):
         return False
     if noun.food.category == "frozen_desserts":
         return modifier.food.category in FLAVORS
@@ -34,6 +34,16 @@ def is_compound(modifier: Span, gap: Sequence[Span], noun: Span) -> bool:
         noun.head_term in heads and modifier.food.category in categories
         for heads, categories in MODIFIER_CATEGORIES_BY_HEADS
     )
+
+
+def may_be_compound(modifier: Span | None, gap: Sequence[Span], noun: Span) -> bool:
+    """Two foods of one family may be one name: "brownie cookie"."""
+    if not (modifier and modifier.food and noun.food):
+        return False
+    if len(gap) > 1 or any(span.starts_phrase for span in gap):
+        return False
+    categories = {modifier.food.category, noun.food.category}
+    return len(categories) == 1 or any(categories <= family for family in FAMILIES)
 
 
 def is_first_filling(span: Span, next_spans: Sequence[Span]) -> bool:

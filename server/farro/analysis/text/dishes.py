@@ -6,14 +6,15 @@ from dataclasses import dataclass, field
 from farro.analysis.text.ingredients import is_ingredient
 from farro.analysis.text.negation import is_omitted, modifies_next_food
 from farro.analysis.text.phrases import Phrase
-from farro.analysis.text.quantities import Dimension
-from farro.analysis.text.spans import Role
-from farro.analysis.vocabulary.compounds import DESCRIPTIVE_HEADS
-from farro.analysis.vocabulary.links import LIST_LINKS, MEAL_TERMS, Link
+from farro.analysis.text.remarks import (
+    can_measure,
+    describes_food,
+    is_amount_of,
+    names_food,
+    states_amount,
+)
+from farro.analysis.vocabulary.links import INGREDIENT_LINKS, LIST_LINKS, Link
 from farro.catalog.models import Food
-
-_INGREDIENT_LINKS = (Link.WITH, Link.ON, Link.CONTAINS)
-_DEFINITE_TERMS = frozenset({"the", "my", "its"})
 
 
 @dataclass(slots=True, eq=False)
@@ -33,66 +34,78 @@ class Dish:
 
 
 def group_dishes(phrases: Iterable[Phrase]) -> list[Dish]:
-    dishes: list[Dish] = []
-    host: Dish | None = None
-    omission: Phrase | None = None
-    link = Link.SEPARATE
+    grouper = _DishGrouper()
     for phrase in phrases:
-        prefix = [omission] if omission and modifies_next_food(omission, phrase) else []
-        omission = phrase if is_omitted(phrase, omission) else None
-        if omission:
-            if host:
-                host.omissions.append(phrase)
-            continue
+        grouper.add_phrase(phrase)
+    return grouper.dishes
+
+
+class _DishGrouper:
+    def __init__(self) -> None:
+        self.dishes: list[Dish] = []
+        self._host: Dish | None = None
+        self._list_link = Link.SEPARATE
+        """The link that introduced the current list, such as the "with" of "with ham and egg"."""
+        self._omission: Phrase | None = None
+        self._is_new_statement = True
+        """Whether no food was named since the last break: the "on" of "I snacked on" is no link."""
+
+    def add_phrase(self, phrase: Phrase) -> None:
+        previous_omission = self._omission
+        self._omission = phrase if is_omitted(phrase, previous_omission) else None
+        if self._omission:
+            if self._host:
+                self._host.omissions.append(phrase)
+            return
         if phrase.link not in LIST_LINKS:
-            link = phrase.link
-            host = dishes[-1] if dishes else None
-        if dishes and _attach_remark(dishes[-1], phrase):
-            continue
-        if dishes and _is_amount_of(dishes[-1].phrase, phrase):
-            phrase.leading = [*dishes.pop().phrase.spans, *phrase.leading]
-        is_addition = link in _INGREDIENT_LINKS
-        if host and host.food and is_addition and is_ingredient(phrase, link, host.food):
+            self._is_new_statement |= phrase.link is Link.SEPARATE
+            is_verb = self._is_new_statement and phrase.link is Link.ON
+            self._list_link = Link.SEPARATE if is_verb else phrase.link
+            self._host = self.dishes[-1] if self.dishes else None
+        if not names_food(phrase):
+            self._add_remark(phrase)
+            return
+        self._is_new_statement = False
+        self._add_food(phrase)
+        if previous_omission and modifies_next_food(previous_omission, phrase):
+            self.dishes[-1].omissions.append(previous_omission)
+
+    def _add_remark(self, remark: Phrase) -> None:
+        subject = self.dishes[-1].phrase if self.dishes else None
+        if not states_amount(remark, subject):
+            if subject and describes_food(remark):
+                self.dishes[-1].details.append(remark)
+        elif subject and can_measure(remark, subject):
+            subject.trailing += remark.spans
+        else:
+            self.dishes.append(Dish(remark))
+
+    def _add_food(self, phrase: Phrase) -> None:
+        if self.dishes and is_amount_of(self.dishes[-1].phrase, phrase):
+            phrase.leading = [*self.dishes.pop().phrase.spans, *phrase.leading]
+        is_addition = self._list_link in INGREDIENT_LINKS or _is_poured_on(phrase, self._host)
+        host = self._host if is_addition else None
+        if host and host.food and is_ingredient(phrase, self._list_link, host.food):
             host.details.append(phrase)
-        elif phrase.name or _has_food_quantity(phrase):
-            dishes.append(Dish(phrase, host if is_addition else None, omissions=prefix))
-            host = host if host and is_addition else dishes[-1]
+            return
+        self.dishes.append(Dish(phrase, host))
+        if host is None:
+            self._host = self.dishes[-1]
+            self._list_link = _get_open_link(phrase) or Link.SEPARATE
+        elif phrase.has_quantity:
             # Once one ingredient is measured, the rest of the list is itemized too.
-            link = Link.WITH if link is Link.CONTAINS and phrase.has_quantity else link
-    return dishes
+            self._list_link = Link.WITH
 
 
-def _attach_remark(dish: Dish, phrase: Phrase) -> bool:
-    """Adds `phrase` to `dish` if it has no food of its own: "weighing 36 g", "from Subway"."""
-    is_flavor = not phrase.has_amount and any(
-        span.term in DESCRIPTIVE_HEADS for span in phrase.trailing[:1]
-    )
-    if phrase.name and not is_flavor and (phrase.food or phrase.link is not Link.ORIGIN):
+def _get_open_link(phrase: Phrase) -> Link | None:
+    """Returns the "with" of the name "burrito with meat", whose list may go on."""
+    links = [token.link for span in phrase.name[-1:] for token in span.tokens]
+    return next((link for link in reversed(links) if link in (Link.WITH, Link.CONTAINS)), None)
+
+
+def _is_poured_on(phrase: Phrase, host: Dish | None) -> bool:
+    """The milk of "tea, milk, two sugars" is in the tea."""
+    if not (host and host.food and phrase.food) or phrase.link not in LIST_LINKS:
         return False
-    is_bare_amount = all(span.is_amount or span.role is Role.SIZE for span in phrase.spans)
-    if _has_food_quantity(phrase) or (is_bare_amount and phrase.link is Link.COMMA):
-        if phrase.link is Link.AND or _repeats_dimension(dish.phrase, phrase):
-            return False
-        dish.phrase.trailing += phrase.spans
-    elif phrase.link is not Link.PURPOSE and all(s.term not in MEAL_TERMS for s in phrase.spans):
-        dish.details.append(phrase)
-    return True
-
-
-def _is_amount_of(previous: Phrase, phrase: Phrase) -> bool:
-    """Tells whether `previous` is the start of "2 slices (60 g) bread"."""
-    is_figure = any(span.has_dimension(Dimension.CARB_GRAMS) for span in previous.spans)
-    return not (previous.name or is_figure or phrase.has_quantity) and phrase.link is Link.COMMA
-
-
-def _has_food_quantity(phrase: Phrase) -> bool:
-    has_measure = any(span.role is Role.MEASURE for span in phrase.spans)
-    return any(
-        span.quantity and (has_measure or not span.has_dimension(Dimension.COUNT))
-        for span in phrase.spans
-    )
-
-
-def _repeats_dimension(phrase: Phrase, remark: Phrase) -> bool:
-    dimensions = {span.quantity.dimension for span in remark.spans if span.quantity}
-    return any(span.has_dimension(*dimensions) for span in phrase.spans)
+    is_poured = phrase.food.category in ("milk", "sugars") and not phrase.has_article
+    return is_poured and host.food.category in ("cereals", "coffee_and_tea")

@@ -6,7 +6,9 @@ from typing import NamedTuple
 from farro.analysis.names import NameIndex
 from farro.analysis.text.numerals import NumberReader
 from farro.analysis.tokens import Token
+from farro.analysis.vocabulary.links import Link
 from farro.analysis.vocabulary.measures import GRAMS_PER_UNIT, MEASURE_VOLUMES_ML, MEASURES
+from farro.analysis.vocabulary.senses import STAPLE_TERMS, WEIGHING_TERMS
 from farro.catalog.models import Food
 
 _MENTION_COST = 0.5
@@ -51,7 +53,9 @@ def _list_mentions_at(tokens: Sequence[Token], index: int, names: NameIndex) -> 
         if len(phrase) > 1 and _is_list_entry(tokens[end_index - 2], tokens[end_index - 1], names):
             return
         food = names.foods_by_phrase.get(phrase)
-        if food and not _is_false_mention(tokens, index, end_index):
+        if food is None or _overlaps_amount(tokens, index, end_index):
+            continue
+        if not _joins_measured_food(tokens, index, end_index):
             yield Mention(end_index, food)
 
 
@@ -61,19 +65,28 @@ def _is_list_entry(token: Token, next_token: Token, names: NameIndex) -> bool:
     return is_plural_food and not is_modifier and next_token.link is None
 
 
-def _is_false_mention(tokens: Sequence[Token], index: int, end_index: int) -> bool:
+def _overlaps_amount(tokens: Sequence[Token], index: int, end_index: int) -> bool:
+    """True for the "cup noodles" of "1 cup noodles", and the "fruit cup" of "fruit cup of tea"."""
+    reader = NumberReader(tokens)
+    if tokens[end_index - 1].term in MEASURES and reader.get_word(end_index) == "of":
+        return True
+    is_unit = tokens[index].term in GRAMS_PER_UNIT or tokens[index].term in MEASURE_VOLUMES_ML
+    return is_unit and reader.read_number(index - 1) is not None
+
+
+def _joins_measured_food(tokens: Sequence[Token], index: int, end_index: int) -> bool:
+    """Tells whether an amount belongs to one half of a name that joins two foods.
+
+    Examples: "2 sausages and mash", "80 g dry pasta with sauce" and "curry with rice 150 g".
+    """
+    if end_index - index < 3:
+        return False
     reader = NumberReader(tokens)
     first, last = tokens[index], tokens[end_index - 1]
-    # "ice cream cup of tea"
-    if last.term in MEASURES and reader.get_word(end_index) == "of":
+    is_counted = first.is_plural and reader.read_number(index - 1)
+    is_weighed = first.term in STAPLE_TERMS and reader.get_term(index - 1) in WEIGHING_TERMS
+    link = tokens[index + 1].link
+    if (link and is_counted) or (link is Link.WITH and is_weighed):
         return True
-    # "sauce free"
-    if reader.get_word(end_index) == "free" and reader.get_word(end_index + 1) != "range":
-        return True
-    if reader.read_number(index - 1) is None:
-        return False
-    # "1 cup noodles"
-    if first.term in GRAMS_PER_UNIT or first.term in MEASURE_VOLUMES_ML:
-        return True
-    # "2 sausages and mash" counts sausages, not plates.
-    return first.is_plural and end_index > index + 1 and tokens[index + 1].link is not None
+    is_side = tokens[end_index - 2].link and last.term in STAPLE_TERMS
+    return bool(is_side and reader.read_number(end_index))

@@ -3,8 +3,11 @@
 from dataclasses import replace
 
 from farro.analysis.estimates import FoodEstimate, FoodMatch, PortionBasis
+from farro.analysis.matcher import DOUBTFUL_QUALITY
 from farro.analysis.text.dishes import Dish
+from farro.analysis.text.spans import Span
 from farro.analysis.vocabulary.categories import ENCASED_DISHES
+from farro.analysis.vocabulary.compounds import CASING_HEADS, COATING_TERMS
 
 _CASING_WEIGHT_SHARE = 0.35
 _CASING_CARBS_PER_100_G = 50
@@ -15,10 +18,15 @@ _DERIVED_QUALITY = 0.4
 def apply_omissions(estimate: FoodEstimate, dish: Dish) -> FoodEstimate:
     """Assumes that the bread is a fixed share of the dish's weight."""
     food, portion = estimate.match.food, estimate.portion
-    heads = [omission.head for omission in dish.omissions if omission.head]
-    casing = next((head for head in heads if head.food and head.food.category == "bread"), None)
-    if casing is None or food.category not in ENCASED_DISHES:
-        return estimate
+    spans = [span for omission in dish.omissions for span in omission.spans]
+    casing = next((span for span in spans if _is_casing(span)), None)
+    if casing is None or food.category not in ENCASED_DISHES or not food.carbs_per_100_g:
+        # The figure still includes the crust of "pizza without the crust".
+        is_too_high = food.category != "sandwiches" and any(
+            span.term in COATING_TERMS for span in spans
+        )
+        match = replace(estimate.match, quality=DOUBTFUL_QUALITY) if is_too_high else estimate.match
+        return FoodEstimate(match, portion)
     weight_share = 1 - _CASING_WEIGHT_SHARE
     casing_carb_share = _CASING_WEIGHT_SHARE * _CASING_CARBS_PER_100_G / food.carbs_per_100_g
     factor = max(1 - casing_carb_share, _MIN_REMAINING_CARB_SHARE) / weight_share
@@ -32,3 +40,7 @@ def apply_omissions(estimate: FoodEstimate, dish: Dish) -> FoodEstimate:
     if portion.basis is not PortionBasis.STATED:
         portion = replace(portion, weight_g=portion.weight_g * weight_share)
     return FoodEstimate(FoodMatch(filling, _DERIVED_QUALITY), portion)
+
+
+def _is_casing(span: Span) -> bool:
+    return span.term in CASING_HEADS or (span.food is not None and span.food.category == "bread")

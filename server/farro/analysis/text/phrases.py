@@ -5,14 +5,11 @@ from dataclasses import dataclass, field
 from itertools import pairwise
 
 from farro.analysis.text.clauses import Clause
-from farro.analysis.text.compounds import is_compound
+from farro.analysis.text.compounds import is_compound, may_be_compound
 from farro.analysis.text.quantities import Dimension
 from farro.analysis.text.spans import Role, Span
 from farro.analysis.vocabulary.categories import (
-    DRINKS,
-    FLAVORS,
     INGREDIENTS_BY_CATEGORY,
-    MAINS_AND_SIDES,
 )
 from farro.analysis.vocabulary.links import MEAL_TERMS, Link
 from farro.catalog.models import Food
@@ -98,7 +95,7 @@ def _group_compounds(clause: Clause, *, is_prose: bool) -> Iterator[Phrase]:
             phrase = Phrase(clause.link, gap, [span])
         elif _continues_name(phrase, gap, span):
             phrase.name += [*gap, span]
-        elif is_prose and _is_one_noun_phrase(phrase, gap, span):
+        elif is_prose and phrase.leading and may_be_compound(phrase.head, gap, span):
             phrase.name += [*gap, span]
             phrase.is_name_uncertain = True
         else:
@@ -115,21 +112,6 @@ def _continues_name(phrase: Phrase, gap: Sequence[Span], noun: Span) -> bool:
     if phrase.link is Link.WITHOUT and phrase.name[-1].term == "sugar":
         return False
     return is_compound(phrase.head or phrase.name[-1], gap, noun)
-
-
-def _is_one_noun_phrase(phrase: Phrase, gap: Sequence[Span], noun: Span) -> bool:
-    if phrase.food and noun.food and _is_side_of(noun.food, phrase.food):
-        return False
-    is_interrupted = len(gap) > 1 or any(span.starts_phrase for span in gap)
-    return (phrase.has_amount or phrase.has_article) and not is_interrupted
-
-
-def _is_side_of(food: Food, main: Food) -> bool:
-    """Tells whether two foods are a list even without a comma: "a burger fries and a cola"."""
-    is_drink = food.category in DRINKS and main.category not in DRINKS | FLAVORS
-    return is_drink or (
-        {main.category, food.category} <= MAINS_AND_SIDES and main.category != food.category
-    )
 
 
 def _drop_preamble(spans: list[Span]) -> list[Span]:

@@ -1,5 +1,6 @@
 """Reads a number together with the unit that says what it measures."""
 
+import math
 from dataclasses import dataclass
 from enum import Enum, auto
 
@@ -49,6 +50,10 @@ class QuantityReader(NumberReader):
             return Quantity(number.value, Dimension.REPEAT_COUNT, number.end_index)
         if self.get_term(index - 1) in MEASURES and (added := self.read_added_fraction(index)):
             return Quantity(added.value, Dimension.ADDED_COUNT, added.end_index)
+        if self.get_word(index) == "minus" and (number := self.read_number(index + 1)):
+            return Quantity(math.nan, Dimension.GRAMS, number.end_index)
+        if self.get_word(index) == "zero":
+            return self._read_carbs(Number(0, index + 1))
         if term in ARTICLES:
             return self._read_unit(Number(1, index + 1))
         number = self.read_number(index)
@@ -77,6 +82,13 @@ class QuantityReader(NumberReader):
             dimension = Dimension.OUNCES
         elif unit == "inch":
             dimension = Dimension.INCHES
+        elif (
+            unit == "lb"
+            and self.get_term(index + 2) == "oz"
+            and (ounces := self.read_number(index + 1))
+        ):
+            dimension, index = Dimension.GRAMS, index + 2
+            value = (16 * value + ounces.value) * GRAMS_PER_UNIT["oz"]
         elif unit in GRAMS_PER_UNIT:
             dimension, value = Dimension.GRAMS, value * GRAMS_PER_UNIT[unit]
         elif unit in MILLILITERS_PER_UNIT:

@@ -10,6 +10,7 @@ from farro.analysis.text.spans import Span, get_span_terms
 from farro.analysis.vocabulary.categories import CLASS_TERMS
 from farro.analysis.vocabulary.links import MEAL_TERMS
 from farro.analysis.vocabulary.measures import MEASURES, SHAPES
+from farro.analysis.vocabulary.variants import DRY_TERMS
 
 
 def build_query(dish: Dish) -> FoodQuery | None:
@@ -25,6 +26,7 @@ def build_query(dish: Dish) -> FoodQuery | None:
         head_term=None if dish.recipe else head_term,
         context_terms=frozenset([*get_description_terms(dish), *shapes]) - name_terms,
         named_food=dish.food,
+        is_powder=any(span.term in (*DRY_TERMS, "powder") for span in dish.phrase.spans),
         omitted_terms=frozenset(
             get_span_terms(span for phrase in dish.omissions for span in phrase.name)
         ),

@@ -21,6 +21,7 @@ from farro.analysis.vocabulary.categories import (
     TOPPED_FOODS,
 )
 from farro.analysis.vocabulary.links import Link
+from farro.analysis.vocabulary.variants import DRY_TERMS, OPTIONAL_TERMS
 
 _MAX_PART_COUNT = 6
 _MIN_REWORDED_TERM_COUNT = 3
@@ -30,8 +31,8 @@ def fold_recipes(dishes: Sequence[Dish], matcher: FoodMatcher) -> Iterator[Dish]
     remaining = list(dishes)
     while remaining:
         dish = remaining.pop(0)
-        parts = list(takewhile(_may_be_part, remaining[:_MAX_PART_COUNT])) if dish.food else []
-        if parts:
+        parts = list(takewhile(_may_be_part, remaining[:_MAX_PART_COUNT]))
+        if parts and dish.food and not _is_weighed_staple(dish):
             folded = _fold_baby_food(dish, parts) or _fold_named_recipe(dish, parts, matcher)
             for part in parts:
                 if part in folded or _is_already_counted(part, dish):
@@ -39,6 +40,14 @@ def fold_recipes(dishes: Sequence[Dish], matcher: FoodMatcher) -> Iterator[Dish]
                     dish.omissions += part.omissions
                     remaining.remove(part)
         yield dish
+
+
+def _is_weighed_staple(dish: Dish) -> bool:
+    """True for "80 g dry pasta", but not for "a 250 g serving of pasta"."""
+    if dish.food is None or dish.food.category != "grains":
+        return False
+    terms = {token.term for span in dish.phrase.spans for token in span.tokens}
+    return bool(terms & DRY_TERMS) or (dish.phrase.has_weight and "of" not in terms)
 
 
 def _may_be_part(dish: Dish) -> bool:
@@ -84,13 +93,14 @@ def _fold_named_recipe(dish: Dish, parts: list[Dish], matcher: FoodMatcher) -> l
     terms = [term for other in (dish, *parts) for term in get_description_terms(other)]
     for name in matcher.find_contained_names(terms):
         included = [part for part in parts if _is_named_in(part, name, dish)]
-        if included and _is_recipe_for(dish, name, included[0].phrase.link):
+        folded = [
+            part
+            for part in parts
+            if part in included or is_ingredient(part.phrase, Link.WITH, name.food)
+        ]
+        if included and parts[0] in folded and _is_recipe_for(dish, name, parts[0].phrase.link):
             dish.recipe = name.food
-            return [
-                part
-                for part in parts
-                if part in included or is_ingredient(part.phrase, Link.WITH, name.food)
-            ]
+            return folded
     return []
 
 
@@ -101,11 +111,17 @@ def _is_named_in(part: Dish, name: FoodName, dish: Dish) -> bool:
     if head.food.category in DRINKS and part.host is None:
         return False
     terms = name.terms.difference(get_span_terms(dish.phrase.name))
+    # "Rice with stir fried vegetables" is not vegetable fried rice.
+    modifiers = set(get_span_terms([head])) - OPTIONAL_TERMS - {head.head_term}
+    if modifiers & terms and not modifiers <= name.terms:
+        return False
     return head.head_term in terms or CLASS_TERMS.get(head.food.category) in terms
 
 
 def _is_recipe_for(dish: Dish, name: FoodName, link: Link) -> bool:
     head, category = dish.phrase.head, name.food.category
+    if link is Link.COMMA:
+        return False
     if name.food is dish.food and name.has_link:
         return True
     if head is None or head.food is None or head.head_term not in name.terms:

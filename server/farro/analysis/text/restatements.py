@@ -42,7 +42,12 @@ def _merge_apposition(dish: Dish, previous: Dish) -> None:
     previous.details += [phrase, *dish.details]
     if phrase.has_weight or (phrase.has_amount and not previous.phrase.has_quantity):
         previous.phrase.trailing += [span for span in phrase.spans if span.is_amount]
-    if _is_class_of(previous.phrase, phrase) and not _is_class_of(phrase, phrase, is_bare=True):
+    is_source = phrase.link is Link.CONTAINS or "powder" in get_span_terms(phrase.name)
+    if (
+        not is_source
+        and _is_class_of(previous.phrase, phrase)
+        and not _is_class_of(phrase, phrase, is_bare=True)
+    ):
         previous.recipe = phrase.food
 
 
@@ -59,8 +64,10 @@ def _refers_to(dish: Dish, earlier: Phrase) -> bool:
         return False
     if phrase.has_amount:
         counts = [span for span in phrase.spans if span.has_dimension(Dimension.COUNT)]
-        return "one" in words and len(counts) == 1 and earlier.has_article
-    return not phrase.has_article and (phrase.link is not Link.AND or bool(words & {"the", "my"}))
+        is_summary = phrase.link is not Link.COMMA or len(phrase.leading) > 1
+        return "one" in words and len(counts) == 1 and earlier.has_article and is_summary
+    is_remark = bool(phrase.leading) and phrase.link is not Link.AND
+    return not phrase.has_article and (is_remark or bool(words & {"the", "my"}))
 
 
 def _is_class_of(general: Phrase, specific: Phrase, *, is_bare: bool = False) -> bool:

@@ -7,8 +7,9 @@ from collections.abc import Iterator, Sequence
 from dataclasses import replace
 
 from farro.analysis.matcher import FoodMatcher
-from farro.analysis.names import FoodName
+from farro.analysis.names import FoodName, NameIndex
 from farro.analysis.text.spans import Role, Span, get_span_terms
+from farro.analysis.vocabulary.categories import MAINS_AND_SIDES
 from farro.analysis.vocabulary.compounds import CATEGORIES_BY_CLASS_NOUN
 from farro.catalog.models import Food
 
@@ -41,24 +42,49 @@ def _list_runs(spans: Sequence[Span]) -> list[Sequence[Span]]:
 
 def _find_food(run: Sequence[Span], matcher: FoodMatcher) -> Food | None:
     *modifiers, last = [span for span in run if span.is_noun]
-    is_list = modifiers[-1].tokens[-1].is_plural and modifiers[-1].role is Role.FOOD
+    names = matcher.index
     for name in matcher.find_contained_names(get_span_terms(run)):
-        explained_terms = matcher.index.terms_by_food_id[name.food.id]
-        is_class_noun = _is_class_noun(last, name) and last.head_term != modifiers[-1].head_term
-        has_head = name.head_term == last.head_term and not name.is_list and not is_list
-        if not (is_class_noun or (has_head and _is_explained(last, name, explained_terms))):
-            continue
-        if all(_is_explained(span, name, explained_terms) for span in modifiers):
+        if all(_is_explained(span, name, names) for span in modifiers) and (
+            _ends_in_class_noun(modifiers, last, name.food, names)
+            or _ends_in_head(modifiers, last, name, names)
+        ):
             return name.food
     return None
 
 
-def _is_class_noun(span: Span, name: FoodName) -> bool:
-    return name.food.category in CATEGORIES_BY_CLASS_NOUN.get(span.head_term, ())
+def _ends_in_class_noun(
+    modifiers: Sequence[Span], last: Span, food: Food, names: NameIndex
+) -> bool:
+    """True for "Gatorade sports drink", but not for "apple orange juice"."""
+    is_named = any(span.food and span.food.category == food.category for span in modifiers)
+    return (
+        _is_class_noun(last, food, names)
+        and last.head_term != modifiers[-1].head_term
+        and (is_named or len(last.tokens) == 1)
+    )
 
 
-def _is_explained(span: Span, name: FoodName, explained_terms: frozenset[str]) -> bool:
-    if span.food is name.food or (len(span.tokens) == 1 and _is_class_noun(span, name)):
+def _ends_in_head(modifiers: Sequence[Span], last: Span, name: FoodName, names: NameIndex) -> bool:
+    """False for lists such as "oats milk" and "rice chicken curry"."""
+    if name.head_term != last.head_term or name.is_list:
+        return False
+    if modifiers[-1].role is Role.FOOD and modifiers[-1].tokens[-1].is_plural:
+        return False
+    has_side = any(span.food and span.food.category in MAINS_AND_SIDES for span in modifiers)
+    return not (name.has_link and has_side) and _is_explained(last, name, names)
+
+
+def _is_class_noun(span: Span, food: Food, names: NameIndex) -> bool:
+    """Tells whether `span` only says what kind of food `food` is: "Eggo waffles"."""
+    if len(span.tokens) == 1 and span.term == names.names_by_food_id[food.id][0].head_term:
         return True
-    is_same_category = span.food is None or span.food.category == name.food.category
-    return (explained_terms if is_same_category else name.terms).issuperset(get_span_terms([span]))
+    return food.category in CATEGORIES_BY_CLASS_NOUN.get(span.head_term, ())
+
+
+def _is_explained(span: Span, name: FoodName, names: NameIndex) -> bool:
+    food = name.food
+    if span.food is food or (len(span.tokens) == 1 and _is_class_noun(span, food, names)):
+        return True
+    is_same_category = span.food is None or span.food.category == food.category
+    terms = names.terms_by_food_id[food.id] if is_same_category else name.terms
+    return terms.issuperset(get_span_terms([span]))

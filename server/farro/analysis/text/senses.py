@@ -31,10 +31,21 @@ def resolve_sense(
         food_id = next((sense.food_id for sense in senses if _has_evidence(sense, meal)), food.id)
     elif _may_be_dry_weight(food, dish) and terms.isdisjoint(COOKED_TERMS):
         food_id = DRY_FORM_IDS.get(food.id, food.id)
+    elif _is_name_guessed(dish):
+        food_id = food.id
     else:
         return match
     quality = min(match.quality, _AMBIGUOUS_QUALITY)
     return replace(match, food=foods_by_id.get(food_id, food), quality=quality)
+
+
+def _is_name_guessed(dish: Dish) -> bool:
+    """A corrected typo may be another word, and "banana cereal" may be two foods."""
+    phrase = dish.phrase
+    if any(token.is_corrected for span in phrase.name for token in span.tokens):
+        return True
+    foods = [span.food for span in phrase.name if span.is_noun and span.food]
+    return not phrase.leading and len(foods) > 1
 
 
 def _has_evidence(sense: Sense, meal: Sequence[Dish]) -> bool:

@@ -8,7 +8,7 @@ from farro.analysis.names import NameIndex, get_content_terms, get_head_term
 from farro.analysis.spelling import is_ordinary_word
 from farro.analysis.text.mentions import find_mentions
 from farro.analysis.text.quantities import Dimension, Quantity, QuantityReader
-from farro.analysis.tokens import Token
+from farro.analysis.tokens import Token, stem_word
 from farro.analysis.vocabulary.measures import (
     GRAMS_PER_UNIT,
     MEASURES,
@@ -91,7 +91,8 @@ def label_spans(tokens: Sequence[Token], names: NameIndex) -> Iterator[Span]:
 
 
 def _is_listed_as_ordinary(token: Token) -> bool:
-    return token.word in ORDINARY_WORDS or (token.term in ORDINARY_WORDS and not token.is_plural)
+    is_synonym = token.term != stem_word(token.word)
+    return (token.term if is_synonym else token.word) in ORDINARY_WORDS
 
 
 def _get_role(token: Token) -> Role:

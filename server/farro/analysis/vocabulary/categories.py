@@ -20,6 +20,9 @@ SAVORY_DISHES = ENCASED_DISHES | MIXED_DISHES | {"pizza", "soups"}
 
 MAINS_AND_SIDES = SAVORY_DISHES | {"grains", "potatoes", "pulses"}
 
+SLICED_FOODS = frozenset({"cakes", "fruit", "pastries", "pizza"})
+"""Half of one of these is half of the whole, and not half a slice."""
+
 TOPPED_FOODS = frozenset({"cereals", "milk", "pancakes", "yogurt"})
 """What follows "with" was added at the table: yogurt with strawberries is not strawberry yogurt."""
 
@@ -43,6 +46,14 @@ RECIPES = frozenset({
 COURSES = SAVORY_DISHES | BAKED_SWEETS | (DRINKS - {"milk"}) | {"snacks", "frozen_desserts"}
 """One of these ends a list of ingredients: "a wrap filled with ham, lettuce and crisps"."""
 
+FAMILIES = (
+    BAKED_SWEETS
+    | {"cereals", "confectionery", "crackers", "desserts", "frozen_desserts", "snacks"},
+    DRINKS | {"yogurt"},
+    PROTEINS | SAVORY_DISHES,
+    frozenset({"grains", "bread", "cereals", "soups"}),
+)
+
 BRANDED_FOODS = frozenset({"bars", "cereals", "crackers", "snacks", "soft_drinks"})
 
 INGREDIENTS_BY_CATEGORY = {
@@ -61,6 +72,7 @@ INGREDIENTS_BY_CATEGORY = {
 MAX_ADDITION_WEIGHTS_G = {
     ("coffee_and_tea", "milk"): 30.0,
     ("coffee_and_tea", "sugars"): 8.0,
+    ("coffee_and_tea", "confectionery"): 10.0,
     ("cereals", "milk"): 150.0,
     **{(host, "fruit"): 75.0 for host in ("cereals", "pancakes", "yogurt", "salads", "pizza")},
     ("yogurt", "cereals"): 30.0,

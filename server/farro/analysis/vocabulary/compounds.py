@@ -30,7 +30,7 @@ _BAKED_HEADS = _stem_words("""
 """)
 
 _FLAVORED_HEADS = _stem_words("""
-    creamer drink gelato jam jelly juice latte lemonade milkshake mousse nectar
+    creamer drink gelato jam jelly juice lemonade milkshake mousse nectar
     pancake popsicle pudding sauce shake smoothie soda sorbet spread squash sundae syrup yogurt
 """)
 
@@ -39,6 +39,10 @@ MODIFIER_CATEGORIES_BY_HEADS = (
     (_BAKED_HEADS, FLAVORS | {"vegetables"}),
     (_FLAVORED_HEADS, FLAVORS - SEASONINGS),
     (_stem_words("bar cake cereal cookie cracker"), {"cereals", "grains"}),
+    (
+        _stem_words("cappuccino frappe frappuccino latte mocha"),
+        {"confectionery", "condiments", "nuts"},
+    ),
     (_stem_words("juice sauce smoothie"), {"vegetables"}),
 )
 
@@ -62,6 +66,7 @@ CATEGORIES_BY_CLASS_NOUN = {
         ("cracker", {"crackers"}),
         ("dip dressing sauce", {"condiments", "sauces"}),
         ("fries", {"potatoes"}),
+        ("fruit", {"fruit"}),
         ("granola", {"bars"}),
         ("juice", {"juices"}),
         ("meal dinner", {"ready_meals"}),
@@ -78,13 +83,18 @@ CATEGORIES_BY_CLASS_NOUN = {
 }
 """After the name of a food of these categories, the noun adds nothing: "Cheerios cereal"."""
 
-JOINING_TERMS = _stem_words("based coated covered dipped filled flavored stuffed style type")
+JOINING_TERMS = _stem_words("based coated covered dipped filled flavored sized stuffed style type")
 
 CASING_HEADS = _stem_words("bun roll shell tortilla wrap")
 
 BAKED_IN_HEADS = _stem_words("caramel cereal cinnamon creme fruit icing oats raisins")
 
-DESCRIPTIVE_HEADS = _stem_words(
-    "center centre coated craving crust filling fix flavored goodness taste texture twist variety"
-)
+DESCRIPTIVE_HEADS = _stem_words("""
+    center centre coated craving crust filling fix flavored free goodness sized taste texture twist
+    variety
+""")
 """A food before one of these describes another food: "with a vanilla filling"."""
+
+VAGUE_FOOD_TERMS = _stem_words("bar beverage dessert drink takeaway takeout")
+
+COATING_TERMS = _stem_words("base batter breading cone crust pastry")

@@ -72,7 +72,9 @@ LINK_PHRASES = {
 
 LIST_LINKS = frozenset({Link.AND, Link.COMMA, Link.OR})
 
-NAME_LINKS = frozenset({Link.AND, Link.WITH, Link.ON, Link.CONTAINS})
+INGREDIENT_LINKS = frozenset({Link.WITH, Link.ON, Link.CONTAINS})
+
+NAME_LINKS = INGREDIENT_LINKS | {Link.AND}
 """Interchangeable inside a food's name: "macaroni with cheese" is "macaroni and cheese"."""
 
 MEAL_TERMS = frozenset({

@@ -13,7 +13,7 @@ class Sense(NamedTuple):
 
 
 OTHER_SENSES = (
-    Sense("bean", "baked-beans-in-tomato-sauce", frozenset({"toast", "jacket", "chip"})),
+    Sense("bean", "baked-beans-in-tomato-sauce", frozenset({"toast", "jacket", "can", "chip"})),
     Sense("biscuit", "digestive-biscuit", frozenset({"tea", "cuppa", "chai"})),
     Sense("chip", "tortilla-chips", frozenset({"salsa", "guacamole", "guac", "queso"})),
     Sense(
@@ -36,3 +36,7 @@ DRY_FORM_IDS = {"porridge": "dry-oats", "oatmeal": "dry-oats", "instant-porridge
 """People weigh these foods before cooking, and still call them by the cooked name."""
 
 COOKED_TERMS = frozenset({"cooked", "boiled", "steamed", "prepared", "leftover", "fried"})
+
+STAPLE_TERMS = frozenset({"noodle", "pasta", "rice", "spaghetti"})
+WEIGHING_TERMS = frozenset({"cooked", "dried", "dry", "g", "oz", "raw", "uncooked"})
+"""Directly before a staple, these show that it was weighed without its sauce."""

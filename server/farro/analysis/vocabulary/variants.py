@@ -12,7 +12,7 @@ RELATED_TERMS = {
     "dehydrated": ("dry", "dried"),
     "nonfat": ("lowfat",),
     "wholegrain": ("wholewheat",),
-    "wholewheat": ("wholegrain",),
+    "wholewheat": ("wholegrain", "wheat"),
     "frosted": ("icing", "iced"),
     "icing": ("iced", "frosted"),
     "caffeine": ("caffeinated",),
