@@ -58,6 +58,11 @@ export function applyScenarios(services: Services, scenarios: ScenarioStore): Se
       requestPermission: async (name) =>
         !isRefused() && services.permissions.requestPermission(name),
     },
+    documents: {
+      ...services.documents,
+      isMailAvailable: async () =>
+        scenarios.getState().mail === 'real' && services.documents.isMailAvailable(),
+    },
     CameraPreview: withSimulatedBarcode(services.CameraPreview, scenarios),
   };
 }

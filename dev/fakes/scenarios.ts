@@ -16,6 +16,7 @@ export const SCENARIO_OPTIONS = {
   products: ['real', 'fixed reply', 'drink', 'prepared', 'missing carbs', 'not found', 'timeout'],
   barcode: ['real', 'in view'],
   permissions: ['real', 'refused'],
+  mail: ['real', 'no account'],
 } as const;
 
 export type Scenarios = {
@@ -31,6 +32,7 @@ export function createScenarioStore(initialScenarios: Partial<Scenarios> = {}): 
     products: 'real',
     barcode: 'real',
     permissions: 'real',
+    mail: 'real',
     ...initialScenarios,
   }));
 }

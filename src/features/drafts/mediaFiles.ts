@@ -3,7 +3,7 @@ import { deleteMealFiles } from '@/features/meals/deleteMeal';
 import { type Diary, getAccountDirectory } from '@/providers/diary';
 import type { FileStorage } from '@/services/device/types';
 
-function getMediaDirectory(userId: string): string {
+export function getMediaDirectory(userId: string): string {
   return `${getAccountDirectory(userId)}/media`;
 }
 

@@ -60,7 +60,7 @@ export function useRecording(
   return {
     statuses,
     errorMessage,
-    startRecording,
+    startRecording: () => void startRecording(),
     stopRecording: () => controllerRef.current?.abort(),
   };
 }

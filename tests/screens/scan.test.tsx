@@ -1,0 +1,214 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+
+import { listDrafts } from '@/db/mealRepository';
+import { findCachedProduct } from '@/db/productCacheRepository';
+import { findUserProduct } from '@/db/userProductRepository';
+
+import { advanceTime, fillField, fillFood, pressButton, selectOption } from '../support/actions';
+import { BARCODE, findHeading, scanBarcode, showBarcode } from '../support/captureActions';
+import { launchSignedIn } from '../support/renderApp';
+
+async function launchAndScan(products = 'fixed reply') {
+  const app = await launchSignedIn({ scenarios: { products } });
+  await scanBarcode();
+  return app;
+}
+
+async function listDraftItems(database) {
+  return (await listDrafts(database)).flatMap((draft) => draft.items);
+}
+
+describe('scanning', () => {
+  let app;
+
+  beforeEach(async () => {
+    app = await launchSignedIn();
+    await pressButton('Scan');
+  });
+
+  it('ticks once for a barcode that is seen in several frames', async () => {
+    const { onBarcodeScanned } = screen.getByTestId('camera').props;
+    app.services.playHaptic.mockClear();
+
+    await act(async () => {
+      onBarcodeScanned({ digits: BARCODE, isUpcE: false });
+      onBarcodeScanned({ digits: BARCODE, isUpcE: false });
+    });
+    await findHeading('Oat granola');
+
+    expect(app.services.playHaptic).toHaveBeenCalledTimes(1);
+  });
+
+  it('lights the torch until a barcode is found', async () => {
+    await pressButton('Turn the torch on');
+    expect(screen.getByTestId('camera')).toHaveProp('isTorchOn', true);
+
+    await showBarcode();
+
+    expect(screen.getByTestId('camera')).toHaveProp('isTorchOn', false);
+  });
+
+  it('says "No barcode found" after 10 s, until Retry', async () => {
+    await advanceTime(10_000);
+    expect(screen.getByText('No barcode found')).toBeOnTheScreen();
+
+    await pressButton('Retry');
+    await advanceTime(9000);
+
+    expect(screen.queryByText('No barcode found')).not.toBeOnTheScreen();
+  });
+
+  it('rejects an incomplete typed code', async () => {
+    await pressButton('Type the digits');
+    await fillField('Barcode digits', '30176');
+    await pressButton('Look up');
+
+    expect(screen.getByText('Enter all 8, 12 or 13 digits')).toBeOnTheScreen();
+  });
+
+  it('reads another barcode after Scan again', async () => {
+    const fetchProduct = jest.spyOn(app.services.products, 'fetchProduct');
+    await showBarcode();
+
+    await pressButton('Scan again');
+    await showBarcode('12345670');
+
+    expect(fetchProduct.mock.calls.map(([barcode]) => barcode)).toEqual([BARCODE, '12345670']);
+  });
+});
+
+describe('a refused camera permission', () => {
+  it('offers to type the digits', async () => {
+    await launchSignedIn({ scenarios: { permissions: 'refused' } });
+    await pressButton('Scan');
+
+    await pressButton('Type the digits');
+    await fillField('Barcode digits', '3 017620 422003');
+    await pressButton('Look up');
+
+    expect(await findHeading('Oat granola')).toBeOnTheScreen();
+  });
+});
+
+describe('a found product', () => {
+  it('credits Open Food Facts with a link to the product', async () => {
+    await launchAndScan();
+
+    await fireEvent.press(await screen.findByRole('link', { name: /Open Food Facts \(ODbL\)/ }));
+
+    expect(Linking.openURL).toHaveBeenCalledWith(
+      `https://world.openfoodfacts.org/product/${BARCODE}`,
+    );
+  });
+
+  it('updates the total with the portion', async () => {
+    await launchAndScan();
+
+    await selectOption(/^2 servings/);
+
+    expect(screen.getByText('36 g carbs')).toBeOnTheScreen();
+  });
+
+  it('measures a drink in millilitres', async () => {
+    await launchAndScan('drink');
+
+    await pressButton('Review');
+
+    expect(await screen.findByText('250 ml · 9 g per 100 ml')).toBeOnTheScreen();
+  });
+
+  it('asks for the prepared weight, and labels the item, for a prepared figure', async () => {
+    const { database } = await launchAndScan('prepared');
+    expect(screen.getByText('7 g carbs per 100 g prepared, including fibre')).toBeOnTheScreen();
+    expect(screen.getByText('– g carbs')).toBeOnTheScreen();
+
+    await fillField('Portion weight when prepared', '250');
+    await pressButton('Review');
+
+    expect(await listDraftItems(database)).toMatchObject([
+      { name: 'Tomato soup powder (prepared)', portionG: 250 },
+    ]);
+  });
+
+  it('cannot be reviewed while its carb figure is missing', async () => {
+    const { database } = await launchAndScan('missing carbs');
+
+    await pressButton('Review');
+
+    expect(screen.getByText('Enter 0 to 100')).toBeOnTheScreen();
+    expect(screen.getByText('– g carbs')).toBeOnTheScreen();
+    expect(await listDrafts(database)).toEqual([]);
+  });
+
+  it('stores a corrected figure apart from the cache', async () => {
+    const { database } = await launchAndScan();
+
+    await pressButton('Check the label');
+    await fillField('Carbs per 100 g', '64,5');
+    await pressButton('Review');
+
+    expect(await listDraftItems(database)).toMatchObject([{ carbsPer100G: 64.5, source: 'user' }]);
+    expect(await findUserProduct(database, BARCODE)).toMatchObject({ carbsPer100G: 64.5 });
+    expect(await findCachedProduct(database, BARCODE)).toMatchObject({ carbsPer100G: 60 });
+  });
+});
+
+describe('a product that was not found', () => {
+  it('is known offline after it was entered in Manual', async () => {
+    const { setScenarios } = await launchSignedIn({ scenarios: { products: 'not found' } });
+    await scanBarcode('034000470693');
+    await pressButton('Enter manually');
+    await fillFood('Peanut cups', '40', '55');
+    await pressButton('Continue');
+    await pressButton('Save');
+
+    await act(async () => setScenarios({ network: 'offline' }));
+    await scanBarcode('0034000470693');
+
+    expect(await findHeading('Peanut cups')).toBeOnTheScreen();
+    expect(screen.getByText('22 g carbs')).toBeOnTheScreen();
+  });
+});
+
+describe('a temporary failure', () => {
+  it('offers Retry instead of saying "Product not found"', async () => {
+    const { setScenarios } = await launchAndScan('timeout');
+    await advanceTime(8000);
+    expect(await findHeading('Could not look it up')).toBeOnTheScreen();
+
+    await act(async () => setScenarios({ products: 'fixed reply' }));
+    await pressButton('Retry');
+
+    expect(await findHeading('Oat granola')).toBeOnTheScreen();
+  });
+});
+
+describe('scanning from Review', () => {
+  let app;
+
+  beforeEach(async () => {
+    app = await launchAndScan();
+    await pressButton('Review');
+    await pressButton('Scan a product to add');
+  });
+
+  it('adds the product to the same meal', async () => {
+    await showBarcode();
+    await pressButton('Add');
+
+    expect(await screen.findByLabelText(/^Meal total: 36 g/)).toBeOnTheScreen();
+    expect(await listDrafts(app.database)).toHaveLength(1);
+  });
+
+  it('adds an unknown product from its label', async () => {
+    await act(async () => app.setScenarios({ products: 'not found' }));
+
+    await showBarcode('12345670');
+    await pressButton('Enter manually');
+    await fillFood('Yoghurt', '125', '8');
+    await pressButton('Add');
+
+    expect(await screen.findByLabelText(/^Meal total: 28 g/)).toBeOnTheScreen();
+  });
+});
