@@ -2,16 +2,20 @@
 
 import socket
 from contextlib import ExitStack
+from threading import Thread
 
+import httpx
 import pytest
 from fastapi.testclient import TestClient
 from sqlmodel import SQLModel
 from uvicorn.middleware.proxy_headers import ProxyHeadersMiddleware
 
 from dev.database import DatabaseSetupError, connect_to_database, create_temporary_database
+from dev.processes import find_free_port, run_process, wait_for_port
 from farro.application import create_app
 from farro.config import Settings
-from tests.support import JWT_SECRET, FakeMailer, get_auth_headers, sign_up
+from tests.fake_vision_server import FakeVisionServer
+from tests.support import DEV_COMMAND, JWT_SECRET, FakeMailer, get_auth_headers, sign_up
 
 
 @pytest.fixture(scope="session")
@@ -77,3 +81,28 @@ def closed_port():
     with socket.socket() as reserved_socket:
         reserved_socket.bind(("127.0.0.1", 0))
         yield reserved_socket.getsockname()[1]
+
+
+@pytest.fixture(scope="module")
+def vision_server(database_url):
+    with FakeVisionServer(database_url) as server:
+        Thread(target=server.serve_forever).start()
+        yield server
+        server.shutdown()
+
+
+@pytest.fixture(scope="module")
+def dev_client(database_url, vision_server):
+    """A client of the dev entry, which runs as a process of its own."""
+    port = find_free_port()
+    environment = {
+        "DATABASE_URL": database_url,
+        "ANALYSIS_RATE_LIMIT_PER_MINUTE": "10000",
+        "VISION_MODEL_URL": vision_server.url,
+    }
+    with (
+        run_process([*DEV_COMMAND, "--port", str(port)], environment),
+        httpx.Client(base_url=f"http://127.0.0.1:{port}", timeout=30, trust_env=False) as client,
+    ):
+        wait_for_port(port)
+        yield client

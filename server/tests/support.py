@@ -1,5 +1,6 @@
 """Values and request helpers that the HTTP tests share."""
 
+import sys
 from concurrent.futures import ThreadPoolExecutor
 from pathlib import Path
 
@@ -8,7 +9,9 @@ PASSWORD = "original password"
 NEW_PASSWORD = "replacement password"
 JWT_SECRET = "a-test-secret-of-at-least-32-characters"
 
+DEV_COMMAND = [sys.executable, "-m", "dev", "--host", "127.0.0.1"]
 SPEECH_WAV = (Path(__file__).parent / "fixtures" / "toast_and_juice.wav").read_bytes()
+SPEECH_TRANSCRIPT = "Two slices of toast with jam and a glass of orange juice"
 
 
 class FakeMailer:

@@ -13,6 +13,8 @@ from farro.transcription.errors import AudioTooLongError, InvalidAudioError
 SAMPLE_RATE_HZ = 16_000
 MAX_DURATION_S = 60
 DURATION_TOLERANCE_S = 2
+TARGET_PEAK = 0.7
+MAX_GAIN = 50
 # FFmpeg demuxers. The list excludes playlist formats, which open other files and URLs.
 ALLOWED_FORMATS = "m4a,webm,wav,aac,caf,flac,mp3,ogg"
 
@@ -38,6 +40,12 @@ def decode_audio(recording: bytes) -> Samples:
     if not np.isfinite(samples).all():
         raise InvalidAudioError(INVALID_AUDIO_MESSAGE)
     return samples
+
+
+def normalize_volume(samples: Samples) -> Samples:
+    """Scales the peak to `TARGET_PEAK`, because the voice detector misses quiet speech."""
+    peak = float(np.abs(samples).max(initial=TARGET_PEAK / MAX_GAIN))
+    return samples * np.float32(TARGET_PEAK / peak)
 
 
 def _decode_chunks(recording: bytes) -> Iterator[Samples]:

@@ -36,4 +36,5 @@ async def transcribe_audio(
     transcriber: Annotated[Transcriber, Depends(get_transcriber)],
 ) -> TranscriptionResponse:
     """Transcribes English speech."""
-    return TranscriptionResponse(text=await transcriber.transcribe(await read_upload(body.audio)))
+    recording = await read_upload(body.audio)
+    return TranscriptionResponse(text=await transcriber.transcribe_recording(recording))

@@ -1,29 +1,62 @@
-"""Transcribes recordings with the Moonshine model that the moonshine-voice wheel contains."""
+"""Transcribes recordings in worker processes, because PocketSphinx holds the GIL."""
 
 import asyncio
-from concurrent.futures import ThreadPoolExecutor
-from functools import cached_property
+import re
+from functools import cache
 
-import moonshine_voice
+import anyio.to_process
 
-from farro.transcription.audio import SAMPLE_RATE_HZ, decode_audio
+from farro.analysis.vocabulary.numerals import CARDINALS
+from farro.catalog.loader import load_catalog
+from farro.errors import ServiceUnavailableError
+from farro.transcription.audio import Samples, decode_audio, normalize_volume
+from farro.transcription.general_recognizer import GeneralRecognizer
+from farro.transcription.meal_recognizer import MealRecognizer
+from farro.transcription.merging import merge_transcripts, split_tokens
+
+WORKER_COUNT = 2
+MAX_PENDING_RECORDINGS = 64
+
+# A comma after one of these is a hesitation, and would separate an amount from its food.
+CONTINUING_WORDS = frozenset({
+    *CARDINALS, "hundred", "half", "a", "an", "the", "of", "and", "with", "without", "no", "small",
+    "medium", "large", "diet",
+})  # fmt: skip
 
 
 class Transcriber:
-    def __init__(self) -> None:
-        self._executor = ThreadPoolExecutor(max_workers=1, thread_name_prefix="transcription")
+    def __init__(self, max_pending_recordings: int = MAX_PENDING_RECORDINGS) -> None:
+        self._pending_semaphore = asyncio.Semaphore(max_pending_recordings)
+        self._worker_limiter = anyio.CapacityLimiter(WORKER_COUNT)
 
-    async def transcribe(self, recording: bytes) -> str:
-        loop = asyncio.get_running_loop()
-        return await loop.run_in_executor(self._executor, self._transcribe_recording, recording)
+    async def transcribe_recording(self, recording: bytes) -> str:
+        if self._pending_semaphore.locked():
+            raise ServiceUnavailableError("Voice entry is busy. Try again, or type the meal.")
+        async with self._pending_semaphore:
+            samples = await asyncio.to_thread(decode_audio, recording)
+            return await anyio.to_process.run_sync(
+                transcribe_samples, samples, limiter=self._worker_limiter
+            )
 
-    @cached_property
-    def _model(self) -> moonshine_voice.Transcriber:
-        return moonshine_voice.Transcriber(
-            moonshine_voice.get_model_path("tiny-en"), moonshine_voice.ModelArch.TINY
+
+def transcribe_samples(samples: Samples) -> str:
+    general_recognizer, meal_recognizer = _load_recognizers()
+    tokens: list[str] = []
+    for utterance in general_recognizer.find_utterances(normalize_volume(samples)):
+        tokens += merge_transcripts(
+            split_tokens(utterance.text),
+            meal_recognizer.recognize_words(utterance.samples),
+            meal_recognizer.score_sentence,
         )
+    text = " ".join(map(_remove_hesitation_comma, tokens)).removesuffix(",")
+    return re.sub(r"\bi\b", "I", text.capitalize())
 
-    def _transcribe_recording(self, recording: bytes) -> str:
-        samples = decode_audio(recording)
-        transcript = self._model.transcribe_without_streaming(samples.tolist(), SAMPLE_RATE_HZ)
-        return " ".join(line.text for line in transcript.lines).strip()
+
+def _remove_hesitation_comma(token: str) -> str:
+    word = token.removesuffix(",")
+    return word if word in CONTINUING_WORDS else token
+
+
+@cache
+def _load_recognizers() -> tuple[GeneralRecognizer, MealRecognizer]:
+    return GeneralRecognizer(), MealRecognizer(load_catalog())

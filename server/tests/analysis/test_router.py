@@ -1,48 +1,15 @@
-import json
 import logging
-from http.server import BaseHTTPRequestHandler, HTTPServer
 from io import BytesIO
-from threading import Thread
 
 import pytest
 from PIL import Image
-from sqlalchemy import text
 
 from tests.support import get_error, post_text
-
-MODEL_REPLY = {"items": [{"name": "banana", "preparation": "raw", "grams": 120}]}
-
-
-@pytest.fixture
-def vision_server(database):
-    """A model server that records each request body and the transactions open at that time."""
-
-    class Handler(BaseHTTPRequestHandler):
-        def do_POST(self):
-            server.request_body = self.rfile.read(int(self.headers["Content-Length"])).decode()
-            server.open_transaction_count = database.scalar(
-                text(
-                    "SELECT count(*) FROM pg_stat_activity "
-                    "WHERE datname = current_database() AND state = 'idle in transaction'"
-                )
-            )
-            completion = {"choices": [{"message": {"content": json.dumps(MODEL_REPLY)}}]}
-            self.send_response(200)
-            self.end_headers()
-            self.wfile.write(json.dumps(completion).encode())
-
-    with HTTPServer(("127.0.0.1", 0), Handler) as server:
-        Thread(target=server.serve_forever, kwargs={"poll_interval": 0.01}).start()
-        yield server
-        server.shutdown()
 
 
 @pytest.fixture
 def vision_client(create_client, vision_server):
-    return create_client(
-        vision_model_url=f"http://127.0.0.1:{vision_server.server_port}/v1",
-        vision_model_name="test-model",
-    )
+    return create_client(vision_model_url=vision_server.url, vision_model_name="test-model")
 
 
 def post_photo(client, headers, **fields):

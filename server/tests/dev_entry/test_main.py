@@ -1,24 +1,8 @@
 import os
 import subprocess
-import sys
 
-import httpx
-import pytest
-
-from dev.processes import SERVER_DIRECTORY, find_free_port, run_process, wait_for_port
-
-DEV_COMMAND = [sys.executable, "-m", "dev", "--host", "127.0.0.1"]
-
-
-@pytest.fixture(scope="module")
-def dev_client(database_url):
-    port = find_free_port()
-    with (
-        run_process([*DEV_COMMAND, "--port", str(port)], {"DATABASE_URL": database_url}),
-        httpx.Client(base_url=f"http://127.0.0.1:{port}", timeout=30, trust_env=False) as client,
-    ):
-        wait_for_port(port)
-        yield client
+from dev.processes import SERVER_DIRECTORY
+from tests.support import DEV_COMMAND
 
 
 def test_demo_account_signs_in(dev_client):
