@@ -23,9 +23,9 @@ describe('carb figures', () => {
     'Low treatments: 1 (15 g in all)',
     'Lunch: 49 g (3 entries)',
     'Low treatment: 15 g (1 entry)',
-    'Tuesday 5 January: 42 g in 1 meal (1 incomplete)',
+    'Tuesday 5 January: 42 g in 1 meal · 1 incomplete',
     'Wednesday 6 January: no meals logged',
-    'Thursday 7 January: 63 g in 1 meal + 15 g in 1 low treatment (1 adjusted)',
+    'Thursday 7 January: 63 g in 1 meal + 15 g in 1 low treatment · 1 adjusted',
     'Carbs a day leaves out unlogged and unfinished days, and includes 7.5 g of low treatments.',
   ])('has the line %j', (expectedLine) => {
     expect(buildLines({ meals })).toContain(expectedLine);

@@ -8,7 +8,7 @@ import { formatCount, formatGrams, formatNumber } from '@/domain/numbers';
 import { countFlags } from './mealFlags';
 import type { CarbSection } from './report';
 
-export interface MealTypeAverage {
+interface MealTypeAverage {
   label: string;
   count: number;
   averageCarbsG: number;
@@ -83,7 +83,7 @@ export function describeDailyAverage({ days }: CarbSection, now: Date): string {
   return `${coverage}, and includes ${formatGrams(treatmentCarbsG / fullDays.length)} of low treatments.`;
 }
 
-/** "172 g in 4 meals + 15 g in 1 low treatment (1 incomplete)" */
+/** "172 g in 4 meals + 15 g in 1 low treatment · 1 incomplete" */
 export function describeDayCarbs(meals: readonly Meal[]): string {
   if (meals.length === 0) return 'no meals logged';
   const groups = [
@@ -98,5 +98,5 @@ export function describeDayCarbs(meals: readonly Meal[]): string {
     )
     .join(' + ');
   const flags = countFlags(meals).map(({ label, count }) => `${count} ${label}`);
-  return flags.length > 0 ? `${totals} (${flags.join(', ')})` : totals;
+  return flags.length > 0 ? `${totals} · ${flags.join(', ')}` : totals;
 }

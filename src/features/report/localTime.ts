@@ -1,4 +1,4 @@
-import { millisecondsInMinute, minutesInHour } from 'date-fns/constants';
+import { millisecondsInDay, millisecondsInMinute, minutesInHour } from 'date-fns/constants';
 
 import { memoize } from './memoize';
 
@@ -11,12 +11,20 @@ interface LocalTime {
   utcOffset: string;
 }
 
-/** Formats a duration or a minute of the day as "07:05". */
-export function formatMinutes(minuteCount: number): string {
-  return [Math.floor(minuteCount / minutesInHour), minuteCount % minutesInHour]
-    .map((part) => String(part).padStart(2, '0'))
-    .join(':');
+function formatTwoDigits(value: number): string {
+  return String(value).padStart(2, '0');
 }
+
+/** Formats a duration or a minute of the day as "07:05". */
+export const formatMinutes = memoize((minuteCount: number) =>
+  [Math.floor(minuteCount / minutesInHour), minuteCount % minutesInHour]
+    .map(formatTwoDigits)
+    .join(':'),
+);
+
+const formatEpochDay = memoize((epochDay: number) =>
+  new Date(epochDay * millisecondsInDay).toISOString().slice(0, 10),
+);
 
 const formatUtcOffset = memoize(
   (offsetMinutes: number) =>
@@ -27,11 +35,11 @@ const formatUtcOffset = memoize(
 export function getLocalTime(instant: Date | string): LocalTime {
   const date = new Date(instant);
   const offsetMinutes = -date.getTimezoneOffset();
-  date.setTime(date.getTime() + offsetMinutes * millisecondsInMinute);
-  const isoText = date.toISOString();
+  const localMs = date.getTime() + offsetMinutes * millisecondsInMinute;
+  const minuteOfDay = Math.floor((localMs % millisecondsInDay) / millisecondsInMinute);
   return {
-    date: isoText.slice(0, 10),
-    time: isoText.slice(11, 19),
+    date: formatEpochDay(Math.floor(localMs / millisecondsInDay)),
+    time: `${formatMinutes(minuteOfDay)}:${formatTwoDigits(date.getUTCSeconds())}`,
     utcOffset: formatUtcOffset(offsetMinutes),
   };
 }

@@ -12,7 +12,7 @@ import { getMealWindow } from '@/domain/mealResponse';
 
 export const MAX_REPORT_DAY_COUNT = 366;
 
-export interface ReportOptions {
+interface ReportOptions {
   range: TimeRange;
   unit: GlucoseUnit;
   now: Date;

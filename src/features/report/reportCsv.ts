@@ -27,7 +27,7 @@ const MEAL_COLUMNS = [
 ] as const;
 const GLUCOSE_COLUMNS = ['glucose_mg_dl', 'glucose_mmol_l'] as const;
 
-export const CSV_COLUMNS = [
+const CSV_COLUMNS = [
   'record_type',
   ...TIME_COLUMNS,
   ...MEAL_COLUMNS,

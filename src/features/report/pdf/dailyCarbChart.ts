@@ -15,6 +15,8 @@ const RIGHT_X = WIDTH - 10;
 const TOP_Y = 18;
 const BOTTOM_Y = HEIGHT - 14;
 const MAX_BAR_WIDTH = 30;
+/** Distinguishes a day logged as 0 g from an unlogged day. */
+const MIN_BAR_HEIGHT = 1;
 const AXIS_STEP_G = 20;
 const MAX_DATE_LABEL_COUNT = 8;
 const MIN_LABELED_SLOT_WIDTH = 20;
@@ -39,11 +41,12 @@ function renderBars({ days }: CarbSection, now: Date): Markup {
     const topY = BOTTOM_Y - getHeight(totalCarbsG ?? 0);
     const renderSegment = (className: string, carbsG: number): Markup =>
       markup`<rect class="${className}" x="${centerX - barWidth / 2}" y="${topY}"
-        width="${barWidth}" height="${getHeight(carbsG)}" rx="${barWidth / 12}"/>`;
+        width="${barWidth}" height="${Math.max(MIN_BAR_HEIGHT, getHeight(carbsG))}" rx="${barWidth / 12}"/>`;
+    const treatments = listLowTreatments(meals);
     const valueLabel = totalCarbsG === null ? '–' : Math.round(totalCarbsG);
     return markup`
-      ${renderSegment(isSameDay(day, now) ? 'unfinished' : 'meal', totalCarbsG ?? 0)}
-      ${renderSegment('treatment', sumFinalCarbsG(listLowTreatments(meals)))}
+      ${totalCarbsG !== null && renderSegment(isSameDay(day, now) ? 'unfinished' : 'meal', totalCarbsG)}
+      ${treatments.length > 0 && renderSegment('treatment', sumFinalCarbsG(treatments))}
       <text class="strong" x="${centerX}" y="${topY - 3}">${hasValueLabels && valueLabel}${meals.some(isTotalIncomplete) && '*'}</text>
       ${index % dateLabelInterval === 0 && markup`<text x="${centerX}" y="${HEIGHT - 3}">${formatShortDay(day)}</text>`}`;
   });

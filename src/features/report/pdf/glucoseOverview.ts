@@ -48,9 +48,9 @@ function renderBands(statistics: GlucoseStatistics, unit: GlucoseUnit): Markup {
       <td width="17">${renderLegendItem('', renderSwatch(band))}</td>
       <td>${label} <small>${limits}</small></td>
       <td class="number ${band === 'inRange' && 'value'}">${formatPercent(percent)}</td>
-      ${band === 'veryHigh' && renderTotalCell('Above', veryHigh + high)}
+      ${band === 'veryHigh' && renderTotalCell('Above range', veryHigh + high)}
       ${band === 'inRange' && markup`<td></td>`}
-      ${band === 'low' && renderTotalCell('Below', low + veryLow)}
+      ${band === 'low' && renderTotalCell('Below range', low + veryLow)}
     </tr>`,
   );
   return markup`<h3>${getBandTitle(statistics)} <small>${unit}</small></h3>

@@ -5,6 +5,7 @@ import { TARGET_MAX_MG_DL, TARGET_MIN_MG_DL } from '@/domain/glucoseBands';
 import { splitAtGaps } from '@/domain/glucoseGaps';
 
 import { formatMinutes, getMinuteOfDay } from '../localTime';
+import { memoize } from '../memoize';
 import { renderLegendItem, renderLineSwatch } from './legend';
 import { type Markup, markup } from './markup';
 import { CONTENT_WIDTH } from './styles';
@@ -15,6 +16,8 @@ const TIME_AXIS_HEIGHT = 14;
 const MIN_AXIS_MAX_MG_DL = 300;
 const AXIS_STEP_MG_DL = 50;
 const TICK_MINUTES = [0, 3, 6, 9, 12, 15, 18, 21, 24].map((hour) => hour * minutesInHour);
+
+const formatCoordinate = memoize((coordinate: number) => coordinate.toFixed(1));
 
 type PointKind = NonNullable<GlucoseSample['sensorLimitFlag' | 'deviceKind']>;
 
@@ -90,7 +93,7 @@ export function renderSamples(
   samples: readonly GlucoseSample[],
 ): Markup {
   const formatPoint = ({ takenAt, valueMgDl }: GlucoseSample): string =>
-    `${Math.round(getX(getMinuteOfDay(takenAt)) * 10) / 10} ${Math.round(getY(valueMgDl) * 10) / 10}`;
+    `${formatCoordinate(getX(getMinuteOfDay(takenAt)))} ${formatCoordinate(getY(valueMgDl))}`;
   const segments = splitAtGaps(samples.filter((sample) => sample.deviceKind === 'sensor'));
   const tracePath = segments.map((segment) => `M${segment.map(formatPoint).join(' ')}`).join('');
 

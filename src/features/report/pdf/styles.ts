@@ -56,7 +56,7 @@ const OVERVIEW_STYLES = `
 .value { font-size: 21px; line-height: 26px; font-weight: 300; }
 .bands td { height: 24px; }
 .bands .value { line-height: 22px; vertical-align: bottom; }
-.bands .total { width: 82px; }
+.bands .total { width: 100px; }
 .figures td { height: 35px; line-height: 13px; }
 .tile { flex: 1; padding: 7px 12px; border-radius: 8px; background: ${colors.background}; }
 .meal-types { flex: none; width: 190px; }
@@ -71,6 +71,7 @@ const LOG_STYLES = `
 .day-heading { padding: 4px 8px; border-radius: 6px; background: ${colors.background}; }
 .day-heading h3 { flex: none; }
 .day-heading p { text-align: right; }
+.day > svg { margin-bottom: 4px; }
 .entry { padding: 3px 8px; break-inside: avoid; }
 .entry + .entry { border-top: 1px solid ${colors.divider}; }
 .entry .row { align-items: baseline; gap: 0; }
