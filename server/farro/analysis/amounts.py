@@ -9,6 +9,8 @@ class Amount:
 
     count: float | None = None
     measure: str | None = None
+    part_noun: str | None = None
+    """A noun that is a measure only for some foods: "2 kernels of popcorn"."""
     sizes: tuple[str, ...] = ()
     grams: float | None = None
     ounces: float | None = None

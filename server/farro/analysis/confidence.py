@@ -2,8 +2,13 @@
 
 import math
 
-from farro.analysis.estimates import FoodEstimate, MealEstimate, PortionBasis, StatedCarbs
-from farro.analysis.matcher import DOUBTFUL_QUALITY
+from farro.analysis.estimates import (
+    DOUBTFUL_QUALITY,
+    FoodEstimate,
+    MealEstimate,
+    PortionBasis,
+    StatedCarbs,
+)
 from farro.analysis.schemas import Confidence
 
 _RELATIVE_PORTION_ERRORS = {

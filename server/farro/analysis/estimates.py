@@ -5,6 +5,9 @@ from enum import Enum, auto
 
 from farro.catalog.models import Food
 
+DOUBTFUL_QUALITY = 0.3
+"""A match of at most this quality makes the whole meal's confidence low."""
+
 
 @dataclass(frozen=True, slots=True)
 class FoodMatch:

@@ -1,54 +1,29 @@
 """Chooses the catalog food that best fits a description."""
 
 import math
-from collections.abc import Collection, Iterable, Sequence
-from dataclasses import dataclass
+from collections.abc import Collection, Iterable, Iterator, Sequence
 
-from farro.analysis.estimates import FoodMatch
-from farro.analysis.names import NEGATION_PREFIX, FoodName, NameIndex
-from farro.analysis.vocabulary.categories import DRINKS
-from farro.analysis.vocabulary.variants import DIET_TERMS, DRY_TERMS, OPTIONAL_TERMS, RELATED_TERMS
+from farro.analysis.estimates import DOUBTFUL_QUALITY, FoodMatch
+from farro.analysis.food_query import FoodQuery, get_related_terms
+from farro.analysis.names import FoodName, NameIndex
+from farro.analysis.vocabulary.variants import DIET_TERMS, DRY_TERMS, OPTIONAL_TERMS
 from farro.catalog.models import Food
 
-DOUBTFUL_QUALITY = 0.3
+# Scores are in units of term weight, which is about 0.4 for "chicken" and 1 for a rare brand.
+_OPTIONAL_TERM_WEIGHT = 0.05
+_DECISIVE_TERM_WEIGHT = 1.0
+_OTHER_NAME_STRENGTH = 0.5
+_POPULARITY_BONUS = 0.015
+_NAMED_FOOD_BONUS = 0.15
+_UNSTATED_TERM_PENALTY = 0.15
+_OMITTED_TERM_PENALTY = 0.4
+_CONTRADICTION_PENALTY = 0.6
+_MIN_PARTIAL_NAME_SCORE = 0.25
+_RUNNER_UP_MARGIN = 0.5
+_MAX_RUNNER_UP_COUNT = 5
 
 _PARTIAL_QUALITY = 0.6
 _QUALITY_LOSS_PER_WEIGHT = 0.15
-_CONTEXT_STRENGTH = 0.9
-_RELATED_STRENGTH = 0.7
-_OTHER_NAME_STRENGTH = 0.5
-_MISSING_TERM_PENALTY = 1.0
-_OPTIONAL_TERM_WEIGHT = 0.05
-_DECISIVE_TERM_WEIGHT = 1.0
-_IGNORED_DECISIVE_TERM_PENALTY = 0.6
-_DROPPED_NAME_TERM_PENALTY = 1.0
-_OMITTED_TERM_PENALTY = 0.4
-_MISSING_TERM_COST = 0.15
-_POPULARITY_BONUS = 0.015
-_NAMED_FOOD_BONUS = 0.15
-_MIN_PARTIAL_NAME_SCORE = 0.25
-_RUNNER_UP_MARGIN = 0.35
-_MAX_RUNNER_UP_COUNT = 5
-_MAX_POWDER_PORTION_G = 100
-_MIN_DRY_CARBS_PER_100_G = 42
-_SUGAR_FREE_CARBS_PER_100_G = 1
-_NEGLIGIBLE_CARBS_PER_100_G = 3
-
-
-@dataclass(frozen=True, slots=True)
-class FoodQuery:
-    name_terms: frozenset[str]
-    """The terms of the noun: "chocolate", "cake"."""
-    head_term: str | None
-    """A food outside the category of `named_food` matches only if its name has this head."""
-    context_terms: frozenset[str] = frozenset()
-    """The terms that describe it: "homemade", "icing"."""
-    named_food: Food | None = None
-    """The food that has `name_terms` as a name, if there is one."""
-    omitted_terms: frozenset[str] = frozenset()
-    """The terms that follow "without"."""
-    is_powder: bool = False
-    """Whether the food itself is called dry or a powder."""
 
 
 class FoodMatcher:
@@ -59,137 +34,92 @@ class FoodMatcher:
             **dict.fromkeys(OPTIONAL_TERMS, _OPTIONAL_TERM_WEIGHT),
             **dict.fromkeys(DIET_TERMS | DRY_TERMS, _DECISIVE_TERM_WEIGHT),
         }
-        self._known_terms = frozenset({*self._weights, *RELATED_TERMS})
 
     def match_query(self, query: FoodQuery) -> FoodMatch | None:
         """Returns `query.named_food`, or a variant of it that explains more of the context."""
-        if query.named_food and self._known_terms.isdisjoint(
-            query.context_terms | query.omitted_terms
-        ):
-            return FoodMatch(query.named_food, 1)
-        ranking = self._rank_foods(query)
-        if not ranking or (query.named_food is None and ranking[0][0] < _MIN_PARTIAL_NAME_SCORE):
+        scores: dict[str, float] = {}
+        for name in self._list_candidates(query):
+            food_id = name.food.id
+            scores[food_id] = max(self._score_name(name, query), scores.get(food_id, -math.inf))
+        best_score = max(scores.values(), default=-math.inf)
+        if query.named_food is None and best_score < _MIN_PARTIAL_NAME_SCORE:
             return None
-        best_score, best_food = ranking[0]
-        runners_up = tuple(
-            food
-            for score, food in ranking[1 : 1 + _MAX_RUNNER_UP_COUNT]
-            if score >= best_score - _RUNNER_UP_MARGIN
-        )
-        return FoodMatch(best_food, self._rate_match(query, best_food), runners_up)
+        best_food, *runners_up = [
+            self.index.foods_by_id[food_id]
+            for food_id in sorted(scores, key=lambda food_id: (-scores[food_id], food_id))
+            if scores[food_id] >= best_score - _RUNNER_UP_MARGIN
+        ]
+        quality = self._rate_match(query, best_food)
+        return FoodMatch(best_food, quality, tuple(runners_up[:_MAX_RUNNER_UP_COUNT]))
 
     def find_contained_names(self, terms: Collection[str]) -> list[FoodName]:
         """Returns the names that need no other terms than `terms`, most specific first."""
-        known_terms = {*terms, *_get_related_terms(terms)}
+        known_terms = {*terms, *get_related_terms(terms)}
         allowed_terms = known_terms | OPTIONAL_TERMS
-        names = {
-            name
-            for term in known_terms - OPTIONAL_TERMS
-            for name in self.index.names_by_term.get(term, ())
-            if name.terms <= allowed_terms
-        }
 
-        def get_rank(name: FoodName) -> tuple[float, int, str]:
-            weight = math.fsum(self._weights[term] for term in name.terms & known_terms)
-            return -weight, -name.food.popularity, name.food.id
+        def get_rank(name: FoodName) -> tuple[float, int, str, list[str]]:
+            weight = self._sum_weights(name.terms & known_terms)
+            return -weight, -name.food.popularity, name.food.id, sorted(name.terms)
 
-        return sorted(names, key=get_rank)
+        names = self.index.find_names(known_terms - OPTIONAL_TERMS)
+        return sorted((name for name in names if name.terms <= allowed_terms), key=get_rank)
 
-    def _rank_foods(self, query: FoodQuery) -> list[tuple[float, Food]]:
-        strengths = _get_term_strengths(query)
+    def _list_candidates(self, query: FoodQuery) -> Iterator[FoodName]:
         named_food = query.named_food
-        synonyms = self.index.names_by_food_id[named_food.id] if named_food else []
-        head_terms = {query.head_term, *(name.head_term for name in synonyms)}
-        names = {name: 0 for term in strengths for name in self.index.names_by_term.get(term, ())}
-        scores: dict[str, tuple[float, Food]] = {}
-        for name in names:
-            food = name.food
-            is_same_category = named_food is not None and food.category == named_food.category
-            if named_food is None:
-                is_variant = not name.terms.isdisjoint(query.name_terms)
-            elif is_same_category:
+        if named_food is None:
+            yield from self.index.find_names(query.name_terms)
+            return
+        own_names = self.index.names_by_food_id[named_food.id]
+        yield from own_names
+        head_terms = {query.head_term, *(name.head_term for name in own_names)}
+        search_terms = set(query.term_strengths)
+        if not query.omitted_terms:
+            search_terms -= query.name_terms & self.index.terms_by_food_id[named_food.id]
+        for name in self.index.find_names(search_terms):
+            if name.food.category == named_food.category:
                 is_variant = not name.terms.isdisjoint(head_terms)
             else:
                 is_variant = name.head_term == query.head_term and not name.is_list
-            if is_variant and not _is_unstated_dry_form(query, name):
-                score = self._score_name(
-                    name, query, strengths, synonyms if is_same_category else ()
-                )
-                if food.id not in scores or score > scores[food.id][0]:
-                    scores[food.id] = (score, food)
-        return sorted(scores.values(), key=lambda entry: (-entry[0], entry[1].id))
+            if is_variant and not query.is_drink_made_from(name.food):
+                yield name
 
-    def _score_name(
-        self,
-        name: FoodName,
-        query: FoodQuery,
-        strengths: dict[str, float],
-        synonyms: Collection[FoodName],
-    ) -> float:
-        """A name that contains one of `synonyms` is scored as if it contained the query's name."""
-        terms = name.terms
-        for synonym in synonyms:
-            if synonym.terms < name.terms:
-                terms = (terms - (synonym.terms - strengths.keys())).union(query.name_terms)
-        food_terms = self.index.terms_by_food_id[name.food.id]
-        score = _POPULARITY_BONUS * name.food.popularity
-        score += _NAMED_FOOD_BONUS * (name.food is query.named_food)
-        for term in terms:
-            score += self._weights.get(term, 0) * strengths.get(term, -_MISSING_TERM_PENALTY)
-        score -= _MISSING_TERM_COST * len(terms - strengths.keys() - OPTIONAL_TERMS)
-        for term in (food_terms - terms).intersection([*query.name_terms, *query.context_terms]):
-            score += self._weights[term] * _OTHER_NAME_STRENGTH
-        for term in query.name_terms - terms - food_terms:
-            score -= self._weights.get(term, 0) * _DROPPED_NAME_TERM_PENALTY
-        score -= _OMITTED_TERM_PENALTY * len(query.omitted_terms & food_terms - query.name_terms)
-        if _ignores_decisive_term(query, name.food, food_terms):
-            score -= _IGNORED_DECISIVE_TERM_PENALTY
-        return round(score, 6)
+    def _score_name(self, name: FoodName, query: FoodQuery) -> float:
+        food, strengths = name.food, query.term_strengths
+        food_terms = self.index.terms_by_food_id[food.id]
+        terms = self._translate_name(name, query)
+        unstated_terms = terms - strengths.keys()
+        evidence = [
+            *(self._weights.get(term, 0) * strengths[term] for term in terms - unstated_terms),
+            _OTHER_NAME_STRENGTH * self._sum_weights((query.terms & food_terms) - terms),
+            _POPULARITY_BONUS * food.popularity,
+            _NAMED_FOOD_BONUS * (food is query.named_food),
+        ]
+        penalties = [
+            self._sum_weights(unstated_terms | (query.name_terms - terms - food_terms)),
+            _UNSTATED_TERM_PENALTY * len(unstated_terms - OPTIONAL_TERMS),
+            _OMITTED_TERM_PENALTY * len((query.omitted_terms & food_terms) - query.name_terms),
+            _CONTRADICTION_PENALTY * query.is_contradicted_by(food, food_terms),
+        ]
+        return math.fsum(evidence) - math.fsum(penalties)
+
+    def _translate_name(self, name: FoodName, query: FoodQuery) -> frozenset[str]:
+        """Reads the name "diet cola" as "diet pepsi" when the query calls cola "pepsi"."""
+        terms, named_food = name.terms, query.named_food
+        if named_food and named_food.category == name.food.category:
+            for synonym in self.index.names_by_food_id[named_food.id]:
+                if synonym.terms < name.terms:
+                    terms -= synonym.terms - query.term_strengths.keys()
+                    terms |= query.name_terms
+        return terms
 
     def _rate_match(self, query: FoodQuery, food: Food) -> float:
         food_terms = self.index.terms_by_food_id[food.id]
-        if _ignores_decisive_term(query, food, food_terms):
+        if query.is_contradicted_by(food, food_terms):
             return DOUBTFUL_QUALITY
         if query.named_food is None:
             return _PARTIAL_QUALITY
-        unexplained_terms = (query.name_terms | query.context_terms) - food_terms
-        unexplained_weight = math.fsum(self._weights.get(term, 0) for term in unexplained_terms)
-        return max(_PARTIAL_QUALITY, 1 - _QUALITY_LOSS_PER_WEIGHT * unexplained_weight)
+        loss = _QUALITY_LOSS_PER_WEIGHT * self._sum_weights(query.terms - food_terms)
+        return max(_PARTIAL_QUALITY, 1 - loss)
 
-
-def _is_unstated_dry_form(query: FoodQuery, name: FoodName) -> bool:
-    """Cocoa "made from powder" is still a drink."""
-    named_food = query.named_food
-    return (
-        named_food is not None
-        and named_food.category in DRINKS
-        and named_food.carbs_per_100_g < _MIN_DRY_CARBS_PER_100_G <= name.food.carbs_per_100_g
-        and named_food.typical_portion_g > _MAX_POWDER_PORTION_G
-        and not query.is_powder
-    )
-
-
-def _ignores_decisive_term(query: FoodQuery, food: Food, food_terms: frozenset[str]) -> bool:
-    """A food without carbohydrate has no diet form, and a dense one is dry already."""
-    decisive_terms = set(DIET_TERMS if food.carbs_per_100_g > _NEGLIGIBLE_CARBS_PER_100_G else ())
-    if _NEGLIGIBLE_CARBS_PER_100_G < food.carbs_per_100_g < _MIN_DRY_CARBS_PER_100_G:
-        decisive_terms |= DRY_TERMS
-    return any(
-        food_terms.isdisjoint((term, *RELATED_TERMS.get(term, ())))
-        for term in decisive_terms & (query.name_terms | query.context_terms)
-    )
-
-
-def _get_related_terms(terms: Iterable[str]) -> list[str]:
-    return [related for term in terms for related in RELATED_TERMS.get(term, ())]
-
-
-def _get_term_strengths(query: FoodQuery) -> dict[str, float]:
-    context_terms = query.context_terms
-    if query.named_food and query.named_food.carbs_per_100_g < _SUGAR_FREE_CARBS_PER_100_G:
-        context_terms -= {*DIET_TERMS, NEGATION_PREFIX + "sugar"}
-    return {
-        **dict.fromkeys(_get_related_terms(context_terms), _RELATED_STRENGTH),
-        **dict.fromkeys(context_terms, _CONTEXT_STRENGTH),
-        **dict.fromkeys(query.name_terms, 1.0),
-    }
+    def _sum_weights(self, terms: Iterable[str]) -> float:
+        return math.fsum([self._weights.get(term, 0) for term in terms])

@@ -4,7 +4,7 @@ import math
 from collections import Counter, defaultdict
 from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
-from itertools import pairwise
+from itertools import chain, pairwise
 
 from farro.analysis.tokens import Token, tokenize
 from farro.analysis.vocabulary.links import Link
@@ -74,10 +74,17 @@ class NameIndex:
         }
         """Inverse document frequencies, from 0 to 1."""
 
+    def find_names(self, terms: Iterable[str]) -> Iterable[FoodName]:
+        """Returns each name that has one of `terms`, in a deterministic order."""
+        return dict.fromkeys(
+            chain.from_iterable(self.names_by_term.get(term, ()) for term in sorted(terms))
+        )
+
     def _add_name(self, food: Food, text: str) -> None:
         tokens = tokenize(text)
         phrase = tuple(token.term for token in tokens if token.link is not Link.COMMA)
         self.foods_by_phrase.setdefault(phrase, food)
+        self.foods_by_phrase.setdefault(tuple(token.term for token in tokens), food)
         name = FoodName(
             food=food,
             terms=frozenset(get_content_terms(tokens)),

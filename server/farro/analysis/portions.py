@@ -60,8 +60,9 @@ def get_stated_weight(amount: Amount, food: Food | None) -> float | None:
 
 def _convert_household_amount(food: Food, amount: Amount) -> Portion:
     count = 1 if amount.count is None else amount.count
-    if amount.measure:
-        unit = get_measure_portion(food, amount.measure, amount)
+    has_part = any(portion.unit == amount.part_noun for portion in food.portions)
+    if measure := amount.measure or (amount.part_noun if has_part else None):
+        unit = get_measure_portion(food, measure, amount)
         return replace(unit, weight_g=count * unit.weight_g)
     if amount.count is None and not amount.sizes and amount.inches is None:
         return _assume_portion(food, amount)
@@ -83,12 +84,17 @@ def _is_eaten_in_numbers(food: Food) -> bool:
     )
 
 
+def _is_counted_in_parts(food: Food) -> bool:
+    """A pizza is not one slice, and a sushi roll is not one piece."""
+    unit = food.portions[0].unit
+    return unit in ("scoop", "slice") or (unit == "piece" and food.name.endswith(" roll"))
+
+
 def _assume_portion(food: Food, amount: Amount) -> Portion:
     weight_g = food.typical_portion_g
     if not is_countable(food):
         return Portion(weight_g, PortionBasis.ASSUMED)
-    # "A pizza" is not one slice.
-    if amount.has_article and not amount.is_plural and food.portions[0].unit != "slice":
+    if amount.has_article and not amount.is_plural and not _is_counted_in_parts(food):
         return get_item_portion(food, amount)
     if amount.is_plural and not amount.has_article and _is_eaten_in_numbers(food):
         weight_g = max(weight_g, _ASSUMED_PLURAL_COUNT * food.portions[0].weight_g)

@@ -45,7 +45,8 @@ class TextAnalyzer:
             if isinstance(item, FoodEstimate):
                 spans = find_unexplained_spans(dish.phrase, item.match.food, self._matcher.index)
                 unrecognized_phrases += [_get_text(text, [span]) for span in spans]
-        is_called_total = any(s.term == "total" for dish in dishes[-1:] for s in dish.phrase.spans)
+        last_spans = dishes[-1].phrase.spans if dishes else []
+        is_called_total = any(span.term == "total" for span in last_spans)
         return MealEstimate(
             tuple(apply_stated_total(items, is_called_total=is_called_total)),
             tuple(unrecognized_phrases),

@@ -2,7 +2,7 @@
 
 import math
 from collections.abc import Sequence
-from itertools import takewhile
+from itertools import pairwise, takewhile
 
 from farro.analysis.amounts import Amount
 from farro.analysis.text.phrases import Phrase
@@ -27,6 +27,7 @@ def read_amount(phrase: Phrase) -> Amount:
     return Amount(
         count=values.get(Dimension.COUNT),
         measure=measure,
+        part_noun=_find_part_noun(spans),
         sizes=_find_sizes(spans, measure),
         grams=values.get(Dimension.GRAMS),
         ounces=values.get(Dimension.OUNCES),
@@ -78,6 +79,12 @@ def _is_volume_count(spans: Sequence[Span], index: int) -> bool:
 
 def _is_per_item(spans: Sequence[Span], index: int) -> bool:
     return any(span.term in _PER_ITEM_TERMS for span in spans[max(index - 2, 0) : index + 2])
+
+
+def _find_part_noun(spans: Sequence[Span]) -> str | None:
+    terms = [token.term for span in spans for token in span.tokens]
+    nouns = (term for term, next_term in pairwise(terms) if next_term == "of")
+    return next((noun for noun in nouns if noun not in MEASURES), None)
 
 
 def _find_sizes(spans: Sequence[Span], measure: str | None) -> tuple[str, ...]:

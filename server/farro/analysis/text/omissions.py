@@ -2,8 +2,7 @@
 
 from dataclasses import replace
 
-from farro.analysis.estimates import FoodEstimate, FoodMatch, PortionBasis
-from farro.analysis.matcher import DOUBTFUL_QUALITY
+from farro.analysis.estimates import DOUBTFUL_QUALITY, FoodEstimate, FoodMatch, PortionBasis
 from farro.analysis.text.dishes import Dish
 from farro.analysis.text.spans import Span
 from farro.analysis.vocabulary.categories import ENCASED_DISHES

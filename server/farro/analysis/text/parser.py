@@ -5,21 +5,29 @@ from collections.abc import Sequence
 from farro.analysis.matcher import FoodMatcher
 from farro.analysis.text.clauses import split_clauses
 from farro.analysis.text.dishes import Dish, group_dishes
-from farro.analysis.text.phrases import split_phrases
+from farro.analysis.text.phrases import Phrase, split_phrases
 from farro.analysis.text.recipes import fold_recipes
 from farro.analysis.text.restatements import remove_restatements
 from farro.analysis.text.reworded_names import join_reworded_names
-from farro.analysis.text.spans import label_spans
+from farro.analysis.text.spans import Role, Span, label_spans
 from farro.analysis.tokens import Token
+from farro.analysis.vocabulary.links import Link
 
+MAX_DISH_COUNT = 40
 _MIN_PROSE_TOKEN_COUNT = 10
 
 
 def parse_dishes(tokens: Sequence[Token], matcher: FoodMatcher) -> list[Dish]:
+    """The text after `MAX_DISH_COUNT` dishes becomes one dish without a name."""
     is_prose = len(tokens) >= _MIN_PROSE_TOKEN_COUNT and tokens[-1].word in (".", "!")
     phrases = []
     for clause in split_clauses(label_spans(tokens, matcher.index)):
         clause.spans = list(join_reworded_names(clause.spans, matcher))
         phrases += split_phrases(clause, is_prose=is_prose)
-    dishes = remove_restatements(group_dishes(phrases))
-    return list(fold_recipes(dishes, matcher))
+    dishes = group_dishes(phrases)
+    parsed = list(fold_recipes(remove_restatements(dishes[:MAX_DISH_COUNT]), matcher))
+    if excess := dishes[MAX_DISH_COUNT:]:
+        first_token = excess[0].phrase.spans[0].tokens[0]
+        rest = Span(Role.UNKNOWN, [first_token, tokens[-1]])
+        parsed.append(Dish(Phrase(Link.SEPARATE, leading=[rest])))
+    return parsed

@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 from itertools import takewhile
 
-from farro.analysis.matcher import FoodQuery
+from farro.analysis.food_query import FoodQuery
 from farro.analysis.names import NEGATION_PREFIX
 from farro.analysis.text.dishes import Dish
 from farro.analysis.text.spans import Span, get_span_terms

@@ -57,10 +57,13 @@ def _ends_in_class_noun(
 ) -> bool:
     """True for "Gatorade sports drink", but not for "apple orange juice"."""
     is_named = any(span.food and span.food.category == food.category for span in modifiers)
+    if not is_named and modifiers[-1].tokens[-1].is_plural:
+        return False
+    is_same_kind = is_named and last.food is not None and last.food.category == food.category
     return (
         _is_class_noun(last, food, names)
         and last.head_term != modifiers[-1].head_term
-        and (is_named or len(last.tokens) == 1)
+        and (is_same_kind or len(last.tokens) == 1)
     )
 
 

@@ -58,9 +58,9 @@ LINK_PHRASES = {
     ),
     Link.WITHOUT: (
         "without", "with no", "with out", "w / o", "no", "not", "minus", "except", "hold the",
-        "instead of", "rather than", "skipped", "skip", "didnt", "wasnt", "left the", "sans",
-        "excluding", "exclude", "omitting", "avoiding", "leaving out", "other than", "free of",
-        "free from", "never",
+        "instead of", "rather than", "skipped", "didnt", "wasnt", "left the", "sans", "excluding",
+        "exclude", "omitting", "avoiding", "leaving out", "other than", "free of", "free from",
+        "never",
     ),
     Link.SPECIFIES: (
         "specifically", "namely", "known as", "also known as", "which is", "which was", "called",

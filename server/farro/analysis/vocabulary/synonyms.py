@@ -18,6 +18,7 @@ SYNONYMS = {
     "plate": ("plateful", "platter"),
     "handful": ("hand full", "handfull", "fistful"),
     "gulp": ("swig",),
+    "segment": ("section",),
     "can": ("tin",),
     "package": ("pack", "pkg"),
     "packet": ("sachet", "pkt", "envelope"),
