@@ -2,10 +2,17 @@ import { type ComponentType, type ReactNode, useEffect } from 'react';
 import { useStore } from 'zustand';
 import type { CameraPreviewProps } from '@/services/device/captureTypes';
 
-import type { ScenarioStore } from './scenarios';
+import { SCENARIO_OPTIONS, type Scenarios, type ScenarioStore } from './scenarios';
 
-const SIMULATED_BARCODE = { digits: '3017620422003', isUpcE: false };
+const REAL_PRODUCT_BARCODE = '3017620422003';
 const SCAN_DELAY_MS = 600;
+
+/** Each fake product has its own in-store code, so that it is never cached as another product. */
+function selectBarcodeInView({ barcode, products }: Scenarios): string | null {
+  if (barcode === 'real') return null;
+  if (products === 'real') return REAL_PRODUCT_BARCODE;
+  return `200000000000${SCENARIO_OPTIONS.products.indexOf(products)}`;
+}
 
 /** Wraps `CameraPreview` so that it reports a barcode while the `barcode` scenario is "in view". */
 export function withSimulatedBarcode(
@@ -13,14 +20,14 @@ export function withSimulatedBarcode(
   scenarios: ScenarioStore,
 ): ComponentType<CameraPreviewProps> {
   return function SimulatedBarcodeCamera(props): ReactNode {
-    const isInView = useStore(scenarios, ({ barcode }) => barcode === 'in view');
+    const digits = useStore(scenarios, selectBarcodeInView);
     const { onBarcodeScanned } = props;
 
     useEffect(() => {
-      if (!isInView) return;
-      const timer = setTimeout(() => onBarcodeScanned?.(SIMULATED_BARCODE), SCAN_DELAY_MS);
+      if (digits === null) return;
+      const timer = setTimeout(() => onBarcodeScanned?.({ digits, isUpcE: false }), SCAN_DELAY_MS);
       return () => clearTimeout(timer);
-    }, [isInView, onBarcodeScanned]);
+    }, [digits, onBarcodeScanned]);
 
     return <CameraPreview {...props} />;
   };

@@ -24,8 +24,8 @@ function drawBars() {
 
 const PICTURES = {
   meal: `<rect x="-360" y="-640" width="720" height="1280" fill="#7A5C43"/>
-    <circle cx="8" cy="-48" r="250" fill="#5F4632"/>
-    <g transform="translate(0 -60)">
+    <circle cx="8" cy="12" r="250" fill="#5F4632"/>
+    <g>
       <circle r="248" fill="#F4F1EA"/><circle r="190" fill="#E7E2D7"/>${drawPasta()}
       <path d="M-70-20q10-60 70-50t75 45-30 70-85 5-30-70" fill="#B9412C"/>
       <path d="M0 0q-45-5-40-40 35 0 40 40q10-40 45-30-5 35-45 30" fill="#4C8343"/>
@@ -33,7 +33,7 @@ const PICTURES = {
   pack: `<rect x="-360" y="-640" width="720" height="1280" fill="#4A4238"/>
     <rect x="-250" y="-430" width="500" height="800" rx="24" fill="#B98A4E"/>
     <path d="M-170-340h340M-170-290h260M-170-240h300" stroke="#96692F" stroke-width="18" stroke-linecap="round"/>
-    <g transform="translate(0 -76)">
+    <g transform="translate(0 -90)">
       <rect x="-170" y="-88" width="340" height="176" rx="10" fill="#F4F1EA"/>${drawBars()}
     </g>`,
 };

@@ -99,7 +99,7 @@ export function getRequestFailure(errorCode: string, subject: RequestSubject): R
     icon: 'alert-circle-outline',
     tone: 'danger',
     title: `The server could not ${subject === 'recording' ? 'transcribe' : 'analyse'} this`,
-    message: `Your ${subject} is saved as a draft on Today for ${DRAFT_LIFETIME_HOURS} hours.`,
+    message: `Your ${subject} is saved as a draft on Today for ${DRAFT_LIFETIME_HOURS}\u00a0hours.`,
     actions: ['retry', 'enterManually'],
     ...FAILURES_BY_SUBJECT[subject][errorCode],
   };

@@ -80,7 +80,7 @@ export function ProductLookup({ scannedBarcode, onCancel }: ProductLookupProps):
     <StatusPanel
       icon="help"
       title="Product not found"
-      message={`Enter the figures from the label once, and Farro will remember them for ${barcode}.`}
+      message={`Enter the label’s figures for ${barcode} once, and Farro will remember them.`}
     >
       <Button {...manualButton} />
     </StatusPanel>

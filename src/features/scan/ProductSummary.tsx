@@ -37,6 +37,6 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: spacing.xxs,
-    marginBottom: -spacing.sm,
+    marginBottom: -spacing.xs,
   },
 });

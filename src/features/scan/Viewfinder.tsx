@@ -1,5 +1,5 @@
 import { type ReactNode, useEffect, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button, ColorSchemeContext, radius, spacing } from '@/design-system';
@@ -10,6 +10,8 @@ import type { CameraState } from '@/services/device/captureTypes';
 import { StatusPanel } from './StatusPanel';
 
 const SCAN_TIMEOUT_MS = 10_000;
+/** The frame starts this far above the middle, so that it stays put when a panel appears. */
+const FRAME_OFFSET = 200;
 
 interface ViewfinderProps {
   cameraState: CameraState;
@@ -19,6 +21,7 @@ interface ViewfinderProps {
 /** Guides the user while the camera scans. Scanning continues behind "No barcode found". */
 export function Viewfinder({ cameraState, onTypeDigits }: ViewfinderProps): ReactNode {
   const insets = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
   const [hasTimedOut, setHasTimedOut] = useState(false);
   const typeButton = { label: 'Type the digits', onPress: onTypeDigits };
 
@@ -29,7 +32,7 @@ export function Viewfinder({ cameraState, onTypeDigits }: ViewfinderProps): Reac
   }, [cameraState, hasTimedOut]);
 
   const frame = (
-    <View style={styles.frameArea}>
+    <View style={[styles.frameArea, { paddingTop: height / 2 - FRAME_OFFSET }]}>
       <View style={styles.frame} />
       {!hasTimedOut && <CameraHint message="Hold the barcode in the frame" />}
     </View>
@@ -73,7 +76,6 @@ const styles = StyleSheet.create({
   frameArea: {
     flexGrow: 1,
     alignItems: 'center',
-    justifyContent: 'center',
     gap: spacing.xl,
     padding: spacing.lg,
   },

@@ -31,22 +31,21 @@ export function getInitialProductForm(product: ScannedProduct): FoodFormInput {
     portionUnit,
     barcode,
     emoji: findFoodEmoji(product.name),
-    isPortionAssumed: servingG === null,
+    isPortionAssumed: servingG === null && !isPrepared,
   };
 }
 
 export function listPortionPresets(product: ScannedProduct): PortionPreset[] {
   const { servingG, source, isPrepared } = product;
-  if (isPrepared) return [];
+  if (isPrepared || !servingG) return [];
 
-  const presets: PortionPreset[] = [];
-  if (servingG && source === 'user') presets.push({ label: 'Your portion', amount: servingG });
-  if (servingG && source === 'product') {
-    presets.push(
-      { label: '1 serving', amount: servingG },
-      { label: '2 servings', amount: servingG * 2 },
-    );
-  }
+  const presets: PortionPreset[] =
+    source === 'user'
+      ? [{ label: 'Your portion', amount: servingG }]
+      : [
+          { label: '1 serving', amount: servingG },
+          { label: '2 servings', amount: servingG * 2 },
+        ];
   if (presets.every(({ amount }) => amount !== DEFAULT_PORTION_G)) {
     presets.push({ label: null, amount: DEFAULT_PORTION_G });
   }

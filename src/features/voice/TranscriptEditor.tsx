@@ -2,7 +2,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
 import { updateDraft } from '@/db/mealRepository';
-import { Button, Notice, Screen, TextField } from '@/design-system';
+import { Button, Notice, Screen, Text, TextField } from '@/design-system';
 import { descriptionFieldSchema, getFieldError } from '@/domain/fieldSchemas';
 import type { Meal } from '@/domain/meal';
 import { useDeleteDraft } from '@/features/drafts/useDeleteDraft';
@@ -51,6 +51,9 @@ export function TranscriptEditor({ draft }: { draft: Meal }): ReactNode {
         <Button label="Send" isDisabled={error !== undefined} onPress={transcriptUpdate.mutate} />
       }
     >
+      <Text role="heading" variant="title" align="center">
+        Is this right?
+      </Text>
       {warning && <Notice tone="warning" icon="alert-outline" message={warning} />}
       <TextField
         label="What Farro heard"
