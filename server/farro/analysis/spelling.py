@@ -14,7 +14,7 @@ from farro.analysis.vocabulary.ordinary_words import NON_FOOD_SUFFIXES, ORDINARY
 from farro.analysis.vocabulary.synonyms import SYNONYMS
 from farro.catalog.models import Food
 
-_MIN_LENGTH_FOR_ONE_EDIT = 4
+_MIN_LENGTH_FOR_ONE_EDIT = 5
 _MIN_LENGTH_FOR_TWO_EDITS = 8
 _MAX_CORRECTED_LENGTH = 24
 _MIN_COMMON_WORD_FREQUENCY = 3000

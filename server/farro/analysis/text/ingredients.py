@@ -18,6 +18,8 @@ def is_ingredient(phrase: Phrase, link: Link, host: Food) -> bool:
     head_term = phrase.name[-1].head_term
     if head_term in ("flour", "water") and phrase.link is link and link is not Link.WITH:
         return True
+    if host.category == "fruit" and phrase.link is Link.ON and head_term in ("juice", "syrup"):
+        return True
     if host.category in categories.BAKED_SWEETS and head_term in BAKED_IN_HEADS:
         return True
     if host.category in categories.ENCASED_DISHES and food.category == "bread":

@@ -40,8 +40,11 @@ def get_description_terms(dish: Dish) -> list[str]:
     spans += [span for detail in dish.details for span in detail.spans]
     categories = {span.food.category for span in spans if span.food and span is not phrase.head}
     omitted_terms = get_span_terms(span for omission in dish.omissions for span in omission.spans)
+    terms = get_span_terms(spans)
+    is_raw_grain = "raw" in terms and dish.food is not None and dish.food.category == "grains"
     return [
-        *get_span_terms(spans),
+        *terms,
+        *(["uncooked"] if is_raw_grain else []),
         *(term for category, term in CLASS_TERMS.items() if category in categories),
         *(NEGATION_PREFIX + term for term in omitted_terms),
     ]

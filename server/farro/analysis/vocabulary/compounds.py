@@ -27,6 +27,7 @@ _SAVORY_HEADS = FILLED_HEADS | _stem_words("""
 _BAKED_HEADS = _stem_words("""
     bar biscuit brownie cake candy cereal cheesecake cobbler cookie crumble cupcake danish
     doughnut flapjack muffin pastry pie scone tart turnover waffle popcorn
+    croissant fudge
 """)
 
 _FLAVORED_HEADS = _stem_words("""

@@ -26,7 +26,7 @@ RELATED_TERMS = {
 """A term in the input also matches these terms of a name, less strongly."""
 
 DIET_TERMS = frozenset({"diet", "lowcarb", "lowsugar", "unsweetened"})
-DRY_TERMS = frozenset({"dried", "dry", "uncooked"})
+DRY_TERMS = frozenset({"dehydrated", "dried", "dry", "uncooked"})
 """Each diet or dry term can double or erase a figure, so a match that ignores one is doubtful."""
 
 OPTIONAL_TERMS = frozenset({
