@@ -38,7 +38,7 @@ function buildVolatileDayCsv() {
 test('typed readings', async ({ page }) => {
   await signUp(page);
   await logMeal(page, '200 g pasta', '12:40');
-  await pressButton(page, /^Pasta.* g carbs.*12:40/);
+  await pressButton(page, / g carbs, 12:40/);
   await captureScreen(page, 'meal-glucose-none');
   await pressButton(page, /^No readings/);
   await captureScreen(page, 'glucose-empty');
@@ -56,10 +56,13 @@ test('typed readings', async ({ page }) => {
   await captureScreen(page, 'reading-unit-question');
   await pressDialogButton(page, 'Save 21 mmol/L');
 
+  await page.getByText('of 1 reading').waitFor();
   await pressButton(page, 'Next day');
   await captureScreen(page, 'glucose-empty-day');
   await addReading(page, '5.8', '2027-01-08T12:30');
+  await page.getByRole('button', { name: /^5.8 mmol/ }).waitFor();
   await addReading(page, '10.9', '2027-01-08T14:45');
+  await page.getByText('of 2 readings').waitFor();
   await captureScreen(page, 'glucose-sparse');
   await pressButton(page, /^10.9 mmol/);
   await captureScreen(page, 'reading-edit');
@@ -67,16 +70,19 @@ test('typed readings', async ({ page }) => {
   await page.goto('/');
   await page.getByText(/^Glucose · 14:45/).waitFor();
   await captureScreen(page, 'today-glucose-stale');
-  await pressButton(page, /^Pasta.* g carbs.*12:40/);
+  await pressButton(page, / g carbs, 12:40/);
   await scrollToMealGlucose(page);
   await captureScreen(page, 'meal-glucose-sparse');
 });
 
 test('sensor readings', async ({ page }) => {
   await openSampleDiary(page);
+  await page.getByText(/^Glucose · /).waitFor();
+  await captureScreen(page, 'today-glucose');
   await pressButton(page, /^Glucose/);
   await captureScreen(page, 'glucose');
   await pressButton(page, 'Previous day');
+  await page.getByText('288 readings').waitFor();
   await getGlucoseChart(page).hover();
   await page.mouse.down();
   await captureScreen(page, 'glucose-touched');
@@ -88,6 +94,11 @@ test('sensor readings', async ({ page }) => {
   await pressButton(page, /^Pasta & Tomato sauce, .*Lunch$/);
   await scrollToMealGlucose(page);
   await captureScreen(page, 'meal-glucose');
+  await page
+    .getByText(/^Before \d/)
+    .last()
+    .scrollIntoViewIfNeeded();
+  await captureScreen(page, 'meal-glucose-previews');
   await pressButton(page, 'Show all 49 readings');
   await captureScreen(page, 'meal-glucose-expanded');
 });
@@ -104,10 +115,11 @@ test('sensor limits, a gap and close meals', async ({ page }) => {
   await pressButton(page, 'Import');
   await pressButton(page, 'View readings');
   await addReading(page, '6.4', '2027-01-08T08:00');
+  await page.getByText('185 readings').waitFor();
   await captureScreen(page, 'glucose-limits');
 
   await page.goto('/');
-  await pressButton(page, /^Pasta.* g carbs.*12:00/);
+  await pressButton(page, / g carbs, 12:00/);
   await scrollToMealGlucose(page);
   await captureScreen(page, 'meal-glucose-limits');
 });

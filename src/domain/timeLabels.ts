@@ -23,11 +23,16 @@ export function formatDayHeading(day: Date, now: Date): string {
   return day.getFullYear() === now.getFullYear() ? formatLongDay(day) : fullDateFormat.format(day);
 }
 
-/** "just now", "5 min ago", "3 h ago" or "2 days ago" */
+/** "just now", "5 min ago", "2 h 40 min ago" or "2 days ago" */
 export function formatAge(time: Date | string, now: Date): string {
   const minuteCount = differenceInMinutes(now, time);
   if (minuteCount < 1) return 'just now';
-  if (minuteCount < 2 * minutesInHour) return `${minuteCount} min ago`;
-  if (minuteCount < minutesInDay) return `${Math.floor(minuteCount / minutesInHour)} h ago`;
-  return `${formatCount(Math.floor(minuteCount / minutesInDay), 'day')} ago`;
+  if (minuteCount >= minutesInDay) {
+    return `${formatCount(Math.floor(minuteCount / minutesInDay), 'day')} ago`;
+  }
+  const hours = Math.floor(minuteCount / minutesInHour);
+  const minutes = minuteCount % minutesInHour;
+  return [hours > 0 && `${hours} h`, minutes > 0 && `${minutes} min`, 'ago']
+    .filter(Boolean)
+    .join(' ');
 }

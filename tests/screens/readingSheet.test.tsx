@@ -4,6 +4,7 @@ import { getProfile } from '@/db/profileRepository';
 import { listReadings } from '@/db/readingRepository';
 
 import { fillField, pressButton, pressDialogButton, selectOption } from '../support/actions';
+import { createTestServices } from '../support/createTestServices';
 import { buildReadingAt } from '../support/glucose';
 import { launchSignedIn } from '../support/renderApp';
 
@@ -77,6 +78,18 @@ describe('Add reading', () => {
 
     expect(await screen.findByText('Tuesday 5 January')).toBeOnTheScreen();
     expect(await screen.findByRole('button', { name: /^120 mg\/dL at 08:00/ })).toBeOnTheScreen();
+  });
+
+  it('reports a failed save, stores nothing and keeps the typed value', async () => {
+    const services = createTestServices();
+    const database = await openSheet('Add reading', { services });
+    services.databaseFiles.failStatements(/^COMMIT/);
+
+    await saveReading('120');
+
+    expect(await screen.findByText('Could not save this reading')).toBeOnTheScreen();
+    expect(screen.getByDisplayValue('120', { includeHiddenElements: true })).toBeOnTheScreen();
+    expect(await listReadings(database, ALL_TIME)).toEqual([]);
   });
 
   it('asks before discarding a typed value', async () => {

@@ -23,7 +23,8 @@ export function ChartFrame({ summary, height, children }: ChartFrameProps): Reac
       role="img"
       aria-label={summary}
       onLayout={(event) => setMeasuredWidth(event.nativeEvent.layout.width)}
-      style={{ height }}
+      // SVG coordinates are not mirrored in a right-to-left locale, so the labels must not be.
+      style={{ height, direction: 'ltr' }}
     >
       {children(measuredWidth || windowWidth - HORIZONTAL_PADDING)}
     </View>

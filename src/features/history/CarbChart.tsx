@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import Svg, { Line, Rect } from 'react-native-svg';
+import Svg, { Circle, Line, Rect } from 'react-native-svg';
 
 import { radius, spacing, useColors } from '@/design-system';
 import { ChartCursor, ChartTooltip } from '@/design-system/components/ChartCursor';
@@ -22,25 +22,34 @@ interface LayerProps {
 
 function Bars({ bars, layout }: LayerProps): ReactNode {
   const colors = useColors();
-  const { plotWidth, barWidth, gridValuesG, getCenterX, getY } = layout;
+  const { plotWidth, barWidth, hasValueLabels, gridValuesG, getCenterX, getY } = layout;
   return (
     <Svg width={plotWidth} height={CHART_HEIGHT}>
       {gridValuesG.map(getY).map((y) => (
         <Line key={y} x2={plotWidth} y1={y} y2={y} stroke={colors.divider} />
       ))}
-      {bars.map(
-        ({ carbsG, isToday }, index) =>
-          carbsG !== null && (
-            <Rect
+      {bars.map(({ carbsG, isToday }, index) =>
+        carbsG === null ? (
+          !hasValueLabels && (
+            <Circle
               key={index}
-              x={getCenterX(index) - barWidth / 2}
-              y={getY(carbsG)}
-              width={barWidth}
-              height={BASELINE_Y - getY(carbsG)}
-              rx={Math.min(radius.bar, barWidth / 2)}
-              fill={isToday ? colors.carbs : colors.carbsMuted}
+              cx={getCenterX(index)}
+              cy={BASELINE_Y - 1}
+              r={1}
+              fill={colors.textDisabled}
             />
-          ),
+          )
+        ) : (
+          <Rect
+            key={index}
+            x={getCenterX(index) - barWidth / 2}
+            y={getY(carbsG)}
+            width={barWidth}
+            height={BASELINE_Y - getY(carbsG)}
+            rx={Math.min(radius.bar, barWidth / 2)}
+            fill={isToday ? colors.carbs : colors.carbsMuted}
+          />
+        ),
       )}
     </Svg>
   );

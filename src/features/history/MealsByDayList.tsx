@@ -1,6 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { isSameDay } from 'date-fns/isSameDay';
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -10,7 +10,7 @@ import { formatGrams } from '@/domain/numbers';
 import { formatDayHeading } from '@/domain/timeLabels';
 import { MealRow } from '@/features/meals/MealRow';
 
-import { buildHistoryRows } from './historyRows';
+import { buildHistoryRows, type HistoryRow } from './historyRows';
 import type { MealPages } from './useMealPages';
 
 function DayHeading({ day, totalCarbsG, now }: DayTotal & { now: Date }): ReactNode {
@@ -31,6 +31,8 @@ interface MealsByDayListProps {
   header: ReactElement;
   /** Shown under the header when nothing matches. */
   emptyState: ReactElement;
+  /** The list scrolls to its top when this changes. */
+  scrollResetKey?: string;
 }
 
 export function MealsByDayList({
@@ -39,10 +41,17 @@ export function MealsByDayList({
   now,
   header,
   emptyState,
+  scrollResetKey,
 }: MealsByDayListProps): ReactNode {
   const insets = useSafeAreaInsets();
+  const listRef = useRef<FlashListRef<HistoryRow>>(null);
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [scrollResetKey]);
+
   return (
     <FlashList
+      ref={listRef}
       data={buildHistoryRows(pages.meals, dayTotals)}
       keyExtractor={(row) => row.key}
       getItemType={(row) => row.type}

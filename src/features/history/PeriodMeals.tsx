@@ -51,7 +51,7 @@ export function PeriodMeals({ selection }: { selection: PeriodSelection }): Reac
       dayTotals={days}
       now={now}
       header={
-        <View style={{ gap: spacing.sm }}>
+        <View style={{ gap: spacing.md, paddingTop: spacing.xs }}>
           <PeriodPicker {...selection} />
           {days?.some((day) => day.totalCarbsG !== null) && (
             <DailyCarbsCard days={days} now={now} />

@@ -13,6 +13,7 @@ export function SearchResults({ searchText, now }: { searchText: string; now: Da
     <MealsByDayList
       pages={pages}
       now={now}
+      scrollResetKey={searchText}
       header={
         <Text
           aria-live="polite"

@@ -2,16 +2,49 @@ import { endOfDay } from 'date-fns/endOfDay';
 import { max } from 'date-fns/max';
 import { min } from 'date-fns/min';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
-import { Chip, ChipScroller, ListCard, ListRow, spacing } from '@/design-system';
+import { Chip, ChipGroup, ListCard, ListRow, SegmentedControl, spacing } from '@/design-system';
 import { useHaptics } from '@/hooks/useHaptics';
 import { useServices } from '@/providers/ServicesContext';
 
 import { getEarliestDay, getLastDay, type Period, PRESET_DAY_COUNTS } from './period';
 import type { PeriodSelection } from './usePeriod';
 
-/** Preset chips, and two date fields for a custom period. Moving one date past the other moves both. */
+const CUSTOM = 'custom';
+const OPTIONS = [
+  ...PRESET_DAY_COUNTS.map((dayCount) => ({ value: String(dayCount), label: `${dayCount} days` })),
+  { value: CUSTOM, label: 'Custom' },
+];
+/** The window width in which the options fit on one line at the default text size. */
+const SINGLE_LINE_WIDTH = 340;
+
+interface PeriodOptionsProps {
+  value: string;
+  onChange: (value: string) => void;
+}
+
+/** Shows every option at once: as segments, or as wrapping chips when the text is large. */
+function PeriodOptions({ value, onChange }: PeriodOptionsProps): ReactNode {
+  const { width, fontScale } = useWindowDimensions();
+  if (width >= SINGLE_LINE_WIDTH * fontScale) {
+    return <SegmentedControl label="Period" options={OPTIONS} value={value} onChange={onChange} />;
+  }
+  return (
+    <ChipGroup>
+      {OPTIONS.map((option) => (
+        <Chip
+          key={option.value}
+          label={option.label}
+          isSelected={option.value === value}
+          onPress={() => onChange(option.value)}
+        />
+      ))}
+    </ChipGroup>
+  );
+}
+
+/** Presets, and two date fields for a custom period. Moving one date past the other moves both. */
 export function PeriodPicker({ period, setPeriod, range, now }: PeriodSelection): ReactNode {
   const { DateTimeField } = useServices();
   const playHaptic = useHaptics();
@@ -19,28 +52,21 @@ export function PeriodPicker({ period, setPeriod, range, now }: PeriodSelection)
   const lastDay = getLastDay(range);
   const limits = { minimumDate: getEarliestDay(now), maximumDate: endOfDay(now) };
 
-  function selectPeriod(selectedPeriod: Period): void {
+  function selectOption(value: string): void {
     playHaptic('selection');
-    setPeriod(selectedPeriod);
+    setPeriod(
+      value === CUSTOM
+        ? { kind: 'custom', firstDay, lastDay }
+        : { kind: 'preset', dayCount: Number(value) },
+    );
   }
 
   return (
     <View style={{ gap: spacing.sm }}>
-      <ChipScroller>
-        {PRESET_DAY_COUNTS.map((dayCount) => (
-          <Chip
-            key={dayCount}
-            label={`${dayCount} days`}
-            isSelected={period.kind === 'preset' && period.dayCount === dayCount}
-            onPress={() => selectPeriod({ kind: 'preset', dayCount })}
-          />
-        ))}
-        <Chip
-          label="Custom"
-          isSelected={period.kind === 'custom'}
-          onPress={() => selectPeriod({ kind: 'custom', firstDay, lastDay })}
-        />
-      </ChipScroller>
+      <PeriodOptions
+        value={period.kind === 'preset' ? String(period.dayCount) : CUSTOM}
+        onChange={selectOption}
+      />
       {period.kind === 'custom' && (
         <ListCard>
           <ListRow

@@ -12,6 +12,7 @@ import type { Meal } from '@/domain/meal';
 
 import { createChartScale } from './chartScale';
 import { describeChart } from './chartSummary';
+import { DotLabels } from './DotLabels';
 import { GlucoseTrace, PLOT_INSET, TargetBand } from './GlucoseTrace';
 import { MealMarkers } from './MealMarkers';
 import { ReadingCursor } from './ReadingCursor';
@@ -71,6 +72,7 @@ function ChartLayers({
       <Svg width={width} height={height} style={StyleSheet.absoluteFill}>
         <GlucoseTrace samples={samples} scale={scale} />
       </Svg>
+      <DotLabels samples={samples} meals={meals} scale={scale} unit={unit} />
       {valueTicks.map(({ y, label }) => (
         <ChartLabel key={y} x={scale.right + VALUE_LABEL_OFFSET} y={y} align="left">
           {label}

@@ -1,4 +1,5 @@
 import {
+  convertToMgDl,
   formatGlucoseValue,
   formatReadingValue,
   type GlucoseSample,
@@ -8,7 +9,7 @@ import { TARGET_MAX_MG_DL, TARGET_MIN_MG_DL } from '@/domain/glucoseBands';
 
 import type { ChartScale } from './chartScale';
 
-const GRID_VALUES_MG_DL = [250, 350, 500];
+const GRID_VALUES = { 'mg/dL': [250, 350, 450], 'mmol/L': [15, 20, 25] };
 const MIN_TICK_DISTANCE = 11;
 
 export interface ValueTick {
@@ -35,7 +36,8 @@ export function listValueTicks(
         ...createTick(sample.valueMgDl),
         label: formatReadingValue(sample, unit),
       })),
-    ...[TARGET_MIN_MG_DL, TARGET_MAX_MG_DL, ...GRID_VALUES_MG_DL].map(createTick),
+    ...[TARGET_MIN_MG_DL, TARGET_MAX_MG_DL].map(createTick),
+    ...GRID_VALUES[unit].map((value) => createTick(convertToMgDl(value, unit))),
   ];
 
   const ticks: ValueTick[] = [];

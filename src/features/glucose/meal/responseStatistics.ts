@@ -6,20 +6,29 @@ import { formatGlucoseChange, type MealResponse } from '@/domain/mealResponse';
 export function listResponseStatistics(response: MealResponse, unit: GlucoseUnit): Statistic[] {
   const { before, peak, afterTwoHours, isContinuous } = response;
 
-  function buildStatistic(label: string, sample: GlucoseSample | null): Statistic {
-    if (!sample) return { label, value: null, caption: 'No reading' };
+  function formatCaption(sample: GlucoseSample, showsTime: boolean): string {
     const time = formatTime(sample.takenAt);
-    const change = sample === before ? null : formatGlucoseChange(sample, before, unit);
+    const change = formatGlucoseChange(sample, before, unit);
+    if (sample === before || change === null) return time;
+    return showsTime ? `${change} at ${time}` : change;
+  }
+
+  function buildStatistic(
+    label: string,
+    sample: GlucoseSample | null,
+    { showsTime = true } = {},
+  ): Statistic {
+    if (!sample) return { label, value: null, caption: 'No reading' };
     return {
       label,
       value: formatReadingValue(sample, unit),
-      caption: change === null ? time : `${change} at ${time}`,
+      caption: formatCaption(sample, showsTime),
     };
   }
 
   return [
     buildStatistic('Before', before),
     buildStatistic(isContinuous ? 'Peak' : 'Highest reading', peak),
-    buildStatistic('After 2 h', afterTwoHours),
+    buildStatistic('After 2 h', afterTwoHours, { showsTime: false }),
   ];
 }
