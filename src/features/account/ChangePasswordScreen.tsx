@@ -3,7 +3,8 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { Button, Screen, StatusMessage, Text } from '@/design-system';
+import { Button, Screen, StatusMessage } from '@/design-system';
+import { Introduction } from '@/design-system/components/Introduction';
 import { AuthFooter } from '@/features/auth/AuthFooter';
 import { PasswordField } from '@/features/auth/CredentialFields';
 import { passwordChangeFormSchema } from '@/features/auth/credentialSchemas';
@@ -46,9 +47,7 @@ export function ChangePasswordScreen(): ReactNode {
       title={TITLE}
       footer={<AuthFooter label={TITLE} mutation={change} onSubmit={submitForm} />}
     >
-      <Text color="textSecondary">
-        You stay signed in on this phone, and your diary does not change.
-      </Text>
+      <Introduction>You stay signed in on this phone, and your diary does not change.</Introduction>
       <PasswordField
         control={control}
         name="currentPassword"
@@ -57,6 +56,7 @@ export function ChangePasswordScreen(): ReactNode {
         submitBehavior="submit"
         onSubmitEditing={() => setFocus('newPassword')}
       />
+      <ForgotPasswordLink onPress={() => router.navigate('/reset-password')} />
       <PasswordField
         control={control}
         name="newPassword"
@@ -64,7 +64,6 @@ export function ChangePasswordScreen(): ReactNode {
         isNew
         onSubmitEditing={() => submitForm()}
       />
-      <ForgotPasswordLink onPress={() => router.navigate('/reset-password')} />
     </Screen>
   );
 }

@@ -2,7 +2,9 @@ import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { Keyboard } from 'react-native';
 
-import { Button, Notice, Screen, Text, TextField } from '@/design-system';
+import { Button, Notice, Screen, TextField } from '@/design-system';
+import { Introduction } from '@/design-system/components/Introduction';
+import { HiddenWithKeyboard } from '@/features/auth/HiddenWithKeyboard';
 import { StoredCountsCard } from '@/features/backup/DiaryCountsCard';
 
 const CONFIRMATION_WORD = 'DELETE';
@@ -30,7 +32,7 @@ export function DeletionForm({
       title={title}
       footer={
         <>
-          {errorNotice}
+          <HiddenWithKeyboard>{errorNotice}</HiddenWithKeyboard>
           <Button
             variant="destructive"
             icon="trash-can-outline"
@@ -45,7 +47,7 @@ export function DeletionForm({
         </>
       }
     >
-      <Text color="textSecondary">{description}</Text>
+      <Introduction>{description}</Introduction>
       <StoredCountsCard />
       <Notice
         tone="warning"

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { Button } from '@/design-system';
 
 import { AuthErrorNotice } from './AuthErrorNotice';
+import { HiddenWithKeyboard } from './HiddenWithKeyboard';
 import type { AuthMutation } from './useAuthMutation';
 
 interface AuthFooterProps {
@@ -15,7 +16,9 @@ interface AuthFooterProps {
 export function AuthFooter({ label, mutation, onSubmit }: AuthFooterProps): ReactNode {
   return (
     <>
-      <AuthErrorNotice error={mutation.error} />
+      <HiddenWithKeyboard>
+        <AuthErrorNotice error={mutation.error} />
+      </HiddenWithKeyboard>
       <Button
         label={mutation.error ? 'Retry' : label}
         isLoading={mutation.isPending}

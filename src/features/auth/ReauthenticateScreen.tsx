@@ -3,7 +3,8 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { Screen, Text } from '@/design-system';
+import { Screen } from '@/design-system';
+import { Introduction } from '@/design-system/components/Introduction';
 import { useServices } from '@/providers/ServicesContext';
 import { useSession } from '@/providers/SessionProvider';
 
@@ -29,9 +30,9 @@ export function ReauthenticateScreen(): ReactNode {
       title="Sign in again"
       footer={<AuthFooter label="Sign in" mutation={authentication} onSubmit={submitForm} />}
     >
-      <Text color="textSecondary">
+      <Introduction>
         Your session has ended. Your diary and drafts are still on this phone.
-      </Text>
+      </Introduction>
       <EmailField control={control} name="email" readOnly />
       <PasswordField control={control} name="password" onSubmitEditing={() => submitForm()} />
       <ForgotPasswordLink onPress={() => router.navigate('/reset-password')} />

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { Button, Screen, Text } from '@/design-system';
+import { Introduction } from '@/design-system/components/Introduction';
 import { useServices } from '@/providers/ServicesContext';
 
 import { AuthErrorNotice } from './AuthErrorNotice';
@@ -44,17 +45,12 @@ export function ResetConfirmationForm({ email, onReset }: ResetConfirmationFormP
   return (
     <Screen
       title="Reset password"
-      footer={
-        <>
-          <AuthErrorNotice error={codeRequest.error} />
-          <AuthFooter label="Set new password" mutation={confirmation} onSubmit={submitForm} />
-        </>
-      }
+      footer={<AuthFooter label="Set new password" mutation={confirmation} onSubmit={submitForm} />}
     >
-      <Text color="textSecondary">
+      <Introduction>
         If <Text variant="label">{email}</Text> has an account, a code is on its way. It works for
         15 minutes.
-      </Text>
+      </Introduction>
       <FormTextField
         control={control}
         name="code"
@@ -69,6 +65,7 @@ export function ResetConfirmationForm({ email, onReset }: ResetConfirmationFormP
         isNew
         onSubmitEditing={() => submitForm()}
       />
+      <AuthErrorNotice error={codeRequest.error} />
       <Button
         variant="text"
         label="Send a new code"

@@ -3,7 +3,8 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { Screen, Text } from '@/design-system';
+import { Screen } from '@/design-system';
+import { Introduction } from '@/design-system/components/Introduction';
 import { useServices } from '@/providers/ServicesContext';
 import { useSession } from '@/providers/SessionProvider';
 
@@ -32,9 +33,9 @@ export function ResetRequestForm({
       title="Reset password"
       footer={<AuthFooter label="Send code" mutation={request} onSubmit={submitForm} />}
     >
-      <Text color="textSecondary">
+      <Introduction>
         Farro will email you a code for choosing a new password. Your diary stays on this phone.
-      </Text>
+      </Introduction>
       <EmailField
         control={control}
         name="email"

@@ -36,7 +36,7 @@ export function useAuthMutation<Input>(
     mutate(input) {
       if (isSendingRef.current) return;
       isSendingRef.current = true;
-      // On a small phone there is no room for both the keyboard and an error notice.
+      // An error notice is shown only while the keyboard is closed.
       Keyboard.dismiss();
       mutate(input, { onSuccess: () => onSuccess?.(input), onError });
     },

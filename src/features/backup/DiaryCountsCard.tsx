@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { type DiaryCounts, getDiaryCounts } from '@/db/diaryRepository';
-import { Card, Section, StatisticRow } from '@/design-system';
+import { Card, Quantity, Section, Text } from '@/design-system';
 import { formatNumber } from '@/domain/numbers';
 import { useDiaryQuery } from '@/hooks/useDiaryQuery';
 
@@ -23,13 +24,15 @@ interface DiaryCountsCardProps {
 export function DiaryCountsCard({ title, detail, counts }: DiaryCountsCardProps): ReactNode {
   return (
     <Section title={title} detail={detail}>
-      <Card>
-        <StatisticRow
-          statistics={COUNT_LABELS.map(([name, label]) => ({
-            label,
-            value: counts ? formatNumber(counts[name]) : null,
-          }))}
-        />
+      <Card style={styles.card}>
+        {COUNT_LABELS.map(([name, label]) => (
+          <View key={name} accessible style={styles.column}>
+            <Text variant="bodySmall" color="textSecondary">
+              {label}
+            </Text>
+            <Quantity value={counts ? formatNumber(counts[name]) : null} />
+          </View>
+        ))}
       </Card>
     </Section>
   );
@@ -40,3 +43,9 @@ export function StoredCountsCard(): ReactNode {
   const counts = useDiaryQuery(['diaryCounts'], getDiaryCounts);
   return <DiaryCountsCard title="On this phone" detail={useLastExportLabel()} counts={counts} />;
 }
+
+// Columns are sized by content, because a six-digit count overflows a third of a small screen.
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', flexWrap: 'wrap' },
+  column: { flexGrow: 1 },
+});

@@ -3,7 +3,8 @@ import type { ReactNode } from 'react';
 import { Platform } from 'react-native';
 
 import { updateProfile } from '@/db/profileRepository';
-import { Button, Notice, Screen, StatusMessage, Text } from '@/design-system';
+import { Button, Notice, Screen, StatusMessage } from '@/design-system';
+import { Introduction } from '@/design-system/components/Introduction';
 import { formatCount } from '@/domain/numbers';
 import { type Fact, FactList } from '@/features/settings/FactList';
 import { useDiaryMutation } from '@/hooks/useDiaryMutation';
@@ -105,10 +106,10 @@ export function ExportScreen(): ReactNode {
       title={TITLE}
       footer={<Button icon="export-variant" label="Export" onPress={task.start} />}
     >
-      <Text color="textSecondary">
+      <Introduction>
         Save your whole diary and its settings as one ZIP file, which Farro can restore on any
         phone.
-      </Text>
+      </Introduction>
       <StoredCountsCard />
       <FactList title="Good to know" facts={FACTS} />
     </Screen>

@@ -13,6 +13,7 @@ import { useServices } from '@/providers/ServicesContext';
 import { ArchiveError } from './ArchiveError';
 import type { Archive } from './archiveReader';
 import { DiaryCountsCard } from './DiaryCountsCard';
+import { trackPendingRestore } from './pendingRestore';
 import { ProgressScreen } from './ProgressScreen';
 import { restoreDiary } from './restoreDiary';
 import { RestoreFailure } from './RestoreFailure';
@@ -42,7 +43,7 @@ function RestoreSummary({ counts }: { counts: DiaryCounts }): ReactNode {
         icon="check"
         tone="success"
         title={hasAdditions ? 'Diary restored' : 'Nothing new to add'}
-        message="Every meal and reading in this export is on this phone."
+        message="Your diary has everything in this export."
       />
       {hasAdditions && <DiaryCountsCard title="Added or updated" counts={counts} />}
     </Screen>
@@ -56,12 +57,13 @@ interface ArchiveRestoreProps {
 
 function ArchiveRestore({ archive, onChooseFile }: ArchiveRestoreProps): ReactNode {
   const diary = useDiary();
-  const { persistentFiles } = useServices();
+  const { persistentFiles, preferenceStorage } = useServices();
   const refreshDiary = useRefreshDiary();
   const playHaptic = useHaptics();
   const task = useCancelableTask(async (options) => {
-    const counts = await restoreDiary(diary, persistentFiles, archive, options);
-    refreshDiary();
+    const counts = await trackPendingRestore(preferenceStorage, diary.userId, () =>
+      restoreDiary(diary, persistentFiles, archive, options),
+    ).finally(refreshDiary);
     playHaptic('success');
     return counts;
   });

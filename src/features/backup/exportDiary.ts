@@ -9,16 +9,12 @@ import {
 import type { Orm } from '@/db/database';
 import { selectDiaryCounts } from '@/db/diaryRepository';
 import type { Meal } from '@/domain/meal';
+import { getMediaDirectory } from '@/features/drafts/mediaFiles';
 import { type Diary, getAccountDirectory } from '@/providers/diary';
 import type { DeviceServices, FileStorage } from '@/services/device/types';
 
 import { FORMAT_NAME, FORMAT_VERSION, type Manifest, MANIFEST_ENTRY_NAME } from './archiveFormat';
-import {
-  convertToMealRecord,
-  getMediaDirectory,
-  getMediaEntryName,
-  getMealFilePaths,
-} from './mealRecords';
+import { convertToMealRecord, getMediaEntryName, getMealFilePaths } from './mealRecords';
 import { type AdvanceProgress, type ProgressOptions, trackProgress } from './progress';
 import { createZipWriter, type ZipWriter } from './zip/zipWriter';
 

@@ -1,11 +1,7 @@
 import type { Meal } from '@/domain/meal';
-import { getAccountDirectory } from '@/providers/diary';
+import { getMediaDirectory } from '@/features/drafts/mediaFiles';
 
 import type { MealRecord } from './archiveFormat';
-
-export function getMediaDirectory(userId: string): string {
-  return `${getAccountDirectory(userId)}/media`;
-}
 
 export function getMealFilePaths(meal: Meal): string[] {
   return [meal.photoUri, meal.audioUri].filter((path) => path !== null);

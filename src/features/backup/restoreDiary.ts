@@ -3,12 +3,13 @@ import type { Orm } from '@/db/database';
 import type { DiaryCounts } from '@/db/diaryRepository';
 import { insertReadings } from '@/db/readingRows';
 import type { Meal } from '@/domain/meal';
+import { getMediaDirectory } from '@/features/drafts/mediaFiles';
 import { deleteMealFiles } from '@/features/meals/deleteMeal';
 import type { Diary } from '@/providers/diary';
 import type { FileStorage } from '@/services/device/types';
 
 import { type Archive, readMealPage, readReadingPage } from './archiveReader';
-import { getMediaDirectory, getMediaEntryName, getMealFilePaths } from './mealRecords';
+import { getMediaEntryName, getMealFilePaths } from './mealRecords';
 import { type AdvanceProgress, type ProgressOptions, trackProgress } from './progress';
 
 interface RestoreContext {

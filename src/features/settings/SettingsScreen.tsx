@@ -62,7 +62,10 @@ export function SettingsScreen(): ReactNode {
               href="/settings/delete-data"
             />
           </ListCard>
-          <Footnote>Your diary is stored on this phone. The server has no copy of it.</Footnote>
+          <Footnote>
+            Your diary is stored on this phone, and the server has no copy. An export keeps it safe
+            if the phone is lost.
+          </Footnote>
         </Section>
         <Section title="About">
           <ListCard>

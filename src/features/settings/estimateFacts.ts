@@ -21,6 +21,11 @@ export const METHOD_FACTS: Fact[] = [
 /** Rounded from docs/accuracy.md. Update both together. */
 export const ACCURACY_FACTS: Fact[] = [
   {
+    icon: 'camera-outline',
+    title: 'Photos: about 14 g out',
+    text: 'That is the average over 1,000 real meal photos. About 1 in 10 was at least 20 g too high, and meals of 60 g or more were about 30 g too low. Results depend on the AI model.',
+  },
+  {
     icon: 'barcode-scan',
     title: 'Barcodes',
     text: 'Volunteers enter these figures, and recipes change. Compare them with the pack.',

@@ -1,5 +1,8 @@
 import { strToU8, Zip, ZipDeflate, ZipPassThrough } from 'fflate';
 
+/** Output is collected up to this size, because each append opens and closes the file. */
+const FLUSH_THRESHOLD_BYTES = 2 * 1024 * 1024;
+
 export interface ZipWriter {
   addJson(name: string, value: unknown): Promise<void>;
   /** Stores `content` uncompressed, which suits photos and recordings. */
@@ -8,22 +11,27 @@ export interface ZipWriter {
   close(): Promise<void>;
 }
 
-/** Streams a ZIP file to `appendBytes`, with one entry in memory at a time. */
+/** Streams a ZIP file to `appendBytes`. */
 export function createZipWriter(appendBytes: (bytes: Uint8Array) => Promise<void>): ZipWriter {
-  const pendingChunks: Uint8Array[] = [];
-  const zip = new Zip((error, chunk) => {
+  const pendingChunks: { offset: number; bytes: Uint8Array }[] = [];
+  let pendingByteCount = 0;
+  const zip = new Zip((error, bytes) => {
     if (error) throw error;
-    pendingChunks.push(chunk);
+    pendingChunks.push({ offset: pendingByteCount, bytes });
+    pendingByteCount += bytes.length;
   });
 
-  async function flushChunks(): Promise<void> {
-    for (const chunk of pendingChunks.splice(0)) await appendBytes(chunk);
+  function flushChunks(): Promise<void> {
+    const buffer = new Uint8Array(pendingByteCount);
+    for (const { offset, bytes } of pendingChunks.splice(0)) buffer.set(bytes, offset);
+    pendingByteCount = 0;
+    return appendBytes(buffer);
   }
 
-  function addEntry(entry: ZipDeflate | ZipPassThrough, content: Uint8Array): Promise<void> {
+  async function addEntry(entry: ZipDeflate | ZipPassThrough, content: Uint8Array): Promise<void> {
     zip.add(entry);
     entry.push(content, true);
-    return flushChunks();
+    if (pendingByteCount >= FLUSH_THRESHOLD_BYTES) await flushChunks();
   }
 
   return {
