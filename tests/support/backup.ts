@@ -60,15 +60,13 @@ export async function createFilledPhone() {
   });
   await phone.diary.database.write(async (orm) => {
     await orm.insert(userProducts).values(PRODUCT);
-    await orm
-      .insert(importBatches)
-      .values({
-        id: 'batch',
-        fileName: 'sensor.csv',
-        rowCount: 1,
-        skippedCount: 2,
-        importedAt: '2027-01-08T09:00:00.000Z',
-      });
+    await orm.insert(importBatches).values({
+      id: 'batch',
+      fileName: 'sensor.csv',
+      rowCount: 1,
+      skippedCount: 2,
+      importedAt: '2027-01-08T09:00:00.000Z',
+    });
     await insertReadings(orm, [
       buildTestReading({ id: 'typed', valueMgDl: convertToMgDl(5.7, 'mmol/L') }),
       buildTestReading({
