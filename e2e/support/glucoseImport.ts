@@ -4,8 +4,8 @@ import { pressButton, signUp } from './actions';
 
 export async function openImport(page) {
   await signUp(page);
-  await page.goto('/glucose');
-  await pressButton(page, 'Import');
+  await pressButton(page, /^Glucose/);
+  await pressButton(page, 'Import CSV');
 }
 
 /** Picks a file that has `content`, or the sample export called `name`. */

@@ -89,7 +89,7 @@ describe('the preview', () => {
 
   it('asks for an ambiguous date order before it offers Import', async () => {
     const app = await openPreview(loadSample('libreview_ambiguous_date_order.csv'));
-    expect(screen.queryByRole('button', { name: 'Import' })).toBeNull();
+    expect(screen.queryByRole('button', { name: 'Import' })).not.toBeOnTheScreen();
 
     await pressButton('Choose the date order');
     await selectOption('Month first');

@@ -87,7 +87,7 @@ describe('an import', () => {
     await pressDialogButton('Undo import');
 
     expect(await listStoredReadings(app)).toEqual([manualReading]);
-    expect(screen.queryByText('Earlier imports')).toBeNull();
+    expect(screen.queryByText('Earlier imports')).not.toBeOnTheScreen();
   });
 });
 
@@ -156,6 +156,6 @@ describe('an interrupted import', () => {
 
     await pressButton('Dismiss');
 
-    expect(screen.queryByText(/import was interrupted/)).toBeNull();
+    expect(screen.queryByText(/import was interrupted/)).not.toBeOnTheScreen();
   });
 });

@@ -1,5 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
-import { router } from 'expo-router';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { glucoseReadings } from '@/db/schema/glucose';
 
@@ -20,16 +19,16 @@ export function createDocument(content, fields = {}) {
 
 export async function openImport(options = {}) {
   const app = await launchSignedIn(options);
-  await act(() => router.navigate('/glucose'));
-  await pressButton('Import');
+  await pressButton(/^Glucose/);
+  await pressButton('Import CSV');
   return app;
 }
 
 /** Waits until the file has been read or stored. */
 export async function waitForImportTask() {
   await waitFor(() => {
-    expect(screen.queryByRole('progressbar')).toBeNull();
-    expect(screen.queryByRole('button', { busy: true })).toBeNull();
+    expect(screen.queryByRole('progressbar')).not.toBeOnTheScreen();
+    expect(screen.queryByRole('button', { busy: true })).not.toBeOnTheScreen();
   });
   await advanceTime(0);
 }

@@ -18,9 +18,9 @@ import { getDeviceTimeZone } from './reader/timeZones';
 import type { ImportChoices } from './reader/types';
 
 interface ImportActions {
-  chooseFile: () => Promise<void>;
-  changeChoices: (changes: Partial<ImportChoices>) => Promise<void>;
-  confirmImport: () => Promise<void>;
+  chooseFile: () => void;
+  changeChoices: (changes: Partial<ImportChoices>) => void;
+  confirmImport: () => void;
 }
 
 function buildRefusedStep(error: unknown): ImportStep {
@@ -28,7 +28,7 @@ function buildRefusedStep(error: unknown): ImportStep {
   return { name: 'refused', message };
 }
 
-/** The transitions of `useImportStore`. None of them rejects. */
+/** The transitions of `useImportStore`. Each one reports its own failure. */
 export function useImportActions(): ImportActions {
   const diary = useDiary();
   const { importTimeZone } = useProfile();
@@ -56,49 +56,49 @@ export function useImportActions(): ImportActions {
     }));
   }
 
-  return {
-    async chooseFile() {
-      // The native picker rejects a second call while it is open.
-      if (isPickingRef.current) return;
-      isPickingRef.current = true;
+  async function pickAndReadDocument(): Promise<void> {
+    // The native picker rejects a second call while it is open.
+    if (isPickingRef.current) return;
+    isPickingRef.current = true;
+    try {
+      const document = await documents.pickDocument();
+      if (document) await readDocument(document);
+    } catch (error) {
+      useImportStore.setState({ step: buildRefusedStep(error) });
+    } finally {
+      isPickingRef.current = false;
+    }
+  }
+
+  function changeChoices(changes: Partial<ImportChoices>): void {
+    const { step } = useImportStore.getState();
+    if (step.name !== 'preview' && step.name !== 'rereading') return;
+    const draft = { ...step.draft, choices: { ...step.draft.choices, ...changes } };
+    void readSource({ name: 'rereading', draft }, async () => draft);
+  }
+
+  function confirmImport(): void {
+    const { step } = useImportStore.getState();
+    if (step.name !== 'preview') return;
+    const { draft } = step;
+    const pendingImport = getPendingImport(preferenceStorage, diary.userId);
+    void runImportTask({ name: 'storing', draft }, async (checkpoint, signal) => {
       try {
-        const document = await documents.pickDocument();
-        if (document) await readDocument(document);
-      } catch (error) {
-        useImportStore.setState({ step: buildRefusedStep(error) });
+        const batchId = createId();
+        await pendingImport.record(batchId);
+        const counts = await storeImportDraft(diary, draft, batchId, checkpoint);
+        playHaptic('success');
+        return { name: 'summary', draft, counts };
+      } catch {
+        if (signal.aborted) showDialog('Import cancelled', 'Nothing was added to your diary.');
+        else showDialog('Could not import the readings', STORAGE_FAILURE_MESSAGE);
+        return step;
       } finally {
-        isPickingRef.current = false;
+        await pendingImport.clear();
+        refreshDiary();
       }
-    },
+    });
+  }
 
-    async changeChoices(changes) {
-      const { step } = useImportStore.getState();
-      if (step.name !== 'preview' && step.name !== 'rereading') return;
-      const draft = { ...step.draft, choices: { ...step.draft.choices, ...changes } };
-      await readSource({ name: 'rereading', draft }, async () => draft);
-    },
-
-    async confirmImport() {
-      const { step } = useImportStore.getState();
-      if (step.name !== 'preview') return;
-      const { draft } = step;
-      const pendingImport = getPendingImport(preferenceStorage, diary.userId);
-      await runImportTask({ name: 'storing', draft }, async (checkpoint, signal) => {
-        try {
-          const batchId = createId();
-          await pendingImport.record(batchId);
-          const counts = await storeImportDraft(diary, draft, batchId, checkpoint);
-          playHaptic('success');
-          return { name: 'summary', draft, counts };
-        } catch {
-          if (signal.aborted) showDialog('Import cancelled', 'Nothing was added to your diary.');
-          else showDialog('Could not import the readings', STORAGE_FAILURE_MESSAGE);
-          return step;
-        } finally {
-          await pendingImport.clear();
-          refreshDiary();
-        }
-      });
-    },
-  };
+  return { chooseFile: () => void pickAndReadDocument(), changeChoices, confirmImport };
 }

@@ -20,7 +20,7 @@ function ChoiceForm({ draft }: { draft: ImportDraft }): ReactNode {
   const { table, result } = draft;
 
   function applyChanges(changes: Partial<ImportChoices>): void {
-    closeSheet(() => void changeChoices(changes));
+    closeSheet(() => changeChoices(changes));
   }
 
   // An answer about the unit or the date order does not carry over to other columns.
