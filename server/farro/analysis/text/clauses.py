@@ -6,7 +6,7 @@ from dataclasses import dataclass, field, replace
 from farro.analysis.text.compounds import is_first_filling
 from farro.analysis.text.spans import Role, Span
 from farro.analysis.vocabulary.compounds import JOINING_TERMS
-from farro.analysis.vocabulary.links import LIST_LINKS, MEAL_TERMS, Link
+from farro.analysis.vocabulary.links import INGREDIENT_LINKS, LIST_LINKS, MEAL_TERMS, Link
 
 
 @dataclass(slots=True)
@@ -57,7 +57,7 @@ def _is_continued_by(clause: Clause, next_clause: Clause) -> bool:
     has_quantity = any(span.quantity for span in clause.spans)
     if first.term == "of" or (has_quantity and next_clause.link is Link.CONTAINS):
         return not any(span.quantity for span in next_clause.spans[:2])
-    if last.role is Role.MEASURE:
+    if last.role is Role.MEASURE and clause.link not in INGREDIENT_LINKS:
         return next_clause.link is not Link.SEPARATE and not (
             next_clause.has_noun and next_clause.link in LIST_LINKS
         )

@@ -61,7 +61,7 @@ class _DishGrouper:
             self._is_new_statement |= phrase.link is Link.SEPARATE
             is_verb = self._is_new_statement and phrase.link is Link.ON
             self._list_link = Link.SEPARATE if is_verb else phrase.link
-            self._host = self.dishes[-1] if self.dishes else None
+            self._host = _find_host(phrase, self.dishes[-1]) if self.dishes else None
         if not names_food(phrase):
             self._add_remark(phrase)
             return
@@ -95,6 +95,12 @@ class _DishGrouper:
         elif phrase.has_quantity:
             # Once one ingredient is measured, the rest of the list is itemized too.
             self._list_link = Link.WITH
+
+
+def _find_host(phrase: Phrase, last_dish: Dish) -> Dish:
+    """The bread of "a sandwich with jam on rye" belongs to the sandwich."""
+    is_bread = phrase.food is not None and phrase.food.category == "bread"
+    return last_dish.host if last_dish.host and is_bread else last_dish
 
 
 def _get_open_link(phrase: Phrase) -> Link | None:

@@ -60,7 +60,11 @@ class Span:
 
     @property
     def starts_phrase(self) -> bool:
-        return self.role in (Role.QUANTITY, Role.ARTICLE, Role.LINK) or self.term == "of"
+        return self.role in (Role.QUANTITY, Role.ARTICLE, Role.LINK) or self.term in (
+            "my",
+            "of",
+            "the",
+        )
 
     def has_dimension(self, *dimensions: Dimension) -> bool:
         return self.quantity is not None and self.quantity.dimension in dimensions

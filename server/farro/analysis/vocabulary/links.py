@@ -41,7 +41,10 @@ LINK_PHRASES = {
         "weighing in at", "totaling", "totalling", "measuring",
     ),
     Link.OR: ("or", "and / or", "nor"),
-    Link.WITH: ("with", "w", "w /", "topped with", "spread with"),
+    Link.WITH: (
+        "with", "w", "w /", "topped with", "spread with", "enhanced with", "drizzled with",
+        "smothered in",
+    ),
     Link.ON: (
         "on", "in", "over", "into", "atop", "on top of", "served on", "served in", "served over",
         "spread on", "wrapped in", "nestled in", "between",
@@ -53,20 +56,22 @@ LINK_PHRASES = {
         "that included", "which included", "that contained", "which contained", "which contains",
         "which had", "that had", "mix of", "mixture of", "blend of", "combination of",
         "studded with", "enriched with", "layered with", "bursting with", "brimming with",
-        "coated in", "coated with", "made up of", "combining", "blending", "that combined",
-        "that blended", "blended with", "adorned with", "rich with", "rich in", "complete with",
+        "full of", "coated in", "coated with", "made up of", "combining", "blending",
+        "that combined", "that blended", "blended with", "adorned with", "rich with", "rich in",
+        "complete with",
     ),
     Link.WITHOUT: (
         "without", "with no", "with out", "w / o", "no", "not", "minus", "except", "hold the",
-        "instead of", "rather than", "skipped", "didnt", "wasnt", "left the", "sans", "excluding",
-        "exclude", "omitting", "avoiding", "leaving out", "other than", "free of", "free from",
-        "never",
+        "instead of", "rather than", "skipped", "skip the", "didnt", "wasnt", "left the", "sans",
+        "excluding", "exclude", "omitting", "avoiding", "leaving out", "other than", "free of",
+        "free from", "never",
     ),
     Link.SPECIFIES: (
         "specifically", "namely", "known as", "also known as", "which is", "which was", "called",
-        "such as",
+        ", enjoying the", ", enjoying its", ", savoring the", ", savoring its", ", relishing the",
+        ", appreciating the", "such as",
     ),
-    Link.ORIGIN: ("from",),
+    Link.ORIGIN: ("from", "by"),
     Link.PURPOSE: ("for", "to", "as", "during", "because", "making", "keeping", "providing"),
 }  # fmt: skip
 
