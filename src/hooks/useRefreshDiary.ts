@@ -7,6 +7,8 @@ export function useRefreshDiary(): () => void {
   return useCallback(() => {
     // Unused results are removed, so that a screen opened later never starts with an old figure.
     queryClient.removeQueries({ type: 'inactive' });
+    // Invalidating does not restart a first load, which may have read some rows before the write.
+    void queryClient.cancelQueries();
     void queryClient.invalidateQueries();
   }, [queryClient]);
 }

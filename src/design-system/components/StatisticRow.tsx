@@ -35,5 +35,5 @@ export function StatisticRow({ statistics }: { statistics: Statistic[] }): React
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.sm },
-  column: { flex: 1 },
+  column: { flexGrow: 1, flexShrink: 1 },
 });

@@ -5,6 +5,9 @@ import { useColors } from '../theme/ColorSchemeContext';
 import type { ColorName } from '../tokens/colors';
 import { type TextVariant, typography } from '../tokens/typography';
 
+/** This space is made non-breaking, so that a line never ends between a number and its unit. */
+const SPACE_BEFORE_UNIT_PATTERN = /(\d) (?=(g|ml|mg\/dL|mmol\/L)\b)/g;
+
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   color?: ColorName;
@@ -16,6 +19,7 @@ export function Text({
   color = 'text',
   align,
   style,
+  children,
   ...props
 }: TextProps): ReactNode {
   const colors = useColors();
@@ -25,6 +29,10 @@ export function Text({
       maxFontSizeMultiplier={token.maxFontScale}
       style={[token.style, { color: colors[color], textAlign: align }, style]}
       {...props}
-    />
+    >
+      {typeof children === 'string'
+        ? children.replace(SPACE_BEFORE_UNIT_PATTERN, '$1\u00a0')
+        : children}
+    </NativeText>
   );
 }
