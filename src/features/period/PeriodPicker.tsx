@@ -8,7 +8,7 @@ import { Chip, ChipGroup, ListCard, ListRow, SegmentedControl, spacing } from '@
 import { useHaptics } from '@/hooks/useHaptics';
 import { useServices } from '@/providers/ServicesContext';
 
-import { getEarliestDay, getLastDay, type Period, PRESET_DAY_COUNTS } from './period';
+import { getEarliestDay, getLastDay, PRESET_DAY_COUNTS } from './period';
 import type { PeriodSelection } from './usePeriod';
 
 const CUSTOM = 'custom';

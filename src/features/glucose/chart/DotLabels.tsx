@@ -7,11 +7,10 @@ import type { Meal } from '@/domain/meal';
 import type { ChartScale } from './chartScale';
 
 const MAX_SAMPLE_COUNT = 8;
-/** The area around a dot that its label may take. */
-const CLEARANCE = { x: 40, y: 24 };
-const HALF_LABEL_WIDTH = 14;
-const SIDE_OFFSET = 7;
-const VERTICAL_OFFSET = 13;
+const LABEL_OFFSET = 8;
+const LABEL_WIDTH = 36;
+/** The labels of dots that are closer than this could overlap. */
+const CLEARANCE = { x: 2 * LABEL_WIDTH, y: 12 };
 
 interface DotLabelsProps {
   samples: readonly GlucoseSample[];
@@ -20,7 +19,7 @@ interface DotLabelsProps {
   unit: GlucoseUnit;
 }
 
-/** Writes the values of a few meter readings at their dots, clear of other dots and of meal lines. */
+/** Writes the values of a few meter readings beside their dots, where there is room. */
 export function DotLabels({ samples, meals, scale, unit }: DotLabelsProps): ReactNode {
   if (samples.length > MAX_SAMPLE_COUNT) return null;
   const dots = samples.map((sample) => ({
@@ -28,6 +27,8 @@ export function DotLabels({ samples, meals, scale, unit }: DotLabelsProps): Reac
     x: scale.getX(sample.takenAt),
     y: scale.getY(sample.valueMgDl),
   }));
+
+  const lineXs = [scale.left, ...meals.map((meal) => scale.getX(meal.eatenAt))];
 
   return dots.map(({ sample, x, y }, index) => {
     const isCrowded = dots.some(
@@ -38,16 +39,17 @@ export function DotLabels({ samples, meals, scale, unit }: DotLabelsProps): Reac
     );
     if (isCrowded || sample.deviceKind !== 'meter') return null;
 
-    const mealX = meals
-      .map((meal) => scale.getX(meal.eatenAt))
-      .find((lineX) => Math.abs(lineX - x) < HALF_LABEL_WIDTH);
-    const isAtTop = y - VERTICAL_OFFSET < scale.top;
-    const position =
-      mealX === undefined
-        ? { x: Math.min(x, scale.right - SIDE_OFFSET), y: y + (isAtTop ? 1 : -1) * VERTICAL_OFFSET }
-        : { x: Math.min(x, mealX) - SIDE_OFFSET, y, align: 'right' as const };
+    const isLeftBlocked = lineXs.some((lineX) => lineX <= x && x - lineX < LABEL_WIDTH);
+    const isAtRight = isLeftBlocked && x + LABEL_WIDTH <= scale.right;
     return (
-      <ChartLabel key={index} {...position} variant="badge" color="glucose">
+      <ChartLabel
+        key={index}
+        x={x + (isAtRight ? LABEL_OFFSET : -LABEL_OFFSET)}
+        y={y}
+        align={isAtRight ? 'left' : 'right'}
+        variant="badge"
+        color="glucose"
+      >
         {formatReadingValue(sample, unit)}
       </ChartLabel>
     );
