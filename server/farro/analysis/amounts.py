@@ -9,6 +9,7 @@ class Amount:
 
     count: float | None = None
     measure: str | None = None
+    is_measure_plural: bool = False
     part_noun: str | None = None
     """A noun that is a measure only for some foods: "2 kernels of popcorn"."""
     sizes: tuple[str, ...] = ()

@@ -7,11 +7,10 @@ from farro.analysis.amounts import Amount
 from farro.analysis.estimates import Portion, PortionBasis
 from farro.analysis.schemas import MAX_PORTION_G
 from farro.analysis.unit_weights import (
-    get_density,
     get_item_portion,
     get_measure_portion,
-    is_countable,
 )
+from farro.analysis.units import get_density, is_countable
 from farro.analysis.vocabulary.categories import DRINKS, PRODUCE
 from farro.analysis.vocabulary.measures import (
     GRAMS_PER_UNIT,
@@ -21,8 +20,9 @@ from farro.analysis.vocabulary.measures import (
 )
 from farro.catalog.models import Food
 
-_MIN_AMBIGUOUS_COUNT = 13
-_MAX_BARE_COUNT_WEIGHT_G = 1000
+_MAX_SERVING_COUNT = 4
+_MAX_PLAIN_ITEM_COUNT = 12
+_MAX_SMALL_ITEMS_WEIGHT_G = 650
 _ASSUMED_PLURAL_COUNT = 2
 _MAX_ITEM_G = 150
 
@@ -63,14 +63,22 @@ def _convert_household_amount(food: Food, amount: Amount) -> Portion:
     has_part = any(portion.unit == amount.part_noun for portion in food.portions)
     if measure := amount.measure or (amount.part_noun if has_part else None):
         unit = get_measure_portion(food, measure, amount)
+        if amount.count is None and amount.is_measure_plural:
+            return Portion(_ASSUMED_PLURAL_COUNT * unit.weight_g, PortionBasis.ASSUMED)
         return replace(unit, weight_g=count * unit.weight_g)
     if amount.count is None and not amount.sizes and amount.inches is None:
         return _assume_portion(food, amount)
     unit = get_item_portion(food, amount)
     weight_g = count * unit.weight_g
-    # In "rice 30", the number may be a weight or a carbohydrate figure.
-    is_ambiguous = count >= _MIN_AMBIGUOUS_COUNT and weight_g > _MAX_BARE_COUNT_WEIGHT_G
+    is_ambiguous = _is_ambiguous_count(food, count, weight_g)
     return replace(unit, weight_g=math.nan if is_ambiguous else weight_g)
+
+
+def _is_ambiguous_count(food: Food, count: float, weight_g: float) -> bool:
+    """In "rice 30", the number may be a weight or a carbohydrate figure."""
+    if not is_countable(food):
+        return count > _MAX_SERVING_COUNT
+    return count > _MAX_PLAIN_ITEM_COUNT and weight_g > _MAX_SMALL_ITEMS_WEIGHT_G
 
 
 def _is_eaten_in_numbers(food: Food) -> bool:

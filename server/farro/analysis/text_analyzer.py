@@ -71,9 +71,5 @@ class TextAnalyzer:
 
 def _get_text(text: str, spans: Sequence[Span]) -> str:
     """Returns the part of `text` that `spans` cover, without the ordinary words that lead it."""
-    tokens = [
-        token
-        for span in dropwhile(lambda span: span.role is Role.WORD, spans)
-        for token in span.tokens
-    ]
-    return text[tokens[0].start : tokens[-1].end] if tokens else ""
+    content = list(dropwhile(lambda span: span.role is Role.WORD, spans)) or spans
+    return text[content[0].tokens[0].start : content[-1].tokens[-1].end] if content else ""

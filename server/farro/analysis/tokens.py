@@ -20,7 +20,7 @@ _TOKEN_PATTERN = re.compile(
     """,
     re.VERBOSE,
 )
-_CHARACTER_REPLACEMENTS = str.maketrans("\u2212\u2013\u2014\u2044", "---/", "'\u2019")
+_CHARACTER_REPLACEMENTS = str.maketrans("\u2212\u2013\u2014\u2044", "---/", "'\u2019 ")
 
 
 @dataclass(frozen=True, slots=True)

@@ -27,6 +27,9 @@ def read_amount(phrase: Phrase) -> Amount:
     return Amount(
         count=values.get(Dimension.COUNT),
         measure=measure,
+        is_measure_plural=any(
+            span.term == measure and span.tokens[0].is_plural for span in phrase.leading
+        ),
         part_noun=_find_part_noun(spans),
         sizes=_find_sizes(spans, measure),
         grams=values.get(Dimension.GRAMS),

@@ -13,8 +13,12 @@ from farro.analysis.text.remarks import (
     names_food,
     states_amount,
 )
+from farro.analysis.text.spans import Role, Span
+from farro.analysis.tokens import Token
 from farro.analysis.vocabulary.links import INGREDIENT_LINKS, LIST_LINKS, Link
 from farro.catalog.models import Food
+
+_BACKWARD_LINKS = (Link.ON, Link.CONTAINS, Link.SPECIFIES, Link.ORIGIN)
 
 
 @dataclass(slots=True, eq=False)
@@ -33,6 +37,11 @@ class Dish:
         return self.recipe or self.phrase.food
 
 
+def create_unread_dish(first_token: Token, last_token: Token) -> Dish:
+    """Returns a dish without a name, so that its text is reported as unrecognized."""
+    return Dish(Phrase(Link.SEPARATE, leading=[Span(Role.UNKNOWN, [first_token, last_token])]))
+
+
 def group_dishes(phrases: Iterable[Phrase]) -> list[Dish]:
     grouper = _DishGrouper()
     for phrase in phrases:
@@ -48,19 +57,19 @@ class _DishGrouper:
         """The link that introduced the current list, such as the "with" of "with ham and egg"."""
         self._omission: Phrase | None = None
         self._is_new_statement = True
-        """Whether no food was named since the last break: the "on" of "I snacked on" is no link."""
+        """True after "and dessert" or "I snacked", when a link cannot refer to the last dish."""
 
     def add_phrase(self, phrase: Phrase) -> None:
         previous_omission = self._omission
         self._omission = phrase if is_omitted(phrase, previous_omission) else None
         if self._omission:
-            if self._host:
-                self._host.omissions.append(phrase)
+            self._add_omission(phrase)
             return
+        self._is_new_statement |= phrase.link in (Link.SEPARATE, Link.AND)
+        if self._is_new_statement and phrase.food and phrase.link in _BACKWARD_LINKS:
+            phrase.link = Link.SEPARATE
         if phrase.link not in LIST_LINKS:
-            self._is_new_statement |= phrase.link is Link.SEPARATE
-            is_verb = self._is_new_statement and phrase.link is Link.ON
-            self._list_link = Link.SEPARATE if is_verb else phrase.link
+            self._list_link = phrase.link
             self._host = _find_host(phrase, self.dishes[-1]) if self.dishes else None
         if not names_food(phrase):
             self._add_remark(phrase)
@@ -69,6 +78,15 @@ class _DishGrouper:
         self._add_food(phrase)
         if previous_omission and modifies_next_food(previous_omission, phrase):
             self.dishes[-1].omissions.append(previous_omission)
+
+    def _add_omission(self, phrase: Phrase) -> None:
+        # "No, three slices of toast" may be a correction.
+        if phrase.has_quantity and phrase.name:
+            self.dishes.append(
+                create_unread_dish(phrase.spans[0].tokens[0], phrase.spans[-1].tokens[-1])
+            )
+        elif self._host:
+            self._host.omissions.append(phrase)
 
     def _add_remark(self, remark: Phrase) -> None:
         subject = self.dishes[-1].phrase if self.dishes else None

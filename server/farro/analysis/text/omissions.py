@@ -15,17 +15,20 @@ _DERIVED_QUALITY = 0.4
 
 
 def apply_omissions(estimate: FoodEstimate, dish: Dish) -> FoodEstimate:
-    """Assumes that the bread is a fixed share of the dish's weight."""
-    food, portion = estimate.match.food, estimate.portion
+    category = estimate.match.food.category
     spans = [span for omission in dish.omissions for span in omission.spans]
     casing = next((span for span in spans if _is_casing(span)), None)
-    if casing is None or food.category not in ENCASED_DISHES or not food.carbs_per_100_g:
-        # The figure still includes the crust of "pizza without the crust".
-        is_too_high = food.category != "sandwiches" and any(
-            span.term in COATING_TERMS for span in spans
-        )
-        match = replace(estimate.match, quality=DOUBTFUL_QUALITY) if is_too_high else estimate.match
-        return FoodEstimate(match, portion)
+    if casing and category in ENCASED_DISHES:
+        return _remove_casing(estimate, casing)
+    # The figure still includes the crust of "pizza without the crust".
+    if category != "sandwiches" and any(span.term in COATING_TERMS for span in spans):
+        return replace(estimate, match=replace(estimate.match, quality=DOUBTFUL_QUALITY))
+    return estimate
+
+
+def _remove_casing(estimate: FoodEstimate, casing: Span) -> FoodEstimate:
+    """Assumes that the bread is a fixed share of the dish's weight."""
+    food, portion = estimate.match.food, estimate.portion
     weight_share = 1 - _CASING_WEIGHT_SHARE
     casing_carb_share = _CASING_WEIGHT_SHARE * _CASING_CARBS_PER_100_G / food.carbs_per_100_g
     factor = max(1 - casing_carb_share, _MIN_REMAINING_CARB_SHARE) / weight_share

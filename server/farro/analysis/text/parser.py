@@ -4,14 +4,13 @@ from collections.abc import Sequence
 
 from farro.analysis.matcher import FoodMatcher
 from farro.analysis.text.clauses import split_clauses
-from farro.analysis.text.dishes import Dish, group_dishes
-from farro.analysis.text.phrases import Phrase, split_phrases
+from farro.analysis.text.dishes import Dish, create_unread_dish, group_dishes
+from farro.analysis.text.phrases import split_phrases
 from farro.analysis.text.recipes import fold_recipes
 from farro.analysis.text.restatements import remove_restatements
 from farro.analysis.text.reworded_names import join_reworded_names
-from farro.analysis.text.spans import Role, Span, label_spans
+from farro.analysis.text.spans import label_spans
 from farro.analysis.tokens import Token
-from farro.analysis.vocabulary.links import Link
 
 MAX_DISH_COUNT = 40
 _MIN_PROSE_TOKEN_COUNT = 10
@@ -27,7 +26,5 @@ def parse_dishes(tokens: Sequence[Token], matcher: FoodMatcher) -> list[Dish]:
     dishes = group_dishes(phrases)
     parsed = list(fold_recipes(remove_restatements(dishes[:MAX_DISH_COUNT]), matcher))
     if excess := dishes[MAX_DISH_COUNT:]:
-        first_token = excess[0].phrase.spans[0].tokens[0]
-        rest = Span(Role.UNKNOWN, [first_token, tokens[-1]])
-        parsed.append(Dish(Phrase(Link.SEPARATE, leading=[rest])))
+        parsed.append(create_unread_dish(excess[0].phrase.spans[0].tokens[0], tokens[-1]))
     return parsed

@@ -71,7 +71,7 @@ class Phrase:
 
 
 def split_phrases(clause: Clause, *, is_prose: bool) -> list[Phrase]:
-    """In prose, lists have commas, so nouns that share one article or amount are one food."""
+    """In prose, lists have commas, so neighboring foods of one family are read as one name."""
     phrases = list(_group_compounds(clause, is_prose=is_prose))
     if not phrases:
         return [Phrase(clause.link, leading=clause.spans)]
@@ -128,7 +128,12 @@ def _drop_preamble(spans: list[Span]) -> list[Span]:
 
 
 def _find_gap_boundary(phrase: Phrase, gap: Sequence[Span], *, ends_with_amount: bool) -> int:
-    """Returns how many of the spans between two foods belong to the first, which is `phrase`."""
+    """Returns how many of the spans between two foods belong to the first, which is `phrase`.
+
+    An amount belongs to the food after it, unless it is a kind that follows its food ("toast x2"),
+    another amount comes next ("rice 150 g 2 eggs"), or the first food still lacks one and the list
+    puts amounts last ("rice 150 g chicken 100 g").
+    """
     starts = [index for index, span in enumerate(gap) if span.quantity or span.role is Role.ARTICLE]
     boundary = 0
     has_amount = phrase.has_amount or phrase.has_article

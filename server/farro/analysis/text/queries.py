@@ -35,10 +35,10 @@ def build_query(dish: Dish) -> FoodQuery | None:
 
 def get_description_terms(dish: Dish) -> list[str]:
     """Includes the class of each ingredient, so that "with ham" also matches "with meat"."""
-    phrase = dish.phrase
+    phrase, head = dish.phrase, dish.phrase.head
     spans = [*_get_adjectives(phrase.leading), *phrase.name, *phrase.trailing]
     spans += [span for detail in dish.details for span in detail.spans]
-    categories = {span.food.category for span in spans if span.food and span is not phrase.head}
+    categories = {span.food.category for span in spans if span.food and span is not head}
     omitted_terms = get_span_terms(span for omission in dish.omissions for span in omission.spans)
     terms = get_span_terms(spans)
     is_raw_grain = "raw" in terms and dish.food is not None and dish.food.category == "grains"

@@ -6,7 +6,7 @@ from farro.analysis.text.phrases import Phrase
 from farro.analysis.text.quantities import Dimension
 from farro.analysis.text.spans import Role
 from farro.analysis.vocabulary.compounds import DESCRIPTIVE_HEADS, VAGUE_FOOD_TERMS
-from farro.analysis.vocabulary.links import INGREDIENT_LINKS, MEAL_TERMS, Link
+from farro.analysis.vocabulary.links import EATING_TERMS, INGREDIENT_LINKS, MEAL_TERMS, Link
 from farro.analysis.vocabulary.measures import MEASURES
 
 
@@ -29,6 +29,8 @@ def states_amount(remark: Phrase, subject: Phrase | None) -> bool:
     quantities = [span for span in remark.spans if span.quantity]
     if not all(span.has_dimension(Dimension.COUNT) for span in quantities):
         return True
+    if _is_share_eaten(remark):
+        return subject is not None
     if subject and remark.link in INGREDIENT_LINKS and not subject.has_amount:
         return False
     if quantities and any(span.role is Role.MEASURE for span in remark.spans):
@@ -41,7 +43,7 @@ def can_measure(remark: Phrase, subject: Phrase) -> bool:
     """False when the amount in `remark` is a second one, or an entry of its own."""
     dimensions = {span.quantity.dimension for span in remark.spans if span.quantity}
     is_repeated = any(span.has_dimension(*dimensions) for span in subject.spans)
-    return remark.link is not Link.AND and not is_repeated
+    return remark.link is not Link.AND and not is_repeated and not _is_share_eaten(remark)
 
 
 def describes_food(remark: Phrase) -> bool:
@@ -54,3 +56,9 @@ def is_amount_of(previous: Phrase, phrase: Phrase) -> bool:
     is_figure = any(span.has_dimension(Dimension.CARB_GRAMS) for span in previous.spans)
     is_complete = bool(previous.name) or is_figure or not previous.has_quantity
     return not is_complete and not phrase.has_quantity and phrase.link is Link.COMMA
+
+
+def _is_share_eaten(remark: Phrase) -> bool:
+    """True for "only ate half" and "left a third", which may be about any of the foods."""
+    has_fraction = any(span.quantity and span.quantity.value < 1 for span in remark.spans)
+    return has_fraction and any(span.term in EATING_TERMS for span in remark.spans)

@@ -57,7 +57,8 @@ def _refers_to(dish: Dish, earlier: Phrase) -> bool:
     if not phrase.head or not earlier.head or any(detail.food for detail in dish.details):
         return False
     is_same_name = set(get_span_terms(phrase.name)) <= set(get_span_terms(earlier.spans))
-    if not (is_same_name and phrase.head.head_term == earlier.head.head_term):
+    categories = {food.category for food in (phrase.food, earlier.food) if food}
+    if not is_same_name or len(categories) > 1 or phrase.head.head_term != earlier.head.head_term:
         return False
     words = {token.word for span in phrase.spans for token in span.tokens}
     if not words.isdisjoint(REPETITION_TERMS) or phrase.has_weight:

@@ -108,6 +108,8 @@ def _get_role(token: Token) -> Role:
         return Role.MEASURE
     if token.term in SIZE_FACTORS:
         return Role.SIZE
+    if token.term == "mealdeal":
+        return Role.UNKNOWN
     is_unit = token.term in GRAMS_PER_UNIT or token.term in MILLILITERS_PER_UNIT
     is_ordinary = is_unit or _is_listed_as_ordinary(token) or is_ordinary_word(token.word)
     return Role.WORD if is_ordinary else Role.UNKNOWN

@@ -99,3 +99,6 @@ DESCRIPTIVE_HEADS = _stem_words("""
 VAGUE_FOOD_TERMS = _stem_words("bar beverage dessert drink takeaway takeout")
 
 COATING_TERMS = _stem_words("base batter breading cone crust pastry")
+
+SET_MEAL_TERMS = frozenset({"combo", "meal"})
+"""After a burger or a sandwich, these stand for a side and a drink that were not named."""

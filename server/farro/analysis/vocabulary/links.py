@@ -88,7 +88,7 @@ MEAL_TERMS = frozenset({
 })  # fmt: skip
 """An adjective before one of these describes the occasion and not a food."""
 
-REPETITION_TERMS = frozenset({"again", "another", "extra", "later", "more", "second"})
+REPETITION_TERMS = frozenset({"again", "another", "extra", "later", "more", "second", "some"})
 """These mark a second helping of a food that was already named."""
 
 HEDGE_TERMS = frozenset({
@@ -96,3 +96,5 @@ HEDGE_TERMS = frozenset({
     "sure", "think", "too", "very", "wait",
 })  # fmt: skip
 """One of these cancels a negation: "not much rice"."""
+
+EATING_TERMS = frozenset({"ate", "drank", "eaten", "finished", "had", "left", "only", "shared"})

@@ -19,7 +19,7 @@ OTHER_SENSES = (
     Sense(
         "chip",
         "chips-thick-cut",
-        frozenset({"serving", "plate", "gravy", "vinegar", "lasagne"}),
+        frozenset({"serving", "plate", "gravy", "vinegar", "lasagne", "medium", "large"}),
         frozenset({
             "burgers", "eggs", "meat", "middle_eastern", "poultry", "savory_pastries", "seafood",
             "south_asian",

@@ -182,6 +182,7 @@ SYNONYMS = {
     "bigmac": ("big mac",),
     "littledebbie": ("little debbie",),
     "dunkin": ("dunkin donuts",),
+    "mealdeal": ("happy meal", "meal deal", "value meal"),
     "tacobell": ("taco bell",),
     "pizzahut": ("pizza hut",),
     "burgerking": ("burger king",),

@@ -8,6 +8,8 @@ import pytest
             "2 slices of toast with jam and a glass of orange juice",
             ["white-toast", "jam", "orange-juice"],
         ),
+        ("pizza and dessert which was cake", ["cheese-pizza", "cake"]),
+        ("ice cream with some cream", ["vanilla-ice-cream", "cream"]),
         ("toast and jam", ["white-toast", "jam"]),
         ("toast/banana", ["white-toast", "banana"]),
         ("burger with onion rings", ["hamburger", "onion-rings"]),
@@ -141,3 +143,14 @@ def test_text_after_the_fortieth_food_is_reported(analyze):
 
     assert len(response.items) == 40
     assert response.unrecognized_phrases == ["2 eggs, toast"]
+
+
+@pytest.mark.parametrize(
+    ("text", "expected_phrase"),
+    [
+        ("a muffin but I only ate half", "half"),
+        ("two no three slices of toast", "three slices of toast"),
+    ],
+)
+def test_correction_of_an_amount_is_reported(analyze, text, expected_phrase):
+    assert analyze(text).unrecognized_phrases == [expected_phrase]

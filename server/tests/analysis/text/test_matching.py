@@ -113,6 +113,8 @@ def test_text_without_food_gives_no_items(analyze, text):
         ("chicken zorblax", "zorblax"),
         ("100g zorblax and an apple", "100g zorblax"),
         ("toast and a bowl of something", "a bowl of something"),
+        ("a happy meal", "a happy meal"),
+        ("big mac meal", "meal"),
         ("寿司", "寿司"),
         ("🍕", "🍕"),
     ],
