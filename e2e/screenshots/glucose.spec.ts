@@ -60,7 +60,6 @@ test('typed readings', async ({ page }) => {
   await pressButton(page, 'Next day');
   await captureScreen(page, 'glucose-empty-day');
   await addReading(page, '5.8', '2027-01-08T12:30');
-  await page.getByRole('button', { name: /^5.8 mmol/ }).waitFor();
   await addReading(page, '10.9', '2027-01-08T14:45');
   await page.getByText('of 2 readings').waitFor();
   await captureScreen(page, 'glucose-sparse');
