@@ -33,9 +33,9 @@ export const EXPORT_LAYOUTS = {
 /** Returns the text of an export with a reading every five minutes up to `end`. */
 export function buildGlucoseExport(layout: ExportLayout, rowCount: number, end: Date): string {
   const rows = Array.from({ length: rowCount }, (_, index) => {
-    const driftMs = (index % 59) * 1000;
-    const time = new Date(end.getTime() - (rowCount - index) * INTERVAL_MS + driftMs);
-    const valueMgDl = Math.round(140 + 60 * Math.sin(index / 23) + 25 * Math.sin(index / 7));
+    const slot = Math.floor(end.getTime() / INTERVAL_MS) - rowCount + index;
+    const time = new Date(slot * INTERVAL_MS + (slot % 59) * 1000);
+    const valueMgDl = Math.round(140 + 60 * Math.sin(slot / 23) + 25 * Math.sin(slot / 7));
     return layout.formatRow(time.toISOString().slice(0, 19), valueMgDl, index);
   });
   return [layout.header, ...rows].join('\r\n');

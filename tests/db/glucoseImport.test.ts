@@ -49,7 +49,7 @@ it('keeps nothing of an import that stops halfway', async () => {
   expect(await getProfile(diary.database)).toMatchObject({ importTimeZone: null });
 });
 
-it('reaches a checkpoint after every tenth of the reading, at most', async () => {
+it('reports the progress of reading in steps under 10%', async () => {
   const progressValues = [0];
 
   await createDraft(diary, '2025-06-20', async (progress) => void progressValues.push(progress));

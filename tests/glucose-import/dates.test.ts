@@ -16,6 +16,7 @@ describe('date and time spellings', () => {
     '14-Mar-25 19:30',
     'Fri, 14th March 2025 at 7.30pm',
     'March 14, 2025 7:30:00 PM',
+    'Mar 14, 2025 at 7:30\u202fPM',
     '14. März 2025 19:30',
     '19:30 14/03/2025',
     '2025年3月14日 19:30',

@@ -35,7 +35,8 @@ const entryLists = fc.uniqueArray(
   fc.record({
     minute: fc.nat(180 * 24 * 60),
     tenthsMmolL: fc.integer({ min: 12, max: 333 }),
-    note: notes,
+    // "12,1" before an empty note and "12" before the note "1" are the same text, which is refused.
+    note: notes.filter((note) => !/^\d+$/.test(note)),
   }),
   { selector: (entry) => entry.minute, minLength: 1 },
 );

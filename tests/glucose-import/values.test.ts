@@ -41,6 +41,7 @@ describe('results beyond the range of the device', () => {
     ['Glucose (mmol/L)', 'Glycémie basse', 40, 'low'],
     ['Glucose (mmol/L)', 'Glycémie élevée', 400, 'high'],
     ['Glucose (mmol/L)', 'Lågt', 40, 'low'],
+    ['Glucose (mmol/L)', 'Høj', 400, 'high'],
     ['Glucose (mg/dL)', '< 50', 50, 'low'],
     ['Meter glucose (mg/dL)', 'HI', 600, 'high'],
     ['Historic Glucose mg/dL', 'HI', 500, 'high'],

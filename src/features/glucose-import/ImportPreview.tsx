@@ -1,17 +1,14 @@
 import type { ReactNode } from 'react';
 
-import { IconTile, ListCard, ListRow, Notice } from '@/design-system';
+import { Notice } from '@/design-system';
 import { formatCount, sumValues } from '@/domain/numbers';
-import { truncateText } from '@/domain/text';
 
-import { formatSampleSpan } from './choiceLabels';
 import { ChoiceList } from './ChoiceList';
+import { FileCard } from './FileCard';
 import { FirstReadings } from './FirstReadings';
 import type { ImportDraft } from './importDraft';
 import { describeSkippedRows, REQUIRED_CHOICE_MESSAGES } from './importMessages';
 import { SkippedRowList } from './SkippedRowList';
-
-const MAX_FILE_NAME_LENGTH = 60;
 
 function PreviewNotice({ draft: { result, counts } }: { draft: ImportDraft }): ReactNode {
   const doubtfulRows = describeSkippedRows(counts.skippedRows).filter((row) => row.needsAttention);
@@ -36,32 +33,10 @@ function PreviewNotice({ draft: { result, counts } }: { draft: ImportDraft }): R
   );
 }
 
-interface ImportPreviewProps {
-  draft: ImportDraft;
-  onChooseFile: () => void;
-}
-
-export function ImportPreview({ draft, onChooseFile }: ImportPreviewProps): ReactNode {
-  const { productName } = draft.table.format;
-  const title = productName ? `${productName} export` : 'Spreadsheet';
-  const details = [
-    truncateText(draft.fileName, MAX_FILE_NAME_LENGTH),
-    formatSampleSpan(draft.result.samples),
-  ].filter(Boolean);
-
+export function ImportPreview({ draft }: { draft: ImportDraft }): ReactNode {
   return (
     <>
-      <ListCard>
-        <ListRow
-          leading={<IconTile icon="file-check-outline" />}
-          titleVariant="label"
-          title={title}
-          subtitle={details.join('\n')}
-          accessibilityLabel={[title, ...details, 'Choose another file'].join(', ')}
-          hasChevron
-          onPress={onChooseFile}
-        />
-      </ListCard>
+      <FileCard draft={draft} />
       <PreviewNotice draft={draft} />
       <ChoiceList draft={draft} />
       <FirstReadings result={draft.result} />

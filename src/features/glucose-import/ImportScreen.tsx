@@ -23,7 +23,12 @@ function useStepLayout(): { content: ReactNode; footer?: ReactNode } {
       };
     case 'reading':
       return {
-        content: <ImportProgress title="Reading your file" message={step.fileName} />,
+        content: (
+          <ImportProgress
+            title="Reading your file"
+            message="You will see a preview before anything is added."
+          />
+        ),
       };
     case 'refused':
       return {
@@ -40,7 +45,7 @@ function useStepLayout(): { content: ReactNode; footer?: ReactNode } {
     case 'preview':
     case 'rereading':
       return {
-        content: <ImportPreview draft={step.draft} onChooseFile={chooseFile} />,
+        content: <ImportPreview draft={step.draft} />,
         footer: <PreviewFooter draft={step.draft} isRereading={step.name === 'rereading'} />,
       };
     case 'storing':

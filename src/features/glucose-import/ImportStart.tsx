@@ -22,7 +22,7 @@ export function ImportStart(): ReactNode {
         <ListRow
           leading={<IconTile icon="table-eye" tone="glucose" />}
           titleVariant="label"
-          title="Choose it and check the preview"
+          title="Check the preview"
           subtitle="Farro fills in the columns, and asks if anything is unclear."
         />
         <ListRow

@@ -23,7 +23,7 @@ export function ImportSummary({ draft, counts }: ImportSummaryProps): ReactNode 
         icon="check"
         tone="success"
         title={`${formatNumber(counts.newCount)} imported, ${formatNumber(skippedCount)} skipped`}
-        message={`Readings from ${formatSampleSpan(draft.result.samples)}`}
+        message={formatSampleSpan(draft.result.samples)}
       />
       <SkippedRowList skippedRows={counts.skippedRows} />
     </>

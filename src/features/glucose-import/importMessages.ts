@@ -23,7 +23,7 @@ const SKIP_REASON_LABELS: Record<SkipReason, string> = {
 };
 
 const SKIP_REASON_HINTS: Partial<Record<SkipReason, string>> = {
-  outOfRange: 'An error code, or outside 20–600 mg/dL (1.2–33.3 mmol/L)',
+  outOfRange: 'Outside 20–600 mg/dL (1.2–33.3 mmol/L)',
   future: 'Check the time zone and the device’s clock',
   duplicate: 'Repeated, or already in your diary',
   notGlucose: 'Such as insulin, food or alerts',

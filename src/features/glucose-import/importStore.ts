@@ -6,7 +6,7 @@ import type { Checkpoint } from './reader/types';
 
 export type ImportStep =
   | { name: 'start' }
-  | { name: 'reading'; fileName: string }
+  | { name: 'reading' }
   | { name: 'refused'; message: string }
   | { name: 'preview' | 'rereading' | 'storing'; draft: ImportDraft }
   | { name: 'summary'; draft: ImportDraft; counts: ImportCounts };

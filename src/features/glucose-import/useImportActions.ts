@@ -49,7 +49,7 @@ export function useImportActions(): ImportActions {
   }
 
   function readDocument(document: PickedDocument): Promise<void> {
-    return readSource({ name: 'reading', fileName: document.name }, async () => ({
+    return readSource({ name: 'reading' }, async () => ({
       fileName: document.name,
       table: detectTable(await readDocumentText(document).finally(() => document.deleteCopy())),
       choices: { timeZone: importTimeZone ?? getDeviceTimeZone() },

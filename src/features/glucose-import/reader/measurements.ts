@@ -5,6 +5,7 @@ import { recordSkippedRow } from './skippedRows';
 import type { Table } from './table';
 import { listTimeColumns, type TimeLayout } from './timeColumns';
 import type { Checkpoint, Column, DeviceKind, Measurement, SkippedRows } from './types';
+import { MAX_MMOL_L } from './units';
 import { getColumnDeviceKind, isGlucoseName } from './valueColumns';
 import { normalizeLabel, NOTE_NAME } from './vocabulary';
 
@@ -58,9 +59,10 @@ function parseLaterHeader(
 function assertUnsplitValue(table: Table, row: string[], { index }: Column): void {
   if (table.delimiter !== ',' || !/^ ?\d\d?$/.test(row[index] ?? '')) return;
   const hasExtraCell = row.length > table.headerCellCount;
-  const isBeforeNote = NOTE_NAME.test(table.columns[index + 1]?.name ?? '');
+  const isMmolBeforeNote =
+    Number(row[index]) < MAX_MMOL_L && NOTE_NAME.test(table.columns[index + 1]?.name ?? '');
   const splitText = [
-    hasExtraCell || isBeforeNote ? `${row[index]},${row[index + 1]}` : '',
+    hasExtraCell || isMmolBeforeNote ? `${row[index]},${row[index + 1]}` : '',
     hasExtraCell ? `${row[index - 1]},${row[index]}` : '',
   ].find((text) => /^ ?\d+,\d\d?$/.test(text));
   if (splitText) throw new ImportError('splitDecimal', splitText.trim());

@@ -48,7 +48,7 @@ export async function readTable(
   await checkpoint(PARSING_PROGRESS_SHARE);
 
   const dateOrder = selectDateOrder(result.dateOrderOptions, choices.dateOrder);
-  const units = resolveUnits(measurements, choices.unit);
+  const units = resolveUnits(measurements, choices.unit ?? table.format.unit);
   result.dateOrder = dateOrder;
   result.units = [...new Set(units?.values())];
   if (!units) result.requiredChoices.push('unit');

@@ -4,7 +4,7 @@ import { roundToOneDecimal } from '@/domain/numbers';
 import type { FileUnit, Measurement } from './types';
 
 const MG_DL_PER_G_L = 100;
-const MAX_MMOL_L = 33.4;
+export const MAX_MMOL_L = 33.4;
 const MAX_USUAL_G_L = 3.5;
 /** Typing errors and sensor error codes may make up this share of a file's values. */
 const MAX_OUTLIER_SHARE = 0.25;

@@ -14,7 +14,7 @@ const FLAG_WORDS: [LimitFlag, RegExp][] = [
   ],
   [
     'high',
-    /^(hi|high|above range|hoch|hoog|hogt?|hø[jy]t?|korkea|(glyc.mie )?(haute?|elevee?)|alt[oa]|wysoki|vysok[aey]|magas|yuksek|высок\S+)$/,
+    /^(hi|high|above range|hoch|hoog|hogt?|ho[jy]t?|korkea|(glyc.mie )?(haute?|elevee?)|alt[oa]|wysoki|vysok[aey]|magas|yuksek|высок\S+)$/,
   ],
 ];
 
