@@ -79,6 +79,7 @@ test('export, deletion and restore', async ({ page }) => {
   await captureScreen(page, 'restore-preview');
   await pauseFileReads(page, 10);
   await pressButton(page, 'Restore');
+  await page.getByText(/^\d\d %$/).waitFor();
   await captureScreen(page, 'restore-progress');
   await page.evaluate(() => window.resumeFileReads());
   await page.getByText('Diary restored').waitFor();

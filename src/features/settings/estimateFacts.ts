@@ -21,14 +21,24 @@ export const METHOD_FACTS: Fact[] = [
 /** Rounded from docs/accuracy.md. Update both together. */
 export const ACCURACY_FACTS: Fact[] = [
   {
+    icon: 'pencil-outline',
+    title: 'Text: 6 g out on average',
+    text: 'Of about 2,000 test descriptions, 8 in 10 were within 10 g, and 1 in 17 was at least 20 g too high. They were computer-written and mostly American, so expect larger errors on real plates.',
+  },
+  {
     icon: 'camera-outline',
-    title: 'Photos: about 14 g out',
-    text: 'That is the average over 1,000 real meal photos. About 1 in 10 was at least 20 g too high, and meals of 60 g or more were about 30 g too low. Results depend on the AI model.',
+    title: 'Photos: 14 g out on average',
+    text: 'Of about 1,000 real meals, 1 in 10 was at least 20 g too high. Meals with 60 g of carbs or more were about 30 g too low. The test reused AI answers from a study, so your results may differ.',
+  },
+  {
+    icon: 'microphone-outline',
+    title: 'Voice: read it before sending',
+    text: 'With clear computer voices, 1 word in 15 was misheard, and with background noise 1 in 4. Real voices and accents have not been measured. Only English is understood.',
   },
   {
     icon: 'barcode-scan',
-    title: 'Barcodes',
-    text: 'Volunteers enter these figures, and recipes change. Compare them with the pack.',
+    title: 'Barcodes: check the pack',
+    text: 'Volunteers enter these figures, and recipes change.',
   },
 ];
 
