@@ -33,7 +33,7 @@ export const ACCURACY_FACTS: Fact[] = [
   {
     icon: 'microphone-outline',
     title: 'Voice: read it before sending',
-    text: 'With clear computer voices, 1 word in 15 was misheard, and with background noise 1 in 4. Real voices and accents have not been measured. Only English is understood.',
+    text: 'With computer voices, from 1 word in 15 to 1 in 3 was misheard, depending on the voice and background noise. Real voices and accents have not been measured. Only English is understood.',
   },
   {
     icon: 'barcode-scan',
