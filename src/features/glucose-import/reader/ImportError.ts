@@ -11,6 +11,7 @@ const messagesByCode = {
   empty: 'This file is empty or has only column names. Export it again.',
   noTable:
     'This file has no table with a date, a time and a glucose value in each row. Columns must be separated by commas, semicolons or tabs.',
+  longRow: 'A row in this file is far too long to be a reading. Export the file again.',
   brokenQuotes:
     'Many rows have a quotation mark that is never closed. Export the file again without editing it.',
   splitDecimal:

@@ -3,6 +3,7 @@ import Papa, { type ParseResult } from 'papaparse';
 import { ImportError } from './ImportError';
 
 const CHUNK_LENGTH = 32_768;
+const MAX_CHUNK_LENGTH = 1_000_000;
 const MAX_LINE_BREAKS_IN_CELL = 100;
 const MAX_STRAY_QUOTE_COUNT = 200;
 
@@ -21,6 +22,7 @@ function findLineEnd(text: string, fromIndex: number): number {
 }
 
 function parseCsv(text: string, delimiter: string): ParseResult<string[]> {
+  if (text.length > MAX_CHUNK_LENGTH) throw new ImportError('longRow');
   // Papa Parse takes one kind of line end, and no space before an opening quote. Both replacements
   // keep the length, so that the index of an error is also valid in `text`.
   const uniformText = text.replaceAll('\r', '\n').replace(/([,;\t|])( +)"/g, '$2$1"');
