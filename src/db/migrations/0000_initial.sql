@@ -34,6 +34,9 @@ CREATE TABLE `meal_items` (
 	`food_id` text,
 	`emoji` text,
 	`is_portion_assumed` integer NOT NULL,
+	`has_stated_carbs` integer NOT NULL,
+	`original_name` text,
+	`alternatives` text NOT NULL,
 	`alternative_food_ids` text NOT NULL,
 	`carbs_g` real NOT NULL,
 	`normalized_name` text NOT NULL,
@@ -42,6 +45,7 @@ CREATE TABLE `meal_items` (
 --> statement-breakpoint
 CREATE INDEX `meal_items_meal_id` ON `meal_items` (`meal_id`,`position`);--> statement-breakpoint
 CREATE INDEX `meal_items_normalized_name` ON `meal_items` (`normalized_name`);--> statement-breakpoint
+CREATE INDEX `meal_items_original_name` ON `meal_items` (`original_name`);--> statement-breakpoint
 CREATE TABLE `meals` (
 	`id` text PRIMARY KEY NOT NULL,
 	`user_id` text NOT NULL,

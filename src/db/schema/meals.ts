@@ -7,6 +7,7 @@ import {
   ITEM_SOURCES,
   MEAL_STATUSES,
   MEAL_TYPES,
+  type MealItem,
   PORTION_UNITS,
 } from '@/domain/meal';
 
@@ -66,6 +67,9 @@ export const mealItems = sqliteTable(
     foodId: text(),
     emoji: text(),
     isPortionAssumed: integer({ mode: 'boolean' }).notNull(),
+    hasStatedCarbs: integer({ mode: 'boolean' }).notNull(),
+    originalName: text(),
+    alternatives: text({ mode: 'json' }).$type<MealItem['alternatives']>().notNull(),
     alternativeFoodIds: text({ mode: 'json' }).$type<string[]>().notNull(),
 
     // Derived on every write; see mealRows.ts.
@@ -75,5 +79,6 @@ export const mealItems = sqliteTable(
   (table) => [
     index('meal_items_meal_id').on(table.mealId, table.position),
     index('meal_items_normalized_name').on(table.normalizedName),
+    index('meal_items_original_name').on(table.originalName),
   ],
 );
