@@ -1,4 +1,4 @@
-import { useFocusEffect, useNavigation } from 'expo-router';
+import { useFocusEffect } from 'expo-router';
 import { useCallback, useRef, useState } from 'react';
 
 import { useHaptics } from '@/hooks/useHaptics';
@@ -23,13 +23,21 @@ export function useRecording(
   onRecorded: (recording: Recording) => void,
 ): RecordingControls {
   const { deleteTemporaryFile } = useServices();
-  const navigation = useNavigation();
   const playHaptic = useHaptics();
   const controllerRef = useRef<AbortController>(null);
+  const isFocusedRef = useRef(false);
   const [statuses, setStatuses] = useState<RecorderStatus[] | null>(null);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
 
-  useFocusEffect(useCallback(() => () => controllerRef.current?.abort(), []));
+  useFocusEffect(
+    useCallback(() => {
+      isFocusedRef.current = true;
+      return () => {
+        isFocusedRef.current = false;
+        controllerRef.current?.abort();
+      };
+    }, []),
+  );
 
   async function startRecording(): Promise<void> {
     if (controllerRef.current) return;
@@ -42,7 +50,7 @@ export function useRecording(
         signal: controllerRef.current.signal,
         onProgress: (status) => setStatuses((previous) => previous && [...previous, status]),
       });
-      if (navigation.isFocused() && recording.durationMs >= MIN_RECORDING_MS) {
+      if (isFocusedRef.current && recording.durationMs >= MIN_RECORDING_MS) {
         playHaptic('impact');
         onRecorded(recording);
       } else {
