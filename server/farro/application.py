@@ -55,7 +55,9 @@ async def manage_resources(app: FastAPI) -> AsyncIterator[None]:
     text_analyzer = load_text_analyzer()
     http_client = httpx.AsyncClient()
     transcriber = Transcriber()
-    cleanup_task = asyncio.create_task(run_periodic_cleanup(engine))
+    background_tasks = [asyncio.create_task(run_periodic_cleanup(engine))]
+    if settings.preload_speech_models:
+        background_tasks.append(transcriber.start_preloading())
 
     app.state.engine = engine
     app.state.text_analyzer = text_analyzer
@@ -63,7 +65,9 @@ async def manage_resources(app: FastAPI) -> AsyncIterator[None]:
     app.state.transcriber = transcriber
     yield
 
-    cleanup_task.cancel()
+    for task in background_tasks:
+        task.cancel()
+    await asyncio.wait(background_tasks)
     await http_client.aclose()
     await engine.dispose()
 

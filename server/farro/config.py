@@ -33,6 +33,7 @@ class Settings(DatabaseSettings, MailSettings):
     vision_model_url: HttpUrl | None = None
     vision_model_name: str | None = None
     analysis_rate_limit_per_minute: PositiveInt = 60
+    preload_speech_models: bool = True
 
 
 async def get_settings(request: Request) -> Settings:

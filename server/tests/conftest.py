@@ -55,6 +55,7 @@ def create_client(database, database_url, mailer):
                 "vision_model_url": None,
                 "vision_model_name": None,
                 "analysis_rate_limit_per_minute": 10_000,
+                "preload_speech_models": False,
             }
             app = create_app(Settings(**values | overrides), mailer)
             # Lets a test choose the client address with X-Forwarded-For.

@@ -28,12 +28,23 @@ class Transcriber:
     def __init__(self, max_pending_recordings: int = MAX_PENDING_RECORDINGS) -> None:
         self._pending_semaphore = asyncio.Semaphore(max_pending_recordings)
         self._worker_limiter = anyio.CapacityLimiter(WORKER_COUNT)
+        self._preload_task: asyncio.Task[None] | None = None
+
+    def start_preloading(self) -> asyncio.Task[None]:
+        """Loads the models in one worker, so that the first recording does not wait for them."""
+        self._preload_task = asyncio.create_task(
+            anyio.to_process.run_sync(_preload_recognizers, cancellable=True)
+        )
+        return self._preload_task
 
     async def transcribe_recording(self, recording: bytes) -> str:
         if self._pending_semaphore.locked():
             raise ServiceUnavailableError("Voice entry is busy. Try again, or type the meal.")
         async with self._pending_semaphore:
             samples = await asyncio.to_thread(decode_audio, recording)
+            if self._preload_task:
+                # Waiting is faster than starting a second worker.
+                await asyncio.wait([self._preload_task])
             return await anyio.to_process.run_sync(
                 transcribe_samples, samples, limiter=self._worker_limiter
             )
@@ -55,6 +66,11 @@ def transcribe_samples(samples: Samples) -> str:
 def _remove_hesitation_comma(token: str) -> str:
     word = token.removesuffix(",")
     return word if word in CONTINUING_WORDS else token
+
+
+def _preload_recognizers() -> None:
+    """Returns nothing, because the recognizers cannot be sent to the parent process."""
+    _load_recognizers()
 
 
 @cache
