@@ -37,7 +37,6 @@ CREATE TABLE `meal_items` (
 	`has_stated_carbs` integer NOT NULL,
 	`original_name` text,
 	`alternatives` text NOT NULL,
-	`alternative_food_ids` text NOT NULL,
 	`carbs_g` real NOT NULL,
 	`normalized_name` text NOT NULL,
 	FOREIGN KEY (`meal_id`) REFERENCES `meals`(`id`) ON UPDATE no action ON DELETE cascade

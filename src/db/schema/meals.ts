@@ -70,7 +70,6 @@ export const mealItems = sqliteTable(
     hasStatedCarbs: integer({ mode: 'boolean' }).notNull(),
     originalName: text(),
     alternatives: text({ mode: 'json' }).$type<MealItem['alternatives']>().notNull(),
-    alternativeFoodIds: text({ mode: 'json' }).$type<string[]>().notNull(),
 
     // Derived on every write; see mealRows.ts.
     carbsG: real().notNull(),
