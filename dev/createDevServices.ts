@@ -23,7 +23,11 @@ export async function createDevServices(): Promise<{
   const device =
     Platform.OS === 'web' ? await createPreviewDeviceServices() : createDeviceServices();
   const scenarios = createScenarioStore();
-  const services = applyScenarios(createServices(getDevApiUrl(), device), scenarios);
+  const settings = {
+    apiUrl: getDevApiUrl(),
+    contactEmail: process.env.EXPO_PUBLIC_CONTACT_EMAIL ?? 'development build',
+  };
+  const services = applyScenarios(createServices(settings, device), scenarios);
   await storeRequestedSampleDiary(services);
   return { services, scenarios };
 }

@@ -1,9 +1,13 @@
-/** Fails if the source maps of the exported bundles list a module that is for development only. */
+/** Fails if the exported bundles lack their settings or contain a development module. */
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
+import { readBuildSettings } from '@/services/buildSettings';
+
 const DEVELOPMENT_MODULE_PATTERN =
   /^\/(dev|tests|e2e|benchmarks|scripts|node_modules\/farro-dev)\//;
+
+console.log(`Server: ${readBuildSettings().apiUrl}`);
 
 for (const platform of ['ios', 'android']) {
   const directory = join('dist/_expo/static/js', platform);

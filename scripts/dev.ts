@@ -7,7 +7,7 @@ const serverPort = process.env.EXPO_PUBLIC_DEV_SERVER_PORT ?? '8000';
 
 /** Ends this script when `child` exits, and ends `child` when this script exits. */
 function linkLifetime(child: ChildProcess): void {
-  child.on('exit', (exitCode) => process.exit(exitCode ?? 0));
+  child.on('exit', (exitCode) => process.exit(exitCode ?? 1));
   process.on('exit', () => child.kill());
 }
 

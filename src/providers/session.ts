@@ -13,8 +13,13 @@ const sessionSchema = z.object({
 export type Session = z.infer<typeof sessionSchema>;
 
 export function loadSession(secureStorage: KeyValueStorage): Session | null {
-  const json = secureStorage.getItem(STORAGE_KEY);
-  return json === null ? null : sessionSchema.parse(JSON.parse(json));
+  try {
+    const json = secureStorage.getItem(STORAGE_KEY);
+    return json === null ? null : sessionSchema.parse(JSON.parse(json));
+  } catch {
+    // Android's keystore can lose its key. Signing in again opens the same diary.
+    return null;
+  }
 }
 
 export function storeSession(

@@ -14,7 +14,10 @@ const options = { token: 'token-1' };
 const EXPECTED_HEADERS = { accept: expect.any(String), authorization: 'Bearer token-1' };
 
 it('sends a photo as a file part, and its note as a text part', async () => {
-  const { analyzeImage } = createAnalysisService(client, appendFormFile);
+  const { analyzeImage } = createAnalysisService(client, {
+    appendFormFile,
+    getRegionCode: () => null,
+  });
   sendNativeRequest.mockReturnValue({ items: [] });
 
   await analyzeImage('file:///meal.jpg', 'crème brûlée', options);
