@@ -1,4 +1,4 @@
-import { and, desc, eq, ne, type SQL } from 'drizzle-orm';
+import { and, desc, eq, ne, or, type SQL } from 'drizzle-orm';
 
 import type { MealItem } from '@/domain/meal';
 import { normalizeText } from '@/domain/text';
@@ -9,6 +9,7 @@ import { mealItems, meals } from './schema/meals';
 
 const MAX_OWN_ITEM_COUNT = 2000;
 
+/** Leaves out items with stated carbs, whose portion and density say nothing about the food. */
 function listSavedItems(
   database: Database,
   condition: SQL | undefined,
@@ -19,7 +20,7 @@ function listSavedItems(
       .select(itemColumns)
       .from(mealItems)
       .innerJoin(meals, eq(meals.id, mealItems.mealId))
-      .where(and(eq(meals.status, 'saved'), condition))
+      .where(and(eq(meals.status, 'saved'), eq(mealItems.hasStatedCarbs, false), condition))
       .orderBy(desc(meals.eatenAt))
       .limit(limit),
   );
@@ -27,33 +28,36 @@ function listSavedItems(
 
 /** Returns the latest item of each name that the user typed, corrected or scanned, newest first. */
 export async function listOwnFoods(database: Database): Promise<MealItem[]> {
+  const items = await listSavedItems(database, ne(mealItems.source, 'ai'), MAX_OWN_ITEM_COUNT);
   const itemsByName = new Map<string, MealItem>();
-  for (const item of await listSavedItems(
-    database,
-    ne(mealItems.source, 'ai'),
-    MAX_OWN_ITEM_COUNT,
-  )) {
+  for (const item of items) {
     const name = normalizeText(item.name);
     if (!itemsByName.has(name)) itemsByName.set(name, item);
   }
   return [...itemsByName.values()];
 }
 
-interface LastItemFilter {
-  name: string;
-  excludedMealId?: string;
-  /** Considers only items whose figures the user typed or corrected. */
-  isFromUser?: boolean;
-}
-
 export async function findLastItem(
   database: Database,
-  { name, excludedMealId, isFromUser }: LastItemFilter,
+  name: string,
+  excludedMealId = '',
 ): Promise<MealItem | null> {
   const condition = and(
     eq(mealItems.normalizedName, normalizeText(name)),
-    excludedMealId ? ne(meals.id, excludedMealId) : undefined,
-    isFromUser ? eq(mealItems.source, 'user') : undefined,
+    ne(meals.id, excludedMealId),
+  );
+  const [item] = await listSavedItems(database, condition, 1);
+  return item ?? null;
+}
+
+/** Returns the latest item that the user gave figures for `name`, or changed from `name`. */
+export async function findLastCorrection(
+  database: Database,
+  name: string,
+): Promise<MealItem | null> {
+  const condition = and(
+    eq(mealItems.source, 'user'),
+    or(eq(mealItems.normalizedName, normalizeText(name)), eq(mealItems.originalName, name)),
   );
   const [item] = await listSavedItems(database, condition, 1);
   return item ?? null;

@@ -17,7 +17,7 @@ export interface MealOccasion {
 const MAX_EARLIER_MEAL_COUNT = 3;
 
 const isSaved = eq(meals.status, 'saved');
-const isFavorite = eq(meals.isFavorite, true);
+const isMarkedFavorite = eq(meals.isFavorite, true);
 const occasionColumns = { id: meals.id, mealKey: meals.mealKey, eatenAt: meals.eatenAt };
 
 /** Returns the occasions since `start`, newest first. */
@@ -36,7 +36,7 @@ export function listFavoriteOccasions(database: Database): Promise<MealOccasion[
     orm
       .select(occasionColumns)
       .from(meals)
-      .where(and(isFavorite, isSaved))
+      .where(and(isMarkedFavorite, isSaved))
       .orderBy(desc(meals.eatenAt)),
   );
 }
@@ -65,7 +65,7 @@ export function listEarlierMeals(
 
 /** Whether any occasion of `meal` is marked as a favorite. */
 export async function isFavoriteMeal(database: Database, meal: Meal): Promise<boolean> {
-  const condition = and(isFavorite, eq(meals.mealKey, getMealKey(meal)));
+  const condition = and(isMarkedFavorite, eq(meals.mealKey, getMealKey(meal)));
   const row = await database.read((orm) =>
     orm.select({ id: meals.id }).from(meals).where(condition).limit(1).get(),
   );
@@ -73,12 +73,16 @@ export async function isFavoriteMeal(database: Database, meal: Meal): Promise<bo
 }
 
 /** Makes `meal` the one favorite among its occasions, or leaves none. */
-export function setFavoriteMeal(database: Database, meal: Meal, isMarked: boolean): Promise<void> {
+export function setFavoriteMeal(
+  database: Database,
+  meal: Meal,
+  isFavorite: boolean,
+): Promise<void> {
   return database.write(async (orm) => {
     await orm
       .update(meals)
       .set({ isFavorite: false })
-      .where(and(isFavorite, eq(meals.mealKey, getMealKey(meal))));
-    await orm.update(meals).set({ isFavorite: isMarked }).where(eq(meals.id, meal.id));
+      .where(and(isMarkedFavorite, eq(meals.mealKey, getMealKey(meal))));
+    await orm.update(meals).set({ isFavorite }).where(eq(meals.id, meal.id));
   });
 }

@@ -2,6 +2,8 @@ import { addDays } from 'date-fns/addDays';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { startOfDay } from 'date-fns/startOfDay';
 
+import { createDateFormatter } from './dateFormatter';
+
 /** The instants from `start`, inclusive, to `end`, exclusive. */
 export interface TimeRange {
   start: Date;
@@ -13,38 +15,21 @@ export function getDayRange(date: Date): TimeRange {
   return { start: startOfDay(date), end: startOfDay(addDays(date, 1)) };
 }
 
-const timeFormat = new Intl.DateTimeFormat(undefined, { timeStyle: 'short' });
-const longDayFormat = new Intl.DateTimeFormat(undefined, {
+/** "17:20" */
+export const formatTime = createDateFormatter({ timeStyle: 'short' });
+
+/** "Friday 8 January" */
+export const formatLongDay = createDateFormatter({
   weekday: 'long',
   day: 'numeric',
   month: 'long',
 });
-const shortDayFormat = new Intl.DateTimeFormat(undefined, { day: 'numeric', month: 'short' });
-const dateFormat = new Intl.DateTimeFormat(undefined, {
-  day: 'numeric',
-  month: 'short',
-  year: 'numeric',
-});
-
-/** "17:20" */
-export function formatTime(date: Date | string): string {
-  return timeFormat.format(new Date(date));
-}
-
-/** "Friday 8 January" */
-export function formatLongDay(date: Date | string): string {
-  return longDayFormat.format(new Date(date));
-}
 
 /** "8 Jan" */
-export function formatShortDay(date: Date | string): string {
-  return shortDayFormat.format(new Date(date));
-}
+export const formatShortDay = createDateFormatter({ day: 'numeric', month: 'short' });
 
 /** "8 Jan 2027" */
-export function formatDate(date: Date | string): string {
-  return dateFormat.format(new Date(date));
-}
+export const formatDate = createDateFormatter({ day: 'numeric', month: 'short', year: 'numeric' });
 
 /** "Today", "Yesterday", "Tomorrow", "8 Jan", or "8 Jan 2026" in another year than `now`. */
 export function formatRelativeDay(date: Date | string, now: Date): string {

@@ -15,6 +15,12 @@ export type InputMethod = (typeof INPUT_METHODS)[number];
 export type Confidence = (typeof CONFIDENCE_LEVELS)[number];
 export type PortionUnit = (typeof PORTION_UNITS)[number];
 
+export const foodAlternativeSchema = z.object({
+  foodId: z.string(),
+  portionG: z.number().min(0).max(MAX_PORTION_G),
+  isPortionAssumed: z.boolean(),
+});
+
 export const mealItemSchema = z.object({
   id: z.string(),
   name: z.string().trim().min(1).max(MAX_NAME_LENGTH),
@@ -29,8 +35,12 @@ export const mealItemSchema = z.object({
   foodId: z.string().nullable(),
   emoji: z.string().nullable(),
   isPortionAssumed: z.boolean(),
-  /** Catalog foods that the analysis may have mistaken this one for. */
-  alternativeFoodIds: z.array(z.string()),
+  /** The user stated the item's carbs, so `portionG` and `carbsPer100G` are placeholders. */
+  hasStatedCarbs: z.boolean(),
+  /** The name that the analysis or the product gave the item, once the user has edited it. */
+  originalName: z.string().nullable(),
+  /** The analyzed food and those it is easily mistaken for, each with the described amount's weight. */
+  alternatives: z.array(foodAlternativeSchema),
 });
 
 export const mealSchema = z.object({

@@ -42,7 +42,9 @@ export function buildMealItem(id: string, fields: MealItemFields): MealItem {
     foodId: null,
     emoji: null,
     isPortionAssumed: false,
-    alternativeFoodIds: [],
+    hasStatedCarbs: false,
+    originalName: null,
+    alternatives: [],
     ...fields,
   };
 }

@@ -1,26 +1,21 @@
 import { minutesInDay, minutesInHour } from 'date-fns/constants';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 
+import { createDateFormatter } from './dateFormatter';
 import { formatLongDay } from './dates';
 import { formatCount } from './numbers';
 
-const hourFormat = new Intl.DateTimeFormat(undefined, { hour: 'numeric' });
-const weekdayFormat = new Intl.DateTimeFormat(undefined, { weekday: 'short' });
-const fullDateFormat = new Intl.DateTimeFormat(undefined, { dateStyle: 'full' });
+const formatFullDate = createDateFormatter({ dateStyle: 'full' });
 
 /** "18" or "6 PM" */
-export function formatHour(date: Date): string {
-  return hourFormat.format(date);
-}
+export const formatHour = createDateFormatter({ hour: 'numeric' });
 
 /** "Fri" */
-export function formatWeekday(date: Date): string {
-  return weekdayFormat.format(date);
-}
+export const formatWeekday = createDateFormatter({ weekday: 'short' });
 
 /** "Friday 8 January", with the year if it differs from that of `now`. */
 export function formatDayHeading(day: Date, now: Date): string {
-  return day.getFullYear() === now.getFullYear() ? formatLongDay(day) : fullDateFormat.format(day);
+  return day.getFullYear() === now.getFullYear() ? formatLongDay(day) : formatFullDate(day);
 }
 
 /** "just now", "5 min ago", "2 h 40 min ago" or "2 days ago" */

@@ -11,6 +11,8 @@ interface DiscardGuardOptions {
   isSheet?: boolean;
   /** Runs after the user confirms, and calls `leaveScreen` when it has finished. */
   onDiscard?: (leaveScreen: () => void) => void;
+  /** Adds a "Keep as draft" button, whose handler works like `onDiscard`. */
+  onKeepDraft?: (leaveScreen: () => void) => void;
 }
 
 /**
@@ -23,6 +25,7 @@ export function useDiscardGuard({
   message,
   isSheet = false,
   onDiscard = (leaveScreen) => leaveScreen(),
+  onKeepDraft,
 }: DiscardGuardOptions): () => void {
   const { showDialog } = useServices();
   const [isLeaving, setIsLeaving] = useState(false);
@@ -33,10 +36,15 @@ export function useDiscardGuard({
       repeat();
     }
     // Android reports a swipe or a tap outside as POP, after it has already removed the sheet.
-    if (isSheet && Platform.OS === 'android' && data.action.type === 'POP') return leaveScreen();
+    if (isSheet && Platform.OS === 'android' && data.action.type === 'POP') {
+      leaveScreen();
+      showDialog('Your changes were not kept', 'The sheet was closed before you confirmed them.');
+      return;
+    }
 
     showDialog(title, message, [
       { text: 'Keep editing', style: 'cancel' },
+      ...(onKeepDraft ? [{ text: 'Keep as draft', onPress: () => onKeepDraft(leaveScreen) }] : []),
       { text: 'Discard', style: 'destructive', onPress: () => onDiscard(leaveScreen) },
     ]);
   });

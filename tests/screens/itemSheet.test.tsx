@@ -21,7 +21,7 @@ it('marks an edited item as edited by the user', async () => {
   await changePortion('Rice', '100');
 
   expect((await findMeal(database, meal.id)).items).toMatchObject([
-    { edited: true, source: 'user' },
+    { edited: true, source: 'user', originalName: 'Rice' },
   ]);
 });
 
@@ -163,6 +163,32 @@ describe('a remembered correction', () => {
 
     expect(await screen.findByText('Yours last time: 200 g · 32 g per 100 g')).toBeOnTheScreen();
     expect(screen.getByLabelText('Meal total: 42 g carbs')).toBeOnTheScreen();
+  });
+
+  it('includes a swap to another food', async () => {
+    const dietCola = buildTestItem({
+      name: 'Diet cola',
+      originalName: 'Cola',
+      portionG: 330,
+      carbsPer100G: 0,
+    });
+
+    await openReview(
+      { items: [buildTestItem(cola)] },
+      { meals: [buildTestMeal({ items: [dietCola] })] },
+    );
+
+    expect(
+      await screen.findByText('Yours last time: Diet cola, 330 g · 0 g per 100 g'),
+    ).toBeOnTheScreen();
+  });
+
+  it('is never an item with stated carbs', async () => {
+    const items = [buildTestItem({ carbsPer100G: 42.86, hasStatedCarbs: true })];
+
+    await openReview({}, { meals: [buildTestMeal({ items })] });
+
+    expect(screen.queryByText(/^Yours last time/)).not.toBeOnTheScreen();
   });
 
   it('is applied on request', async () => {

@@ -43,7 +43,18 @@ it.each([
   await fillFood(name, portion, carbs);
   await pressButton('Continue');
 
-  expect(screen.getByRole('alert')).toHaveTextContent(expectedError);
+  expect(screen.getAllByRole('alert')[0]).toHaveTextContent(expectedError);
+});
+
+it('clears the footer error once the row is complete', async () => {
+  await openManual();
+  await fillFood('Rice', '150', '');
+  await pressButton('Continue');
+  const footerError = screen.getByText('Complete or remove the marked food.');
+
+  await fillField('Carbs per 100 g', '28');
+
+  expect(footerError).not.toBeOnTheScreen();
 });
 
 it('keeps typed rows and adds the analyzed items after them', async () => {
@@ -117,6 +128,18 @@ describe('food search', () => {
     await pressButton(/^Use your Bakery loaf/);
 
     expect(screen.getByLabelText('Carbs per 100 g')).toHaveDisplayValue('44');
+  });
+
+  it('adds a household unit with each tap', async () => {
+    await openManual();
+    await fillField('Food name', 'rice');
+    await pressButton(/^Use Cooked white rice,/);
+
+    await selectOption(/^1 cup,/);
+    await selectOption(/^1 cup,/);
+    await selectOption(/^2 × cup,/);
+
+    expect(screen.getByLabelText('Portion weight')).toHaveDisplayValue('474');
   });
 
   it('fills in the weight of a household portion', async () => {

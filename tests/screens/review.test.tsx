@@ -70,6 +70,15 @@ describe('override', () => {
     expect(screen.getByText('22 g more than the estimate of 28 g')).toBeOnTheScreen();
   });
 
+  it('is not set by Done without a change', async () => {
+    await openReview();
+
+    await pressButton('Set the total myself');
+    await pressButton('Done');
+
+    expect(screen.queryByText('adjusted')).not.toBeOnTheScreen();
+  });
+
   it('can be removed', async () => {
     await openReview({ overrideCarbsG: 50 });
 
@@ -109,6 +118,23 @@ describe('Save', () => {
 
     expect(screen.getByText(`Use at most ${maxLength} characters`)).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
+  });
+
+  it('is blocked for a time more than an hour ahead', async () => {
+    await openReview();
+
+    await fillField('Meal time', '2027-01-08T23:30');
+
+    expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
+  });
+
+  it('opens Meal Detail for a meal that Today does not list', async () => {
+    const { getPathname } = await openReview();
+
+    await fillField('Meal time', '2027-01-07T23:30');
+    await pressButton('Save');
+
+    expect(getPathname()).toBe('/meal');
   });
 
   it('runs once on a double tap', async () => {
@@ -162,6 +188,15 @@ describe('before Save', () => {
 
     expect(await screen.findByText('No meals yet today')).toBeOnTheScreen();
     expect(await findMeal(database, meal.id)).toBeNull();
+  });
+
+  it('can leave a draft on Today', async () => {
+    await openReview();
+
+    await goBack();
+    await pressDialogButton('Keep as draft');
+
+    expect(await screen.findByRole('heading', { name: 'Drafts' })).toBeOnTheScreen();
   });
 
   it('asks before Back discards a draft', async () => {

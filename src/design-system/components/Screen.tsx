@@ -8,8 +8,8 @@ import { createThemedStyles } from '../theme/createThemedStyles';
 import { spacing } from '../tokens/layout';
 import { Footer } from './Footer';
 
-/** The share of the window kept visible under a focused field, for its error or suggestions. */
-const SPACE_BELOW_FIELD_SHARE = 0.16;
+/** The fraction of the window kept visible under a focused field, for its error or suggestions. */
+const SPACE_BELOW_FIELD_RATIO = 0.16;
 
 interface ScreenProps {
   /** The title of the native header. Without it the screen has no header. */
@@ -54,7 +54,7 @@ export function Screen({
       />
       {isScrollable ? (
         <KeyboardAwareScrollView
-          bottomOffset={footerHeight + windowHeight * SPACE_BELOW_FIELD_SHARE}
+          bottomOffset={footerHeight + windowHeight * SPACE_BELOW_FIELD_RATIO}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[
             styles.content,

@@ -2,11 +2,21 @@ import { getLabelCarbsPer100G } from '@/domain/fiber';
 import type { Meal } from '@/domain/meal';
 import { buildMealItem } from '@/domain/mealDefaults';
 import { findCatalogFood, findFoodEmoji } from '@/features/foods/catalog';
-import type { AnalysisResult } from '@/services/api/analysisResult';
+import type { AnalysisResult, AnalyzedItem } from '@/services/api/analysisResult';
 
 interface ApplyAnalysisOptions {
   subtractsFiber: boolean;
   createId: () => string;
+}
+
+/** Includes the item's own food, so that a swap can be reversed. */
+function listAlternatives({
+  foodId,
+  portionG,
+  isPortionAssumed,
+  alternatives,
+}: AnalyzedItem): AnalyzedItem['alternatives'] {
+  return foodId === null ? alternatives : [{ foodId, portionG, isPortionAssumed }, ...alternatives];
 }
 
 /** Adds the analyzed items after the rows that the user typed, which stay unchanged. */
@@ -24,7 +34,8 @@ export function applyAnalysis(
       foodId: item.foodId,
       emoji: findCatalogFood(item.foodId)?.emoji ?? findFoodEmoji(item.name),
       isPortionAssumed: item.isPortionAssumed,
-      alternativeFoodIds: item.alternatives.map((alternative) => alternative.foodId),
+      hasStatedCarbs: item.statedCarbsG !== null,
+      alternatives: listAlternatives(item),
     }),
   );
   return {

@@ -8,8 +8,7 @@ import { useHaptics } from '@/hooks/useHaptics';
 
 import { findCatalogFood } from './catalog';
 import type { FoodFormInput } from './foodForm';
-
-const MAX_HOUSEHOLD_PORTION_COUNT = 6;
+import { HouseholdPortionChip } from './HouseholdPortionChip';
 
 interface PortionChipsProps {
   food: FoodFormInput;
@@ -23,48 +22,50 @@ interface PortionChipsProps {
 export function PortionChips({ food, mealId, onSelect, isOnCard }: PortionChipsProps): ReactNode {
   const playHaptic = useHaptics();
   const lastItem = useDiaryQuery(['lastItem', food.name, mealId], (database) =>
-    findLastItem(database, { name: food.name, excludedMealId: mealId }),
+    findLastItem(database, food.name, mealId),
   );
   const portionG = parseDecimal(food.portionG);
+  const householdPortions = findCatalogFood(food.foodId)?.portions ?? [];
 
-  const presets = (findCatalogFood(food.foodId)?.portions ?? [])
-    .slice(0, MAX_HOUSEHOLD_PORTION_COUNT)
-    .map(({ unit, weightG }) => ({ label: `1 ${unit}`, weightG }));
-  if (lastItem?.portionUnit === food.portionUnit)
-    presets.unshift({ label: 'Last time', weightG: lastItem.portionG });
+  // Half and double are there before a portion is set, so that no chip moves between two taps.
+  const baseG = portionG ?? lastItem?.portionG ?? householdPortions[0]?.weightG;
+  if (baseG === undefined) return null;
 
   function selectPortion(weightG: number): void {
     playHaptic('selection');
     onSelect(formatDecimalInput(weightG));
   }
 
-  if (!portionG && presets.length === 0) return null;
   return (
     <ChipScroller>
-      {portionG ? (
-        <>
-          <Chip
-            label="½"
-            accessibilityLabel="Halve the portion"
-            isOnCard={isOnCard}
-            onPress={() => selectPortion(portionG / 2)}
-          />
-          <Chip
-            label="×2"
-            accessibilityLabel="Double the portion"
-            isOnCard={isOnCard}
-            onPress={() => selectPortion(portionG * 2)}
-          />
-        </>
-      ) : null}
-      {presets.map(({ label, weightG }) => (
+      <Chip
+        label="½"
+        accessibilityLabel="Halve the portion"
+        isOnCard={isOnCard}
+        onPress={() => selectPortion(baseG / 2)}
+      />
+      <Chip
+        label="×2"
+        accessibilityLabel="Double the portion"
+        isOnCard={isOnCard}
+        onPress={() => selectPortion(baseG * 2)}
+      />
+      {lastItem?.portionUnit === food.portionUnit && (
         <Chip
-          key={label}
-          label={label}
-          detail={`${formatNumber(weightG)} ${food.portionUnit}`}
-          isSelected={weightG === portionG}
+          label="Last time"
+          detail={`${formatNumber(lastItem.portionG)} ${food.portionUnit}`}
+          isSelected={lastItem.portionG === portionG}
           isOnCard={isOnCard}
-          onPress={() => selectPortion(weightG)}
+          onPress={() => selectPortion(lastItem.portionG)}
+        />
+      )}
+      {householdPortions.map((portion) => (
+        <HouseholdPortionChip
+          key={portion.unit}
+          {...portion}
+          portionG={portionG}
+          isOnCard={isOnCard}
+          onSelect={selectPortion}
         />
       ))}
     </ChipScroller>

@@ -18,8 +18,12 @@ export function getCatalog(): CatalogFood[] {
   return require('./catalog.generated.json');
 }
 
+let foodsById: Map<string, CatalogFood> | undefined;
+
 export function findCatalogFood(foodId: string | null): CatalogFood | undefined {
-  return foodId === null ? undefined : getCatalog().find((food) => food.id === foodId);
+  if (foodId === null) return undefined;
+  foodsById ??= new Map(getCatalog().map((food) => [food.id, food]));
+  return foodsById.get(foodId);
 }
 
 /** Returns the emoji of the catalog food that has `name` as its name or an alias. */

@@ -15,10 +15,21 @@ const figuresSchema = z.object({
   carbsPer100G: carbsPer100GFieldSchema,
 });
 
+/** The fields that have no input of their own. */
+const hiddenFieldsSchema = mealItemSchema.pick({
+  portionUnit: true,
+  barcode: true,
+  foodId: true,
+  emoji: true,
+  isPortionAssumed: true,
+  hasStatedCarbs: true,
+});
+
 /** The fields of one food, in a Manual row or in the item sheet. */
-export const foodFormSchema = mealItemSchema
-  .pick({ portionUnit: true, barcode: true, foodId: true, emoji: true, isPortionAssumed: true })
-  .extend({ name: foodNameFieldSchema, ...figuresSchema.shape });
+export const foodFormSchema = hiddenFieldsSchema.extend({
+  name: foodNameFieldSchema,
+  ...figuresSchema.shape,
+});
 
 export type FoodFormInput = z.input<typeof foodFormSchema>;
 export type FoodFormOutput = z.output<typeof foodFormSchema>;
@@ -32,17 +43,13 @@ export const EMPTY_FOOD_FORM: FoodFormInput = {
   foodId: null,
   emoji: null,
   isPortionAssumed: false,
+  hasStatedCarbs: false,
 };
 
 export function convertItemToForm(item: MealItem): FoodFormInput {
-  const { name, portionUnit, barcode, foodId, emoji, isPortionAssumed } = item;
   return {
-    name,
-    portionUnit,
-    barcode,
-    foodId,
-    emoji,
-    isPortionAssumed,
+    ...hiddenFieldsSchema.parse(item),
+    name: item.name,
     portionG: formatDecimalInput(item.portionG),
     carbsPer100G: formatDecimalInput(item.carbsPer100G),
   };

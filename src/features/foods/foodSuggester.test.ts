@@ -12,6 +12,10 @@ it.each([
   ['brocolli', /broccoli/i],
   ['juice orange', 'Orange juice'],
   ['coke', 'Cola'],
+  ['bananas', /^Banana$/],
+  ['strawberry', /^Strawberries$/],
+  ['bagle', /^Bagel$/],
+  ['2 apples', /^Apple$/],
   ['crêpe', /cr[eê]pe/i],
 ])('suggests for %j first %s', (query, expectedName) => {
   expect(suggestNames(query)[0]).toMatch(expectedName);

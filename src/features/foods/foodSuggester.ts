@@ -1,4 +1,6 @@
-import { type CatalogFood, getCatalog } from './catalog';
+import { getLabelCarbsPer100G } from '@/domain/fiber';
+
+import { type CatalogFood, findCatalogFood, getCatalog } from './catalog';
 import { convertCatalogFoodToOption, type FoodOption } from './foodOption';
 import { createFoodSearch, type FoodSearch } from './foodSearch';
 
@@ -12,6 +14,14 @@ const MAX_TYPO_COUNT = 2;
 
 let catalogSearch: FoodSearch<CatalogFood> | undefined;
 
+/** An own food whose figure is still the catalog's follows the current fiber setting. */
+function applyFiberSetting(ownFood: FoodOption, subtractsFiber: boolean): FoodOption {
+  const food = findCatalogFood(ownFood.foodId);
+  const hasCatalogFigure =
+    food && [food.carbsPer100G, getLabelCarbsPer100G(food, true)].includes(ownFood.carbsPer100G);
+  return hasCatalogFigure ? convertCatalogFoodToOption(food, subtractsFiber) : ownFood;
+}
+
 /**
  * Returns a function that suggests `ownFoods` first, then the catalog's. It allows typos only when
  * nothing matches with fewer. The catalog's index is built on the first call, not at start-up.
@@ -21,7 +31,9 @@ export function createFoodSuggester(
   subtractsFiber: boolean,
 ): (query: string) => FoodSuggestion[] {
   const searchCatalog = (catalogSearch ??= createFoodSearch(getCatalog()));
-  const searchOwnFoods = createFoodSearch(ownFoods);
+  const searchOwnFoods = createFoodSearch(
+    ownFoods.map((food) => applyFiberSetting(food, subtractsFiber)),
+  );
 
   function findSuggestions(query: string, typoCount: number): FoodSuggestion[] {
     const ownSuggestions = searchOwnFoods(query, typoCount)

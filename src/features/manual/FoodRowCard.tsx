@@ -12,7 +12,8 @@ import {
   Text,
 } from '@/design-system';
 import { type FoodFormErrors, type FoodFormInput, getFormCarbsG } from '@/features/foods/foodForm';
-import { applyFoodOption, applyTypedName, type FoodOption } from '@/features/foods/foodOption';
+import { applyFoodOption, applyTypedName } from '@/features/foods/foodFormEdits';
+import type { FoodOption } from '@/features/foods/foodOption';
 import { FoodSuggestions } from '@/features/foods/FoodSuggestions';
 import { PortionChips } from '@/features/foods/PortionChips';
 import { formatCarbs, getCarbsPer100Label, getPortionLabel } from '@/features/foods/portionLabels';

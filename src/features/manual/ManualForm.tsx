@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Controller, useFieldArray, useForm, useWatch } from 'react-hook-form';
 
-import { Button, Screen, Section, TextField } from '@/design-system';
+import { Button, FieldError, Screen, Section, TextField } from '@/design-system';
 import type { Meal } from '@/domain/meal';
 import { EMPTY_FOOD_FORM, getFoodFormErrors } from '@/features/foods/foodForm';
 import { getDraftRoute } from '@/features/meals/draftRoute';
@@ -24,7 +24,7 @@ export function ManualForm({ draft, barcode }: ManualFormProps): ReactNode {
     resolver: zodResolver(manualFormSchema),
     defaultValues: getInitialManualForm(draft, barcode),
   });
-  const { isDirty, isSubmitted } = formState;
+  const { errors, isDirty, isSubmitted } = formState;
   const { fields, append, remove } = useFieldArray({ control, name: 'rows' });
   const hasDescription = useWatch({ control, name: 'description' }).trim() !== '';
   const hasRows = useWatch({ control, name: 'rows' }).some((row) => !isRowBlank(row.food));
@@ -49,11 +49,14 @@ export function ManualForm({ draft, barcode }: ManualFormProps): ReactNode {
     <Screen
       title="Manual"
       footer={
-        <Button
-          label="Continue"
-          isDisabled={!hasDescription && !hasRows}
-          onPress={submitWithAnalysis}
-        />
+        <>
+          <FieldError message={errors.rows && 'Complete or remove the marked food.'} />
+          <Button
+            label="Continue"
+            isDisabled={!hasDescription && !hasRows}
+            onPress={submitWithAnalysis}
+          />
+        </>
       }
     >
       {draft && <MealPhoto meal={draft} />}

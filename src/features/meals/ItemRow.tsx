@@ -7,21 +7,28 @@ import { formatNumber } from '@/domain/numbers';
 import { FoodTile } from '@/features/foods/FoodTile';
 import { formatCarbs, formatItemFigures } from '@/features/foods/portionLabels';
 
+import type { Marker } from './totalMarker';
+
 const SOURCE_LABELS: Record<MealItem['source'], string> = {
   ai: 'AI',
   product: 'Product',
   user: 'You',
 };
-const ASSUMED_LABEL = 'portion assumed';
+
+function getItemMarker(item: MealItem): Marker | null {
+  if (item.hasStatedCarbs) return { label: 'carbs stated', tone: 'neutral' };
+  return item.isPortionAssumed ? { label: 'portion assumed', tone: 'warning' } : null;
+}
 
 export function ItemRow({ item, onPress }: { item: MealItem; onPress?: () => void }): ReactNode {
   const carbsG = getItemCarbsG(item);
   const figures = formatItemFigures(item);
-  const spokenParts = [
+  const marker = getItemMarker(item);
+  const labelParts = [
     item.name,
     formatCarbs(carbsG),
     figures,
-    item.isPortionAssumed && ASSUMED_LABEL,
+    marker?.label,
     `source: ${SOURCE_LABELS[item.source]}`,
   ];
   return (
@@ -31,9 +38,9 @@ export function ItemRow({ item, onPress }: { item: MealItem; onPress?: () => voi
       titleVariant="label"
       titleBadge={<Badge label={SOURCE_LABELS[item.source]} />}
       subtitle={figures}
-      badges={item.isPortionAssumed && <Badge label={ASSUMED_LABEL} tone="warning" />}
+      badges={marker && <Badge {...marker} />}
       trailing={<Quantity value={formatNumber(carbsG)} unit="g" />}
-      accessibilityLabel={spokenParts.filter(Boolean).join(', ')}
+      accessibilityLabel={labelParts.filter(Boolean).join(', ')}
       onPress={onPress}
     />
   );

@@ -2,7 +2,7 @@ import type { Tone } from '@/design-system';
 import { isAdjusted, isTotalIncomplete } from '@/domain/carbs';
 import type { Confidence, Meal } from '@/domain/meal';
 
-interface Marker {
+export interface Marker {
   label: string;
   tone: Tone;
 }

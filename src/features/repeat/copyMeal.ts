@@ -3,8 +3,8 @@ import { buildMeal } from '@/domain/mealDefaults';
 import { LOW_TREATMENT_FIELDS } from '@/domain/mealType';
 
 /**
- * Returns a draft eaten at `now` with the title, items and total of `meal`. The doubts about that
- * total are copied with it. The photo, description and notes belong to the original alone.
+ * Returns a draft eaten at `now` with the title, items and total of `meal`. Its confidence and
+ * omissions are copied too; `photoUri`, `transcript` and `notes` are not.
  */
 export function copyMeal(meal: Meal, now: Date, createId: () => string): Meal {
   const copy = buildMeal(createId(), now, {

@@ -41,12 +41,14 @@ function rankUsualOccasions(
     candidatesByKey.set(occasion.mealKey, { ...candidate, count: candidate.count + 1 });
   }
 
-  return [...candidatesByKey.values()]
-    .sort((first, second) => second.count - first.count)
-    .filter(
-      ({ isFavorite, count }, index) =>
-        isFavorite || (count >= MIN_OCCASION_COUNT && index < MAX_FREQUENT_MEAL_COUNT),
-    )
+  const candidates = [...candidatesByKey.values()].sort(
+    (first, second) => second.count - first.count,
+  );
+  const frequentCandidates = candidates
+    .filter(({ isFavorite, count }) => !isFavorite && count >= MIN_OCCASION_COUNT)
+    .slice(0, MAX_FREQUENT_MEAL_COUNT);
+  return candidates
+    .filter((candidate) => candidate.isFavorite || frequentCandidates.includes(candidate))
     .map((candidate) => candidate.occasion);
 }
 

@@ -18,7 +18,7 @@ export function AlternativeChips({
 }: AlternativeChipsProps): ReactNode {
   const foodIds = new Set([
     item.foodId,
-    ...item.alternativeFoodIds,
+    ...item.alternatives.map((alternative) => alternative.foodId),
     ...(findCatalogFood(item.foodId)?.alternativeIds ?? []),
   ]);
   foodIds.delete(selectedFoodId);

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { findLastItem } from '@/db/foodHistoryRepository';
+import { findLastCorrection } from '@/db/foodHistoryRepository';
 import { Notice, spacing } from '@/design-system';
 import type { MealItem } from '@/domain/meal';
 import { formatItemFigures } from '@/features/foods/portionLabels';
@@ -9,31 +9,40 @@ import { useDiaryQuery } from '@/hooks/useDiaryQuery';
 
 interface CorrectionOfferProps {
   item: MealItem;
-  mealId: string;
   onAccept: (changes: Partial<MealItem>) => void;
 }
 
-/** Offers the figures that the user last gave this food. They apply only when accepted. */
-export function CorrectionOffer({ item, mealId, onAccept }: CorrectionOfferProps): ReactNode {
-  const correction = useDiaryQuery(['lastCorrection', item.name, mealId], (database) =>
-    findLastItem(database, { name: item.name, excludedMealId: mealId, isFromUser: true }),
+/** Offers what the user last changed this food to. It applies only when accepted. */
+export function CorrectionOffer({ item, onAccept }: CorrectionOfferProps): ReactNode {
+  const correction = useDiaryQuery(['lastCorrection', item.name], (database) =>
+    findLastCorrection(database, item.name),
   );
   if (!correction) return null;
 
-  const { portionG, carbsPer100G, portionUnit } = correction;
+  const { name, foodId, emoji, portionG, carbsPer100G, portionUnit, isPortionAssumed } = correction;
   if (portionG === item.portionG && carbsPer100G === item.carbsPer100G) return null;
+
+  const figures = formatItemFigures(correction);
   return (
     <View style={styles.offer}>
       <Notice
         tone="brand"
         icon="history"
-        message={`Yours last time: ${formatItemFigures(correction)}`}
+        message={`Yours last time: ${name === item.name ? figures : `${name}, ${figures}`}`}
         actions={[
           {
             label: 'Use',
             accessibilityLabel: `Use your figures for ${item.name}`,
             onPress: () =>
-              onAccept({ portionG, carbsPer100G, portionUnit, isPortionAssumed: false }),
+              onAccept({
+                name,
+                foodId,
+                emoji,
+                portionG,
+                carbsPer100G,
+                portionUnit,
+                isPortionAssumed,
+              }),
           },
         ]}
       />

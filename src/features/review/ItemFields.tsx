@@ -1,17 +1,13 @@
 import { type ReactNode, useState } from 'react';
 import { Keyboard } from 'react-native';
 
-import { AmountStepper, NumberField, Section, Text, TextField } from '@/design-system';
+import { AmountStepper, Notice, NumberField, Section, Text, TextField } from '@/design-system';
 import { MAX_PORTION_G } from '@/domain/limits';
 import type { MealItem } from '@/domain/meal';
 import type { CatalogFood } from '@/features/foods/catalog';
 import type { FoodFormErrors, FoodFormInput } from '@/features/foods/foodForm';
-import {
-  applyFoodOption,
-  applyTypedName,
-  convertCatalogFoodToOption,
-  type FoodOption,
-} from '@/features/foods/foodOption';
+import { applyCarbsPer100G, applyFoodOption, applyTypedName } from '@/features/foods/foodFormEdits';
+import { convertCatalogFoodToOption, type FoodOption } from '@/features/foods/foodOption';
 import { FoodSuggestions } from '@/features/foods/FoodSuggestions';
 import { PortionChips } from '@/features/foods/PortionChips';
 import { getCarbsPer100Label, getPortionLabel } from '@/features/foods/portionLabels';
@@ -48,7 +44,7 @@ export function ItemFields({ mealId, item, food, errors, onChange }: ItemFieldsP
   function selectOption(option: FoodOption): void {
     Keyboard.dismiss();
     setIsSearching(false);
-    onChange({ ...applyFoodOption(food, option), barcode: null });
+    onChange({ ...applyFoodOption(food, option, item?.alternatives), barcode: null });
   }
 
   function selectAlternative(alternative: CatalogFood): void {
@@ -68,12 +64,18 @@ export function ItemFields({ mealId, item, food, errors, onChange }: ItemFieldsP
         onSubmitEditing={() => setIsSearching(false)}
       />
       {isSearching && <FoodSuggestions query={food.name} onSelect={selectOption} />}
-      {item && !isSearching && (
+      {food.hasStatedCarbs && (
+        <Notice
+          tone="warning"
+          message="You stated the carbs, so the figures below are only there to give that total. Changing the weight changes the carbs."
+        />
+      )}
+      {item && !isSearching && !food.hasStatedCarbs && (
         <AlternativeChips item={item} selectedFoodId={food.foodId} onSelect={selectAlternative} />
       )}
       <Section
         title={portionLabel}
-        detail={food.isPortionAssumed ? 'Assumed, please check' : undefined}
+        detail={food.isPortionAssumed && !food.hasStatedCarbs ? 'Assumed, please check' : undefined}
       >
         <PortionChips food={food} mealId={mealId} onSelect={changePortion} />
         <AmountStepper
@@ -98,7 +100,7 @@ export function ItemFields({ mealId, item, food, errors, onChange }: ItemFieldsP
         value={food.carbsPer100G}
         error={errors.carbsPer100G}
         onFocus={() => setIsSearching(false)}
-        onChangeText={(carbsPer100G) => onChange({ ...food, carbsPer100G })}
+        onChangeText={(text) => onChange(applyCarbsPer100G(food, text))}
       />
     </>
   );

@@ -29,7 +29,7 @@ function OverrideForm({ meal, editMeal }: { meal: Meal; editMeal: EditMeal }): R
         <Button
           label="Done"
           isDisabled={overrideCarbsG === null}
-          onPress={() => applyOverride(overrideCarbsG)}
+          onPress={() => (text === initialText ? closeSheet() : applyOverride(overrideCarbsG))}
         />
       }
     >

@@ -2,7 +2,7 @@ import { endOfDay } from 'date-fns/endOfDay';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { Chip, ChipGroup, ListCard, ListRow, TextField } from '@/design-system';
+import { Chip, ChipGroup, FieldError, ListCard, ListRow, TextField } from '@/design-system';
 import { type Meal, MEAL_TYPES } from '@/domain/meal';
 import { getDefaultMealTitle } from '@/domain/mealTitle';
 import { LOW_TREATMENT_FIELDS, LOW_TREATMENT_LABEL, MEAL_TYPE_LABELS } from '@/domain/mealType';
@@ -12,7 +12,7 @@ import { useServices } from '@/providers/ServicesContext';
 
 import type { EditMeal } from './mealEditor';
 import { setEatenAt } from './mealEdits';
-import { getNotesError, getTitleError } from './mealErrors';
+import { getEatenAtError, getNotesError, getTitleError } from './mealErrors';
 
 export function ReviewDetails({ meal, editMeal }: { meal: Meal; editMeal: EditMeal }): ReactNode {
   const { DateTimeField } = useServices();
@@ -46,6 +46,7 @@ export function ReviewDetails({ meal, editMeal }: { meal: Meal; editMeal: EditMe
           }
         />
       </ListCard>
+      <FieldError message={getEatenAtError(meal, now)} />
       <ChipGroup>
         {MEAL_TYPES.map((mealType) => (
           <Chip

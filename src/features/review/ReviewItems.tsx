@@ -26,10 +26,10 @@ export function ReviewItems({ meal, editMeal }: { meal: Meal; editMeal: EditMeal
                 })
               }
             />
-            {item.source !== 'user' && meal.status === 'draft' && (
+            {item.source !== 'user' && !item.hasStatedCarbs && meal.status === 'draft' && (
               <CorrectionOffer
                 item={item}
-                mealId={meal.id}
+
                 onAccept={(changes) => editMeal((current) => editItem(current, item.id, changes))}
               />
             )}

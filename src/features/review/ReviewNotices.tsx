@@ -7,11 +7,24 @@ import { LARGE_TOTAL_G } from '@/domain/limits';
 import type { Meal } from '@/domain/meal';
 import { listOmissions, resolveOmission } from '@/features/meals/omissions';
 import { OverrideNotice } from '@/features/meals/OverrideNotice';
+import { useServices } from '@/providers/ServicesContext';
 
 import type { EditMeal } from './mealEditor';
 import { isInheritedOverrideCleared } from './mealEdits';
 
 export function ReviewNotices({ meal, editMeal }: { meal: Meal; editMeal: EditMeal }): ReactNode {
+  const { showDialog } = useServices();
+
+  function confirmIgnore(message: string, index: number): void {
+    showDialog('Leave this out of the total?', message, [
+      { text: 'Cancel', style: 'cancel' },
+      {
+        text: 'Leave it out',
+        onPress: () => editMeal((current) => resolveOmission(current, index)),
+      },
+    ]);
+  }
+
   return (
     <>
       {listOmissions(meal).map(({ message, phrase }, index) => (
@@ -33,7 +46,7 @@ export function ReviewNotices({ meal, editMeal }: { meal: Meal; editMeal: EditMe
             {
               label: 'Ignore',
               accessibilityLabel: `Ignore ${phrase ?? 'the missing food'}`,
-              onPress: () => editMeal((current) => resolveOmission(current, index)),
+              onPress: () => confirmIgnore(message, index),
             },
           ]}
         />

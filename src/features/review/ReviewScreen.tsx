@@ -9,6 +9,7 @@ import { formatCarbs } from '@/features/foods/portionLabels';
 import { MealLoader } from '@/features/meals/MealLoader';
 import { MealPhoto } from '@/features/meals/MealPhoto';
 import { EarlierMeals } from '@/features/repeat/EarlierMeals';
+import { useCurrentTime } from '@/hooks/useCurrentTime';
 
 import { useMealEditor, useOpenWorkingCopy } from './mealEditor';
 import { canSaveMeal } from './mealErrors';
@@ -23,6 +24,7 @@ function MealReview({ storedMeal }: { storedMeal: Meal }): ReactNode {
   const [initialMeal] = useState(storedMeal);
   useOpenWorkingCopy(initialMeal);
   const { meal = initialMeal, editMeal } = useMealEditor(initialMeal.id);
+  const now = useCurrentTime();
   const saveAction = useReviewExit(meal, meal !== initialMeal);
 
   return (
@@ -36,7 +38,7 @@ function MealReview({ storedMeal }: { storedMeal: Meal }): ReactNode {
           }
           total={formatCarbs(hasCarbTotal(meal) ? getFinalCarbsG(meal) : null)}
         >
-          <Button label="Save" isDisabled={!canSaveMeal(meal)} onPress={saveAction.mutate} />
+          <Button label="Save" isDisabled={!canSaveMeal(meal, now)} onPress={saveAction.mutate} />
         </TotalBar>
       }
     >

@@ -18,9 +18,11 @@ export function removeItem(meal: Meal, itemId: string): Meal {
 }
 
 export function editItem(meal: Meal, itemId: string, changes: Partial<MealItem>): Meal {
-  const items = meal.items.map((item): MealItem =>
-    item.id === itemId ? { ...item, ...changes, edited: true, source: 'user' } : item,
-  );
+  const items = meal.items.map((item): MealItem => {
+    if (item.id !== itemId) return item;
+    const originalName = item.source === 'user' ? item.originalName : item.name;
+    return { ...item, ...changes, originalName, edited: true, source: 'user' };
+  });
   return replaceItems(meal, items);
 }
 

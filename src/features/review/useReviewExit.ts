@@ -18,11 +18,14 @@ export function useReviewExit(meal: Meal, isEdited: boolean): DiaryMutation {
   const isDraft = meal.status === 'draft';
 
   const draftDeletion = useDiaryMutation({
-    async write({ database }, leaveScreen: () => void) {
-      await deleteMeal(database, persistentFiles, meal);
-      leaveScreen();
-    },
+    write: ({ database }, leaveScreen: () => void) =>
+      deleteMeal(database, persistentFiles, meal).then(leaveScreen),
     failureTitle: 'Could not discard this meal',
+  });
+
+  const draftUpdate = useDiaryMutation({
+    write: ({ database }, leaveScreen: () => void) => storeMeal(database, meal).then(leaveScreen),
+    failureTitle: 'Could not save this draft',
   });
 
   const disableGuard = useDiscardGuard(
@@ -32,6 +35,7 @@ export function useReviewExit(meal: Meal, isEdited: boolean): DiaryMutation {
           title: 'Discard this meal?',
           message: 'It will not be added to your diary.',
           onDiscard: draftDeletion.mutate,
+          onKeepDraft: draftUpdate.mutate,
         }
       : {
           hasChanges: isEdited,
@@ -46,8 +50,9 @@ export function useReviewExit(meal: Meal, isEdited: boolean): DiaryMutation {
     onSuccess() {
       playHaptic('success');
       disableGuard();
-      // Today does not list an earlier day's meal, so its edit returns to Meal Detail.
-      if (isDraft || isToday(meal.eatenAt)) router.dismissTo('/');
+      // Today does not list another day's meal, so that one is shown in Meal Detail.
+      if (isToday(meal.eatenAt)) router.dismissTo('/');
+      else if (isDraft) router.replace({ pathname: '/meal', params: { mealId: meal.id } });
       else router.back();
     },
   });

@@ -15,10 +15,10 @@ export function useAnimatedCount(target: number): number {
 
     const startTime = performance.now();
     let frameId = requestAnimationFrame(function renderFrame() {
-      const remainingShare = Math.max(0, 1 - (performance.now() - startTime) / durationMs.count);
-      valueRef.current = target + (startValue - target) * remainingShare ** 3;
+      const remainingFraction = Math.max(0, 1 - (performance.now() - startTime) / durationMs.count);
+      valueRef.current = target + (startValue - target) * remainingFraction ** 3;
       setValue(valueRef.current);
-      if (remainingShare > 0) frameId = requestAnimationFrame(renderFrame);
+      if (remainingFraction > 0) frameId = requestAnimationFrame(renderFrame);
     });
     return () => cancelAnimationFrame(frameId);
   }, [target, isMotionReduced]);

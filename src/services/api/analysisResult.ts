@@ -1,6 +1,11 @@
 import { z } from 'zod';
 
-import { type Confidence, CONFIDENCE_LEVELS, mealItemSchema } from '@/domain/meal';
+import {
+  type Confidence,
+  CONFIDENCE_LEVELS,
+  foodAlternativeSchema,
+  mealItemSchema,
+} from '@/domain/meal';
 
 import { type ApiSchemas, parseResponseBody } from './apiClient';
 
@@ -8,7 +13,8 @@ const itemSchema = mealItemSchema.pick({ name: true, portionG: true, carbsPer100
   foodId: z.string().nullable().catch(null),
   fiberPer100G: z.number().min(0).nullable().catch(null),
   isPortionAssumed: z.boolean().catch(false),
-  alternatives: z.array(z.object({ foodId: z.string() })).catch([]),
+  statedCarbsG: z.number().nullable().catch(null),
+  alternatives: z.array(foodAlternativeSchema).catch([]),
 } satisfies Partial<Record<keyof ApiSchemas['AnalysisItem'], z.ZodType>>);
 
 const responseSchema = z.object({
