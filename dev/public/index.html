@@ -18,6 +18,7 @@
         position: relative;
         display: flex;
         max-width: 440px;
+        overflow: hidden;
         margin: auto;
       }
 
@@ -33,6 +34,26 @@
       }
       #root [data-testid='header-action'] {
         margin: 0 12px;
+      }
+
+      /* A native sheet covers part of the dimmed screen that opened it. */
+      #root div:has(> div > div > [data-testid='sheet']) {
+        top: 15%;
+        overflow: hidden;
+        border-radius: 28px 28px 0 0;
+        box-shadow: 0 0 0 100vh rgb(0 0 0 / 40%);
+      }
+      #root div:has(+ div > div > div > [data-testid='sheet']) {
+        display: flex !important;
+        pointer-events: none;
+      }
+      #root div:has(+ div > div > div > [data-testid='sheet']) * {
+        pointer-events: none !important;
+      }
+
+      /* The browser's switch ignores thumbColor while it is on. */
+      #root div:has(+ input[role='switch']) {
+        background-color: #fffdf7 !important;
       }
     </style>
   </head>

@@ -43,10 +43,10 @@ test('manual entry', async ({ page }) => {
 
 test('review', async ({ page }) => {
   await signUp(page);
-  await describeMeal(page, '200 g pasta with tomato sauce and a coke');
+  await describeMeal(page, '180 g pasta with pesto and an orange');
   await page.getByText('Estimate – please verify').waitFor();
   await captureScreen(page, 'review');
-  await pressButton(page, /^Pasta/);
+  await pressButton(page, /pasta, .* source: AI/i);
   await captureScreen(page, 'review-item');
   await fillField(page, 'Portion weight', '9000');
   await captureScreen(page, 'review-item-invalid');

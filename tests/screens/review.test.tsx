@@ -25,7 +25,7 @@ describe('total', () => {
   it('gets a notice above 100 g that does not block Save', async () => {
     await openReview({ items: [buildTestItem({ portionG: 400 })] });
 
-    expect(screen.getByText(/more than 100 g of carbs/)).toBeOnTheScreen();
+    expect(screen.getByText(/Over 100 g of carbs/)).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Save' })).toBeEnabled();
   });
 

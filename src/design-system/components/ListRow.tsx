@@ -44,14 +44,14 @@ export function ListRow({
     <>
       {leading}
       <View style={styles.textColumn}>
-        <View style={styles.titleRow}>
+        <View style={styles.textRow}>
           <Text variant={titleVariant} color={titleColor} numberOfLines={3} style={styles.text}>
             {title}
           </Text>
           {titleBadge}
         </View>
         {subtitle !== undefined && (
-          <View style={styles.subtitleRow}>
+          <View style={styles.textRow}>
             <Text variant="bodySmall" color="textSecondary" style={styles.text}>
               {subtitle}
             </Text>
@@ -107,14 +107,13 @@ const useStyles = createThemedStyles((colors) => ({
   },
   pressed: { backgroundColor: colors.surfacePressed },
   textColumn: { flex: 1, gap: spacing.xxs, paddingVertical: spacing.md },
-  subtitleRow: {
+  textRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: 6,
     rowGap: spacing.xxs,
   },
-  titleRow: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   text: { flexShrink: 1 },
   value: { maxWidth: '60%', paddingVertical: spacing.md },
 }));

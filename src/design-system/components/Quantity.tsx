@@ -30,7 +30,7 @@ export function Quantity({ value, unit, size = 'small', color }: QuantityProps):
           color="textSecondary"
           maxFontSizeMultiplier={1.2}
           style={{ letterSpacing: 0 }}
-        >{` ${unit}`}</Text>
+        >{` ${unit.replaceAll(' ', '\u00a0')}`}</Text>
       )}
     </Text>
   );

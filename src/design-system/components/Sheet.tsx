@@ -39,6 +39,7 @@ export function Sheet({ title, headerAction, footer, children }: SheetProps): Re
   return (
     <>
       <ScrollView
+        testID="sheet"
         automaticallyAdjustKeyboardInsets
         keyboardShouldPersistTaps="handled"
         nestedScrollEnabled

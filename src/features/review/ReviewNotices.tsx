@@ -62,7 +62,7 @@ export function ReviewNotices({ meal, editMeal }: { meal: Meal; editMeal: EditMe
         <Notice
           tone="warning"
           icon="scale"
-          message={`This is more than ${LARGE_TOTAL_G} g of carbs. Check the portions.`}
+          message={`Over ${LARGE_TOTAL_G} g of carbs. Check the portions.`}
         />
       )}
       {!hasCarbTotal(meal) && <Notice message="Add a food or set the total to save this meal." />}
