@@ -60,6 +60,23 @@ describe('meal rows', () => {
     expect(buildRows({ meals }, 'meal')).toHaveLength(1);
   });
 
+  it('omits the placeholder portion and density of a food with stated carbs', () => {
+    const items = [buildTestItem({ hasStatedCarbs: true, isPortionAssumed: true })];
+
+    expect(buildRows({ meals: [buildTestMeal({ items })] }, 'food')).toEqual([
+      {
+        record_type: 'food',
+        ...NOON_CELLS,
+        meal_number: '1',
+        meal_type: 'lunch',
+        name: 'Rice',
+        food_carbs_g: '42',
+        flags: 'carbs stated',
+        source: 'user',
+      },
+    ]);
+  });
+
   it('labels an assumed portion in milliliters', () => {
     const item = buildTestItem({
       name: 'Cola',
@@ -154,6 +171,12 @@ describe('free text', () => {
     ['Half, "maybe"\nless', 'Half, "maybe"\nless'],
   ])('writes %j as %j', (text, expected) => {
     expect(roundTripText(text)).toEqual([expected, expected]);
+  });
+
+  it.each(['Rice; beans', 'Rice\tbeans', 'a;=1+1;'])('quotes the name %j', (name) => {
+    const meals = [buildTestMeal({ items: [buildTestItem({ name })] })];
+
+    expect(buildReportCsv(buildTestReport({ meals }))).toContain(`,lunch,"${name}",42,`);
   });
 
   it('keeps any text that starts with a letter unchanged', () => {

@@ -46,6 +46,12 @@ describe('the day-by-day log', () => {
     expect(buildText({ meals: [buildTestMeal({ items })] })).toContain('Juice about 150 ml');
   });
 
+  it('omits the placeholder portion of a food with stated carbs', () => {
+    const items = [buildTestItem({ hasStatedCarbs: true, isPortionAssumed: true })];
+
+    expect(buildText({ meals: [buildTestMeal({ items })] })).toContain('Rice carbs stated (42)');
+  });
+
   it('marks an incomplete, low-confidence total', () => {
     const meals = [buildTestMeal({ confidence: 'low', unrecognizedPhrases: ['kulfi'] })];
 

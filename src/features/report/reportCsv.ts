@@ -42,16 +42,25 @@ type CsvRow = Partial<Record<(typeof CSV_COLUMNS)[number], string | number>>;
 const NEWLINE = '\r\n';
 /** Papa Parse's default pattern misses a formula that contains a line break or follows a space. */
 const FORMULA_PATTERN = /^[\t\r]|^\s*[=+\-@]/;
+/** By default, LibreOffice also splits an unquoted cell at these characters. */
+const OTHER_DELIMITER_PATTERN = /[;\t]/;
 
-function buildFoodCells(item: MealItem): CsvRow {
+function buildPortionCells(item: MealItem): CsvRow {
+  if (item.hasStatedCarbs) return { flags: 'carbs stated' };
   return {
-    record_type: 'food',
-    name: item.name,
     portion: item.portionG,
     portion_unit: item.portionUnit,
     carbs_g_per_100: item.carbsPer100G,
-    food_carbs_g: getItemCarbsG(item),
     flags: item.isPortionAssumed ? 'portion assumed' : undefined,
+  };
+}
+
+function buildFoodCells(item: MealItem): CsvRow {
+  return {
+    ...buildPortionCells(item),
+    record_type: 'food',
+    name: item.name,
+    food_carbs_g: getItemCarbsG(item),
     source: item.source,
   };
 }
@@ -105,6 +114,7 @@ export function buildReportCsv(report: Report): string {
   const textLines = unparse([...noticeRows, ...mealRows], {
     columns: [...CSV_COLUMNS],
     newline: NEWLINE,
+    quotes: (cell) => OTHER_DELIMITER_PATTERN.test(cell),
     escapeFormulae: FORMULA_PATTERN,
   });
   const readingLines = report.glucose?.samples.map(formatReadingLine) ?? [];

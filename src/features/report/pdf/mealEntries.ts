@@ -15,9 +15,13 @@ import { type Markup, markup } from './markup';
 /** `Intl` calls are slow on Hermes. */
 const formatAmount = memoize(formatNumber);
 
+function renderPortion(item: MealItem): Markup {
+  if (item.hasStatedCarbs) return markup`carbs stated`;
+  return markup`${item.isPortionAssumed && 'about '}${formatAmount(item.portionG)}&nbsp;${item.portionUnit}`;
+}
+
 function renderFood(item: MealItem): Markup {
-  const portion = `${item.isPortionAssumed ? 'about ' : ''}${formatAmount(item.portionG)}`;
-  return markup`<span class="food"><bdi>${item.name}</bdi>&nbsp;<small>${portion}&nbsp;${item.portionUnit}&nbsp;(${formatAmount(getItemCarbsG(item))})</small></span> `;
+  return markup`<span class="food"><bdi>${item.name}</bdi>&nbsp;<small>${renderPortion(item)}&nbsp;(${formatAmount(getItemCarbsG(item))})</small></span> `;
 }
 
 function renderResponseCells(
