@@ -110,6 +110,17 @@ describe('resetting a forgotten password', () => {
     expect(screen.getByLabelText('6-digit code')).toHaveDisplayValue('');
   });
 
+  it('confirms a reset that was started from Change password', async () => {
+    await launchSettings();
+    await pressButton('Change password');
+    await pressButton('Forgot password?');
+    await pressButton('Send code');
+
+    await submitCode('123456');
+
+    expect(await screen.findByText('Password changed')).toBeOnTheScreen();
+  });
+
   it('returns to the interrupted screen after an expired session', async () => {
     const { services, getPathname } = await launchSettings();
     services.auth.changePassword.mockRejectedValue(new ServiceError('token_expired'));

@@ -40,11 +40,20 @@ describe('signing in', () => {
   it.each([
     ['unreachable', 'Can’t reach the server. Check your connection.'],
     ['invalid_credentials', 'That email and password don’t match.'],
-    ['rate_limited', 'Too many attempts. Try again later.'],
     ['internal_error', 'Something went wrong. Try again in a moment.'],
   ])('explains the error %s', async (code, message) => {
     const { services } = await launchSignedOut();
     services.auth.signIn.mockRejectedValue(new ServiceError(code));
+
+    await submitCredentials('ann@example.com');
+
+    expect(await screen.findByText(message)).toBeOnTheScreen();
+  });
+
+  it('says how long to wait after too many attempts', async () => {
+    const message = 'Too many attempts. Try again in 15 minutes.';
+    const { services } = await launchSignedOut();
+    services.auth.signIn.mockRejectedValue(new ServiceError('rate_limited', message));
 
     await submitCredentials('ann@example.com');
 

@@ -13,17 +13,22 @@ const MESSAGES_BY_CODE: Record<string, string> = {
   service_unavailable: 'The server is not available. Try again in a few minutes.',
   email_taken: 'There is already an account for this email. Sign in instead.',
   invalid_request: 'The server did not accept that email or password. Check them and try again.',
-  rate_limited: 'Too many attempts. Try again later.',
 };
+
+function getErrorMessage(error: Error): string {
+  const code = getErrorCode(error);
+  // The server's message has the time until the limit resets, from a minute to a day.
+  if (code === 'rate_limited') return error.message;
+  return MESSAGES_BY_CODE[code ?? ''] ?? 'Something went wrong. Try again in a moment.';
+}
 
 export function AuthErrorNotice({ error }: { error: Error | null }): ReactNode {
   if (!error) return null;
-  const code = getErrorCode(error);
   return (
     <Notice
       tone="danger"
-      icon={code === 'unreachable' ? 'cloud-off-outline' : 'alert-circle-outline'}
-      message={MESSAGES_BY_CODE[code ?? ''] ?? 'Something went wrong. Try again in a moment.'}
+      icon={getErrorCode(error) === 'unreachable' ? 'cloud-off-outline' : 'alert-circle-outline'}
+      message={getErrorMessage(error)}
     />
   );
 }

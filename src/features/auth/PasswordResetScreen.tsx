@@ -1,6 +1,8 @@
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
+import { useServices } from '@/providers/ServicesContext';
+
 import { ResetConfirmationForm } from './ResetConfirmationForm';
 import { ResetRequestForm } from './ResetRequestForm';
 
@@ -20,5 +22,12 @@ export function SignedOutPasswordResetScreen(): ReactNode {
 
 /** Closes itself together with the screen that asked for the forgotten password. */
 export function SignedInPasswordResetScreen(): ReactNode {
-  return <PasswordResetSteps onReset={() => router.dismiss(2)} />;
+  const { showDialog } = useServices();
+
+  function finishReset(): void {
+    router.dismiss(2);
+    showDialog('Password changed', 'Any other phone will ask you to sign in again.');
+  }
+
+  return <PasswordResetSteps onReset={finishReset} />;
 }

@@ -41,10 +41,8 @@ export function createAuthService(client: AxiosInstance): AuthService {
       await client.post('/auth/signout', undefined, createRequestConfig({ token }));
     },
     async verifySession(token) {
-      await client.get('/auth/session', {
-        ...createRequestConfig({ token }),
-        timeout: SESSION_CHECK_TIMEOUT_MS,
-      });
+      const signal = AbortSignal.timeout(SESSION_CHECK_TIMEOUT_MS);
+      await client.get('/auth/session', createRequestConfig({ token, signal }));
     },
     async deleteAccount(token) {
       await client.delete('/auth/account', createRequestConfig({ token }));
