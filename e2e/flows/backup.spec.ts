@@ -10,7 +10,7 @@ async function exportFromToday(page) {
   await pressButton(page, 'Settings');
   await pressButton(page, /^Export all data/);
   const path = await downloadExport(page);
-  await pressButton(page, 'Done');
+  await pressButton(page, 'I have saved it');
   return path;
 }
 

@@ -7,11 +7,16 @@ import {
   selectScenario,
   signUp,
 } from '../support/actions';
+import { pauseDatabase, resumeDatabase } from '../support/databaseWorker';
 import { captureScreen, test } from '../support/screenshots';
 
 test('empty report', async ({ page }) => {
   await signUp(page);
+  await pauseDatabase(page);
   await pressButton(page, 'Share report');
+  await page.getByLabel('Loading the preview').waitFor();
+  await captureScreen(page, 'report-loading');
+  await resumeDatabase(page);
   await page.getByText('Nothing to report').waitFor();
   await captureScreen(page, 'report-empty');
   await selectOption(page, 'Custom');

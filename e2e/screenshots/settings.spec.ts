@@ -9,6 +9,7 @@ import {
   pressDialogButton,
   signUp,
 } from '../support/actions';
+import { failNextDatabaseCall, pauseDatabase } from '../support/databaseWorker';
 import { captureScreen, test } from '../support/screenshots';
 import {
   chooseArchive,
@@ -61,7 +62,7 @@ test('export, deletion and restore', async ({ page }) => {
   await captureScreen(page, 'export');
   const archivePath = await downloadExport(page);
   await captureScreen(page, 'export-ready');
-  await pressButton(page, 'Done');
+  await pressButton(page, 'I have saved it');
 
   await pressButton(page, 'Delete all data');
   await captureScreen(page, 'delete-data');
@@ -84,6 +85,38 @@ test('export, deletion and restore', async ({ page }) => {
   await page.evaluate(() => window.resumeFileReads());
   await page.getByText('Diary restored').waitFor();
   await captureScreen(page, 'restore-done');
+});
+
+test('failed export and its retry', async ({ page }) => {
+  await openSampleDiary(page);
+  await pressButton(page, 'Settings');
+  await pressButton(page, /^Export all data/);
+  await page.getByText(/^\d,\d{3}$/).waitFor();
+  await failNextDatabaseCall(page);
+  await pressButton(page, 'Export');
+  await page.getByText('Could not export your diary').waitFor();
+  await captureScreen(page, 'export-failed');
+  await pauseDatabase(page, 40);
+  await pressButton(page, 'Retry');
+  await page.getByText(/^\d\d %$/).waitFor();
+  await captureScreen(page, 'export-progress');
+});
+
+test('interrupted restore', async ({ page }) => {
+  await openSampleDiary(page);
+  await pressButton(page, 'Settings');
+  await pressButton(page, /^Export all data/);
+  const archivePath = await downloadExport(page);
+  await page.goBack();
+  await pressButton(page, 'Restore from an export');
+  await chooseArchive(page, archivePath);
+  await page.getByText('In this export').waitFor();
+  await pauseFileReads(page, 0);
+  await pressButton(page, 'Restore');
+  await page.getByText('Restoring your diary').waitFor();
+  await page.goto('/');
+  await page.getByText('Your last restore was interrupted').waitFor();
+  await captureScreen(page, 'restore-interrupted');
 });
 
 test('account', async ({ page }) => {

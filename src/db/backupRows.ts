@@ -1,8 +1,8 @@
-import { eq, getTableColumns, gt, inArray, isNull, lt, sql } from 'drizzle-orm';
+import { and, eq, gt, inArray, isNull, lt, sql } from 'drizzle-orm';
 
+import type { GlucoseReading } from '@/domain/glucose';
 import type { Meal } from '@/domain/meal';
 
-import type { SqlValue } from './connection';
 import type { Orm } from './database';
 import { insertMeal, selectMeals } from './mealRows';
 import type { UserProfile } from './profileRepository';
@@ -11,7 +11,8 @@ import { meals } from './schema/meals';
 import { userProducts } from './schema/products';
 import { userProfile } from './schema/profile';
 
-const { userId, ...readingColumns } = getTableColumns(glucoseReadings);
+const { id, takenAt, valueMgDl, source, importBatchId, deviceKind, sensorLimitFlag } =
+  glucoseReadings;
 const {
   glucoseUnit,
   isGlucoseUnitConfirmed,
@@ -34,9 +35,12 @@ export interface UnpagedRecords {
   products: (typeof userProducts.$inferSelect)[];
 }
 
-export interface ReadingPage {
-  columns: string[];
-  rows: SqlValue[][];
+/** The fields that many readings have in common. */
+type ReadingGroup = Omit<GlucoseReading, 'id' | 'userId' | 'takenAt' | 'valueMgDl'>;
+type ReadingRow = [id: string, takenAt: string, valueMgDl: number];
+
+export interface ReadingPage extends ReadingGroup {
+  rows: ReadingRow[];
 }
 
 export async function selectUnpagedRecords(orm: Orm): Promise<UnpagedRecords> {
@@ -58,25 +62,38 @@ export function selectMealsById(orm: Orm, mealIds: string[]): Promise<Meal[]> {
   return selectMeals(orm, inArray(meals.id, mealIds));
 }
 
-/** Passes every reading to `handlePage`, as raw rows because mapping them to objects is slow. */
+export function selectReadingGroups(orm: Orm): Promise<ReadingGroup[]> {
+  return orm
+    .selectDistinct({ source, importBatchId, deviceKind, sensorLimitFlag })
+    .from(glucoseReadings);
+}
+
+/** Passes every reading of `group` to `handlePage`, as raw rows because mapping them is slow. */
 export async function forEachReadingPage(
   orm: Orm,
+  group: ReadingGroup,
   pageSize: number,
   handlePage: (page: ReadingPage) => Promise<void>,
 ): Promise<void> {
+  const isInGroup = and(
+    eq(source, group.source),
+    eq(deviceKind, group.deviceKind),
+    sql`${importBatchId} is ${group.importBatchId}`,
+    sql`${sensorLimitFlag} is ${group.sensorLimitFlag}`,
+  );
   const rowId = sql<number>`rowid`;
   let lastRowId = 0;
   for (;;) {
-    const rows = (await orm
-      .select({ ...readingColumns, rowId })
+    const rows = await orm
+      .select({ id, takenAt, valueMgDl, rowId })
       .from(glucoseReadings)
-      .where(gt(rowId, lastRowId))
+      .where(and(isInGroup, gt(rowId, lastRowId)))
       .orderBy(rowId)
       .limit(pageSize)
-      .values()) as SqlValue[][];
+      .values();
     if (rows.length === 0) return;
     for (const row of rows) lastRowId = Number(row.pop());
-    await handlePage({ columns: Object.keys(readingColumns), rows });
+    await handlePage({ ...group, rows: rows as ReadingRow[] });
   }
 }
 

@@ -58,7 +58,7 @@ describe('changes nothing', () => {
     ['meals/00001.json', '"portionG":150', '"portionG":5001'],
     ['meals/00001.json', '"id":"lunch"', '"id":"../../lunch"'],
     ['meals/00001.json', '"jpg"', '"jpg/../../photo"'],
-    ['readings/00001.json', ',40,', ',601,'],
+    ['readings/00002.json', ',40]', ',601]'],
     ['readings/00001.json', '{', '['],
     ['farro.json', '"mmol/L"', '"g/L"'],
   ])('when %s has %s replaced by %s', (...replacement) =>

@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { getDiaryCounts } from '@/db/diaryRepository';
 
 import { launchSettings, restartApp } from '../support/accountActions';
-import { advanceTime, pressButton } from '../support/actions';
+import { advanceTime, goBack, pressButton } from '../support/actions';
 import {
   createArchiveDocument,
   createFilledPhone,
@@ -44,9 +44,19 @@ describe('Export all data', () => {
     await launchSettings();
 
     await startExport();
-    await pressButton('Done');
+    await pressButton('I have saved it');
 
     expect(await screen.findByText('Last export: Today')).toBeOnTheScreen();
+  });
+
+  it('records no export when the user leaves without saving the file', async () => {
+    await launchSettings();
+    await startExport();
+    await screen.findByText('Your export is ready');
+
+    await goBack();
+
+    expect(await screen.findByText('Not exported yet')).toBeOnTheScreen();
   });
 
   it('shares nothing when the disk is full', async () => {
@@ -92,6 +102,17 @@ describe('Restore', () => {
 
     expect(
       await screen.findByRole('button', { name: /^Rice & Juice, 0 g carbs/ }),
+    ).toBeOnTheScreen();
+  });
+
+  it('says that it left out an expired draft', async () => {
+    await chooseFile(archiveBytes);
+    jest.setSystemTime(new Date('2027-01-10T12:00'));
+
+    await pressButton('Restore');
+
+    expect(
+      await screen.findByText('Your diary has everything in this export, except 1 expired draft.'),
     ).toBeOnTheScreen();
   });
 

@@ -10,7 +10,7 @@ import { openArchive } from '@/features/backup/archiveReader';
 import { exportDiary } from '@/features/backup/exportDiary';
 import { restoreDiary } from '@/features/backup/restoreDiary';
 
-import { buildTestItem, buildTestMeal, buildTestReading } from './builders';
+import { buildTestItem, buildTestMeal, buildTestReading, NOW } from './builders';
 import { createTestServices } from './createTestServices';
 import { openTestDiary } from './openTestDiary';
 
@@ -23,7 +23,16 @@ export const LUNCH = buildTestMeal({
   notes: 'Crème brûlée 🍮, "shared"\nwith a friend',
   overrideCarbsG: 0,
   isFavorite: true,
-  items: [buildTestItem(), buildTestItem({ name: 'Juice', portionUnit: 'ml' })],
+  items: [
+    buildTestItem(),
+    buildTestItem({
+      name: 'Juice',
+      portionUnit: 'ml',
+      hasStatedCarbs: true,
+      originalName: 'Orange juice',
+      alternatives: [{ foodId: 'apple-juice', portionG: 248, isPortionAssumed: true }],
+    }),
+  ],
 });
 export const DRAFT = buildTestMeal({
   id: 'draft',
@@ -114,7 +123,7 @@ export function createArchiveDocument(bytes) {
 
 export async function restoreArchive({ services, diary }, bytes, options) {
   const archive = await openArchive(createArchiveDocument(bytes));
-  return restoreDiary(diary, services.persistentFiles, archive, options);
+  return restoreDiary(diary, services.persistentFiles, archive, { now: new Date(NOW), ...options });
 }
 
 /** Returns a valid ZIP file in which `searchText` is replaced in the entry `name`. */

@@ -44,11 +44,15 @@ export function ExportScreen(): ReactNode {
   const diary = useDiary();
   const services = useServices();
   const sharing = useDiaryMutation({
-    async write({ database }, path: string) {
-      await services.documents.shareFile(services.cacheFiles.getUri(path), 'application/zip');
-      await updateProfile(database, { lastExportedAt: new Date().toISOString() });
-    },
+    write: (_diary, path: string) =>
+      services.documents.shareFile(services.cacheFiles.getUri(path), 'application/zip'),
     failureTitle: 'Could not save the export',
+  });
+  // The share sheet does not report whether the user saved the file or dismissed it.
+  const confirmation = useDiaryMutation({
+    write: ({ database }) => updateProfile(database, { lastExportedAt: new Date().toISOString() }),
+    failureTitle: 'Could not record the date of this export',
+    onSuccess: () => router.back(),
   });
   const task = useCancelableTask(async (options) => {
     const result = await exportDiary(diary, services, options);
@@ -77,7 +81,7 @@ export function ExportScreen(): ReactNode {
         title={TITLE}
         footer={
           <>
-            <Button label="Done" onPress={router.back} />
+            <Button label="I have saved it" onPress={confirmation.mutate} />
             <Button
               variant="text"
               label="Save the file again"
@@ -86,7 +90,6 @@ export function ExportScreen(): ReactNode {
           </>
         }
       >
-        {/* The share sheet does not report whether the user saved the file or dismissed it. */}
         <StatusMessage
           icon="folder-zip-outline"
           title="Your export is ready"

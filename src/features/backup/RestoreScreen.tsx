@@ -1,7 +1,5 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import type { DiaryCounts } from '@/db/diaryRepository';
 import { Button, Screen, StatusMessage } from '@/design-system';
 import { formatDate } from '@/domain/dates';
 import { type Fact, FactList } from '@/features/settings/FactList';
@@ -17,6 +15,7 @@ import { trackPendingRestore } from './pendingRestore';
 import { ProgressScreen } from './ProgressScreen';
 import { restoreDiary } from './restoreDiary';
 import { RestoreFailure } from './RestoreFailure';
+import { RestoreSummary } from './RestoreSummary';
 import { useArchivePicker } from './useArchivePicker';
 import { useCancelableTask } from './useCancelableTask';
 
@@ -35,21 +34,6 @@ const FACTS: Fact[] = [
   },
 ];
 
-function RestoreSummary({ counts }: { counts: DiaryCounts }): ReactNode {
-  const hasAdditions = Object.values(counts).some((count) => count > 0);
-  return (
-    <Screen title={TITLE} footer={<Button label="Done" onPress={() => router.dismissTo('/')} />}>
-      <StatusMessage
-        icon="check"
-        tone="success"
-        title={hasAdditions ? 'Diary restored' : 'Nothing new to add'}
-        message="Your diary has everything in this export."
-      />
-      {hasAdditions && <DiaryCountsCard title="Added or updated" counts={counts} />}
-    </Screen>
-  );
-}
-
 interface ArchiveRestoreProps {
   archive: Archive;
   onChooseFile: () => void;
@@ -61,16 +45,16 @@ function ArchiveRestore({ archive, onChooseFile }: ArchiveRestoreProps): ReactNo
   const refreshDiary = useRefreshDiary();
   const playHaptic = useHaptics();
   const task = useCancelableTask(async (options) => {
-    const counts = await trackPendingRestore(preferenceStorage, diary.userId, () =>
+    const result = await trackPendingRestore(preferenceStorage, diary.userId, () =>
       restoreDiary(diary, persistentFiles, archive, options),
     ).finally(refreshDiary);
     playHaptic('success');
-    return counts;
+    return result;
   });
 
   if (task.isRunning)
     return <ProgressScreen title={TITLE} label="Restoring your diary" task={task} />;
-  if (task.result) return <RestoreSummary counts={task.result} />;
+  if (task.result) return <RestoreSummary result={task.result} />;
 
   const canRestore = !(task.error instanceof ArchiveError);
   return (

@@ -1,8 +1,8 @@
 /** The export format, which docs/data.md describes. */
 import { z } from 'zod';
 
-import type { UnpagedRecords } from '@/db/backupRows';
-import { GLUCOSE_UNITS } from '@/domain/glucose';
+import type { ReadingPage, UnpagedRecords } from '@/db/backupRows';
+import { GLUCOSE_UNITS, glucoseReadingSchema } from '@/domain/glucose';
 import { mealItemSchema, mealSchema } from '@/domain/meal';
 
 export const FORMAT_NAME = 'farro-export';
@@ -23,10 +23,12 @@ const mealRecordSchema = mealSchema.omit({ userId: true, photoUri: true, audioUr
 
 export const mealPageSchema = z.array(mealRecordSchema);
 
+const { id, takenAt, valueMgDl, userId, ...readingGroupShape } = glucoseReadingSchema.shape;
+
 export const readingPageSchema = z.object({
-  columns: z.array(z.string()),
-  rows: z.array(z.array(z.unknown())),
-});
+  ...readingGroupShape,
+  rows: z.array(z.tuple([id, takenAt, valueMgDl])),
+}) satisfies z.ZodType<ReadingPage>;
 
 const countSchema = z.int().min(0);
 

@@ -1,6 +1,6 @@
 import { strFromU8 } from 'fflate';
 
-import { type GlucoseReading, glucoseReadingSchema } from '@/domain/glucose';
+import type { GlucoseReading } from '@/domain/glucose';
 import type { Meal } from '@/domain/meal';
 
 import { ArchiveError } from './ArchiveError';
@@ -71,14 +71,7 @@ export function readReadingPage(
   userId: string,
 ): Promise<GlucoseReading[]> {
   return readJson(archive.readEntry, name, (json) => {
-    const { columns, rows } = readingPageSchema.parse(json);
-    return rows.map((row) => {
-      const fields: Record<string, unknown> = {};
-      columns.forEach((column, index) => {
-        fields[column] = row[index];
-      });
-      fields.userId = userId;
-      return glucoseReadingSchema.parse(fields);
-    });
+    const { rows, ...group } = readingPageSchema.parse(json);
+    return rows.map(([id, takenAt, valueMgDl]) => ({ id, userId, takenAt, valueMgDl, ...group }));
   });
 }

@@ -4,6 +4,7 @@ import {
   forEachReadingPage,
   selectMealIds,
   selectMealsById,
+  selectReadingGroups,
   selectUnpagedRecords,
 } from '@/db/backupRows';
 import type { Orm } from '@/db/database';
@@ -20,7 +21,7 @@ import { createZipWriter, type ZipWriter } from './zip/zipWriter';
 
 // A page is encoded in one synchronous step, so these sizes limit how long the screen waits.
 const MEAL_PAGE_SIZE = 50;
-const READING_PAGE_SIZE = 1000;
+const READING_PAGE_SIZE = 2000;
 
 interface ExportContext {
   orm: Orm;
@@ -81,10 +82,12 @@ async function writeMeals(
 
 async function writeReadings({ orm, zip, advanceProgress }: ExportContext): Promise<string[]> {
   const readingPages: string[] = [];
-  await forEachReadingPage(orm, READING_PAGE_SIZE, async (page) => {
-    await writePage(zip, 'readings', readingPages, page);
-    advanceProgress({ readingCount: page.rows.length });
-  });
+  for (const group of await selectReadingGroups(orm)) {
+    await forEachReadingPage(orm, group, READING_PAGE_SIZE, async (page) => {
+      await writePage(zip, 'readings', readingPages, page);
+      advanceProgress({ readingCount: page.rows.length });
+    });
+  }
   return readingPages;
 }
 

@@ -3,6 +3,7 @@ import type { Orm } from '@/db/database';
 import type { DiaryCounts } from '@/db/diaryRepository';
 import { insertReadings } from '@/db/readingRows';
 import type { Meal } from '@/domain/meal';
+import { getDraftExpiry } from '@/features/drafts/draftExpiry';
 import { getMediaDirectory } from '@/features/drafts/mediaFiles';
 import { deleteMealFiles } from '@/features/meals/deleteMeal';
 import type { Diary } from '@/providers/diary';
@@ -12,12 +13,18 @@ import { type Archive, readMealPage, readReadingPage } from './archiveReader';
 import { getMediaEntryName, getMealFilePaths } from './mealRecords';
 import { type AdvanceProgress, type ProgressOptions, trackProgress } from './progress';
 
+/** Counts the records that were added or updated, and the drafts that were skipped. */
+export interface RestoreResult extends DiaryCounts {
+  expiredDraftCount: number;
+}
+
 interface RestoreContext {
   archive: Archive;
+  now: Date;
   files: FileStorage;
   existingPaths: Set<string>;
   advanceProgress: AdvanceProgress;
-  restoredCounts: DiaryCounts;
+  result: RestoreResult;
   /** Deleted if the transaction fails. */
   writtenPaths: string[];
   /** The files of replaced meals, deleted once the transaction has committed. */
@@ -34,7 +41,7 @@ async function restoreMediaFile(context: RestoreContext, meal: Meal, path: strin
   const content = await context.archive.readEntry(getMediaEntryName(meal, path));
   context.writtenPaths.push(path);
   await context.files.writeFile(path, content);
-  if (path === meal.photoUri) context.restoredCounts.photoCount += 1;
+  if (path === meal.photoUri) context.result.photoCount += 1;
 }
 
 async function restoreMeals(orm: Orm, context: RestoreContext, meals: Meal[]): Promise<void> {
@@ -60,36 +67,40 @@ async function restoreMeals(orm: Orm, context: RestoreContext, meals: Meal[]): P
     }
   }
   await upsertMeals(orm, newerMeals);
-  context.restoredCounts.mealCount += newerMeals.length;
+  context.result.mealCount += newerMeals.length;
   context.advanceProgress({ mealCount: meals.length });
 }
 
 async function restoreRecords(orm: Orm, context: RestoreContext, userId: string): Promise<void> {
-  const { archive } = context;
+  const { archive, now } = context;
   await mergeUnpagedRecords(orm, archive.manifest);
   for (const pageName of archive.manifest.mealPages) {
-    await restoreMeals(orm, context, await readMealPage(archive, pageName, userId));
+    const pageMeals = await readMealPage(archive, pageName, userId);
+    const meals = pageMeals.filter((meal) => meal.status === 'saved' || getDraftExpiry(meal) > now);
+    context.result.expiredDraftCount += pageMeals.length - meals.length;
+    await restoreMeals(orm, context, meals);
   }
   for (const pageName of archive.manifest.readingPages) {
     const readings = await readReadingPage(archive, pageName, userId);
-    context.restoredCounts.readingCount += await insertReadings(orm, readings);
+    context.result.readingCount += await insertReadings(orm, readings);
     context.advanceProgress({ readingCount: readings.length });
   }
 }
 
-/** Merges `archive` into the diary in one transaction, and counts what it added or updated. */
+/** Merges `archive` into the diary in one transaction. */
 export async function restoreDiary(
   { database, userId }: Diary,
   files: FileStorage,
   archive: Archive,
-  options: ProgressOptions = {},
-): Promise<DiaryCounts> {
+  { now = new Date(), ...options }: ProgressOptions & { now?: Date } = {},
+): Promise<RestoreResult> {
   const context: RestoreContext = {
     archive,
+    now,
     files,
     existingPaths: new Set(await files.listFiles(getMediaDirectory(userId))),
     advanceProgress: trackProgress(archive.manifest.counts, options),
-    restoredCounts: { mealCount: 0, photoCount: 0, readingCount: 0 },
+    result: { mealCount: 0, photoCount: 0, readingCount: 0, expiredDraftCount: 0 },
     writtenPaths: [],
     obsoletePaths: [],
   };
@@ -100,5 +111,5 @@ export async function restoreDiary(
     throw error;
   }
   await deleteMealFiles(files, context.obsoletePaths);
-  return context.restoredCounts;
+  return context.result;
 }
