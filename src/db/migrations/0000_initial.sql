@@ -20,6 +20,14 @@ CREATE TABLE `import_batches` (
 	`imported_at` text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `removed_readings` (
+	`taken_at` text NOT NULL,
+	`value_mg_dl` real NOT NULL,
+	`import_batch_id` text NOT NULL,
+	PRIMARY KEY(`taken_at`, `value_mg_dl`),
+	FOREIGN KEY (`import_batch_id`) REFERENCES `import_batches`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
 CREATE TABLE `meal_items` (
 	`id` text PRIMARY KEY NOT NULL,
 	`meal_id` text NOT NULL,

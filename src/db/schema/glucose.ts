@@ -1,4 +1,12 @@
-import { index, integer, real, sqliteTable, text, uniqueIndex } from 'drizzle-orm/sqlite-core';
+import {
+  index,
+  integer,
+  primaryKey,
+  real,
+  sqliteTable,
+  text,
+  uniqueIndex,
+} from 'drizzle-orm/sqlite-core';
 
 import { DEVICE_KINDS, READING_SOURCES, SENSOR_LIMIT_FLAGS } from '@/domain/glucose';
 
@@ -9,6 +17,19 @@ export const importBatches = sqliteTable('import_batches', {
   skippedCount: integer().notNull(),
   importedAt: text().notNull(),
 });
+
+/** The originals of imported readings that the user edited or deleted. Later imports skip them. */
+export const removedReadings = sqliteTable(
+  'removed_readings',
+  {
+    takenAt: text().notNull(),
+    valueMgDl: real().notNull(),
+    importBatchId: text()
+      .notNull()
+      .references(() => importBatches.id, { onDelete: 'cascade' }),
+  },
+  (table) => [primaryKey({ columns: [table.takenAt, table.valueMgDl] })],
+);
 
 export const glucoseReadings = sqliteTable(
   'glucose_readings',
