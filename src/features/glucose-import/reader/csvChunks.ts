@@ -29,6 +29,12 @@ function parseCsv(text: string, delimiter: string): ParseResult<string[]> {
   return Papa.parse<string[]>(uniformText, { delimiter, newline: '\n' });
 }
 
+/** A spreadsheet that expects another delimiter saves each line as one quoted cell. */
+function splitQuotedLine(row: string[], delimiter: string): string[] {
+  if (row.length > 1 || !row[0]?.includes(delimiter)) return row;
+  return parseCsv(row[0], delimiter).data[0] ?? row;
+}
+
 /**
  * Parses about `CHUNK_LENGTH` characters of whole rows. Papa Parse's own chunking copies the rest
  * of the text for each chunk on Hermes, and lets one stray quote consume all later rows.
@@ -49,7 +55,9 @@ export function parseChunk(text: string, delimiter: string, startIndex: number):
       delimiter,
     );
   }
-  const rows = result.data.filter((row) => row.some((cell) => cell.trim() !== ''));
+  const rows = result.data
+    .map((row) => splitQuotedLine(row, delimiter))
+    .filter((row) => row.some((cell) => cell.trim() !== ''));
   return { rows, endIndex, hasStrayQuote };
 }
 

@@ -2,6 +2,7 @@ import { secondsInDay } from 'date-fns/constants';
 
 import { normalizeText } from '@/domain/text';
 
+import { PLACEHOLDER_DATE } from './timeCells';
 import type { ParsedDate } from './types';
 
 const MIN_YEAR = 1970;
@@ -31,7 +32,7 @@ const MONTH_NAME_THEN_DAY =
   /^(?:[a-z]+[., ]+)?([a-z]{3,})[-/. ]+(\d{1,2})(?:st|nd|rd|th)?[-/, ]+(\d{4}|\d\d)$/;
 
 const DATE_THEN_TIME =
-  /^(.{5,40}?[\d.日])(?:T|_|,?\s+(?:at\s+|[-–]\s+)?)(\d\d?(?:[:.h]\d\d|\s*[ap]\.?\s?m).*)$/i;
+  /^(.{5,40}?[\d.日])(?:T|_|,?\s+(?:at\s+|[-–]\s+)?)((?:[午上下오]\S ?)?\d\d?(?:[:.h]\d\d|\s*[ap]\.?\s?m).*)$/i;
 const TIME_THEN_DATE = /^(\d\d?:[\d:]+(?:\s*[ap]m)?),?\s+(.{6,40})$/i;
 export const UNIX_TIME = /^[12]\d{9}(\d{3})?([.,]\d+)?$/;
 const SERIAL_DATE = /^[3-6]\d{4}([.,]\d+)?$/;
@@ -55,7 +56,7 @@ function buildNamedMonthDate(year = '', monthName = '', day = ''): ParsedDate | 
 
 /** Parses a date without a time. Returns null unless it is valid day first or month first. */
 export function parseDate(dateText: string): ParsedDate | null {
-  const text = normalizeText(dateText);
+  const text = normalizeText(dateText).replaceAll(' de ', ' ');
   const dayMatch = DAY_THEN_MONTH_NAME.exec(text);
   if (dayMatch) return buildNamedMonthDate(dayMatch[3], dayMatch[2], dayMatch[1]);
   const monthMatch = MONTH_NAME_THEN_DAY.exec(text);
@@ -95,5 +96,6 @@ export function splitDateTime(cell: string): { dateText: string; timeText: strin
 }
 
 export function isDateCell(cell: string): boolean {
-  return /\d/.test(cell) && parseDate(splitDateTime(cell).dateText) !== null;
+  if (!/\d/.test(cell) || PLACEHOLDER_DATE.test(cell)) return false;
+  return parseDate(splitDateTime(cell).dateText) !== null;
 }

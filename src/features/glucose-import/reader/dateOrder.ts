@@ -20,8 +20,12 @@ export function listDateOrderOptions(
   const dates = [...new Set(measurements.map((measurement) => measurement.time.date))];
   const isValidOrder = (order: DateOrder): boolean => dates.every((date) => date[order] !== null);
   const isSymmetric = dates.every((date) => date['day-first'] === date['month-first']);
-  // No known product writes the month first in a dotted date.
-  const isDottedExport = format.productName !== null && dates.every((date) => date.isDotted);
+  // No known product writes the month first in a dotted date, but a spreadsheet can add the dots.
+  // Consecutive days are then a month apart.
+  const isDottedExport =
+    format.productName !== null &&
+    dates.every((date) => date.isDotted) &&
+    getSpanMs(buildOption(dates, 'day-first')) <= getSpanMs(buildOption(dates, 'month-first'));
 
   let orders: DateOrder[] = ['day-first', 'month-first'];
   if (orders.some(isValidOrder)) orders = orders.filter(isValidOrder);

@@ -1,21 +1,6 @@
+import { QUANTITY_COLUMN_NAME, QUANTITY_ROW_RULES, type RowRule } from './rowRules';
 import type { DeviceKind, FileUnit, LimitFlag } from './types';
-import {
-  findUnit,
-  GENERIC_VALUE_NAME,
-  GLUCOSE_NAME,
-  METER_NAME,
-  RECORD_TYPE_NAME,
-  SENSOR_NAME,
-} from './vocabulary';
-
-export type RowEffect = 'ignore' | DeviceKind | LimitFlag;
-
-/** Applies `effect` to a row when a column that matches `column` holds text that matches `cell`. */
-export interface RowRule {
-  column: RegExp;
-  cell: RegExp;
-  effect: RowEffect;
-}
+import { findUnit, GENERIC_VALUE_NAME, RECORD_TYPE_NAME } from './vocabulary';
 
 /**
  * What the reader cannot infer from a file's column names and cells. Patterns match text after
@@ -40,28 +25,11 @@ export interface ExportFormat {
   minimumMgDl?: number;
   /** Rows without a time hold settings, such as alert thresholds. */
   hasUntimedSettings?: boolean;
+  /** Quotation marks are plain text, and never enclose a cell. */
+  hasUnescapedQuotes?: boolean;
   /** The column of `RowTime.counterSeconds`. */
   counterColumn?: RegExp;
 }
-
-export const COMMON_ROW_RULES: RowRule[] = [
-  { column: RECORD_TYPE_NAME, cell: /^(alert|alarm|warnung|varning)|threshold/, effect: 'ignore' },
-  {
-    column: /^control( test| solution)?$|kontrolle$/,
-    cell: /^(x|y|yes|true|1)$/,
-    effect: 'ignore',
-  },
-  { column: /type|marker|tag/, cell: /^control( test| solution)?$/, effect: 'ignore' },
-  { column: RECORD_TYPE_NAME, cell: METER_NAME, effect: 'meter' },
-  { column: RECORD_TYPE_NAME, cell: SENSOR_NAME, effect: 'sensor' },
-];
-
-const QUANTITY_TYPE_NAME = /^((record|event|data|entry) )?(type|category|kind|metric)$/;
-const READING_OCCASION =
-  /^(fasting|before|after|pre|post|random|bed|wak|morning|evening|night|manual|import)/;
-const GLUCOSE_RECORD_TYPE = [GLUCOSE_NAME, METER_NAME, /^(sensor|scan|historic)$/, READING_OCCASION]
-  .map((pattern) => pattern.source)
-  .join('|');
 
 export const GENERIC_FORMAT: ExportFormat = { productName: null, signature: [] };
 
@@ -127,7 +95,7 @@ export const EXPORT_FORMATS: ExportFormat[] = [
   {
     productName: 'Glooko',
     signature: [/\bcgm\b.* (mg|mmol)/, /seri[ae]/],
-    flagsByAmount: { 0.1: 'low' },
+    flagsByAmount: { 0.1: 'low', 1: 'low', 111.1: 'high', 2001: 'high' },
   },
   { productName: 'Glooko', signature: [/^(manual reading|manuelles lesen)$/], deviceKind: 'meter' },
   { productName: 'mySugr', signature: [/^tags$/, /^hb ?a1c/], deviceKind: 'meter' },
@@ -139,12 +107,13 @@ export const EXPORT_FORMATS: ExportFormat[] = [
       [/^bg level$/, 'meter'],
     ],
     unit: 'mg/dL',
+    hasUnescapedQuotes: true,
   },
   {
     productName: 'Nightscout',
     signature: [/^sgv$/, /^date ?string$|^direction$/],
     implicitHeader: {
-      firstRow: /^[^|]*\|\d{13}([.,]\d+)?\|[\d.,]*\|/,
+      firstRow: /^[^|]*\|(\d{13}([.,]\d+)?|1[.,]\d+E\+12)\|[\d.,]*\|/,
       labels: ['dateString', 'date', 'sgv', 'direction', 'uploader'],
     },
     unit: 'mg/dL',
@@ -157,16 +126,9 @@ export const EXPORT_FORMATS: ExportFormat[] = [
   },
   { productName: 'Contour', signature: [/^bg ?value/, /^meal marker$/], deviceKind: 'meter' },
   {
-    // One value column holds every quantity, and the type column says which.
     productName: null,
-    signature: [GENERIC_VALUE_NAME, QUANTITY_TYPE_NAME],
-    rowRules: [
-      {
-        column: QUANTITY_TYPE_NAME,
-        cell: new RegExp(`^(?!.*(${GLUCOSE_RECORD_TYPE}))`),
-        effect: 'ignore',
-      },
-    ],
+    signature: [GENERIC_VALUE_NAME, QUANTITY_COLUMN_NAME],
+    rowRules: QUANTITY_ROW_RULES,
   },
 ];
 

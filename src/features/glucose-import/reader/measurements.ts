@@ -48,10 +48,13 @@ function parseLaterHeader(
     (name) => name === dateColumn.name || LATER_HEADER_NAME.test(name),
   );
   if (!isHeader || filledNames.length < 2) return null;
-  if (dateColumn.name && names[dateColumn.index] !== dateColumn.name) return [];
+  const isSameLayout = !dateColumn.name || names[dateColumn.index] === dateColumn.name;
   return valueColumns.flatMap((column) => {
     const name = names[column.index] ?? '';
-    return name === column.name || isGlucoseName(name) ? [{ ...column, name }] : [];
+    if (name === column.name) return [column];
+    if (filledNames.includes(column.name))
+      return [{ ...column, index: names.indexOf(column.name) }];
+    return isSameLayout && isGlucoseName(name) ? [{ ...column, name }] : [];
   });
 }
 

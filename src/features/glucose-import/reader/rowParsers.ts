@@ -1,15 +1,17 @@
 import { parseDate, splitDateTime } from './dateCells';
-import { COMMON_ROW_RULES, type RowEffect } from './formats';
 import { memoizeParser } from './memoize';
+import { COMMON_ROW_RULES, type RowEffect } from './rowRules';
 import type { Table } from './table';
 import { parseTime } from './timeCells';
 import type { TimeLayout } from './timeColumns';
-import type { Column, ParsedValue, RowTime } from './types';
+import type { Column, ParsedDate, ParsedValue, RowTime } from './types';
 import { parseValue } from './valueCells';
 import { findUnitColumn, getColumnUnit } from './valueColumns';
-import { normalizeLabel, parseUnit } from './vocabulary';
+import { GLUCOSE_NAME, normalizeLabel, parseUnit } from './vocabulary';
 
-export type RowParser<Result> = (row: string[]) => Result;
+const MISSING_VALUE = /^([-–—]+|n\/?a|null)$/i;
+
+type RowParser<Result> = (row: string[]) => Result;
 
 export function getCell(row: string[], column: Column | undefined): string {
   return column ? (row[column.index]?.trim() ?? '') : '';
@@ -19,14 +21,23 @@ export function createTimeParser(table: Table, layout: TimeLayout): RowParser<Ro
   const parseCachedDate = memoizeParser(parseDate);
   const parseCachedTime = memoizeParser(parseTime);
   const counterColumn = table.columns.find(({ name }) => table.format.counterColumn?.test(name));
+  let date: ParsedDate | null = null;
+  let previousTimeMs = 0;
 
   return (row) => {
     const dateTime = splitDateTime(getCell(row, layout.dateColumn));
     let timeText = layout.timeColumn ? getCell(row, layout.timeColumn) : dateTime.timeText;
     for (const column of layout.suffixColumns) timeText += ` ${getCell(row, column)}`;
-    const date = parseCachedDate(dateTime.dateText);
     const time = parseCachedTime(timeText);
+    const isSameDay = layout.hasDatePerDay && dateTime.dateText === '';
+    if (!isSameDay) {
+      date = parseCachedDate(dateTime.dateText);
+      previousTimeMs = 0;
+    }
+    // An earlier time without a date could be after midnight.
+    if (time && time.timeOfDayMs < previousTimeMs) date = null;
     if (!date || !time) return null;
+    previousTimeMs = time.timeOfDayMs;
     return {
       date,
       timeOfDayMs: time.timeOfDayMs,
@@ -60,10 +71,11 @@ export function createValueParser(
     const cell = getCell(row, column);
     if (cell === '') return 'absent';
     const value = parseCachedValue(cell);
+    if (!value && MISSING_VALUE.test(cell)) return 'absent';
     const unitCell = getCell(row, unitColumn);
     if (unitCell === '') return value ?? 'invalid';
     const unit = parseCachedUnit(unitCell);
-    if (unit === null) return 'absent';
+    if (unit === null) return GLUCOSE_NAME.test(column.name) ? 'invalid' : 'absent';
     return value ? { ...value, unit: value.unit ?? unit } : 'invalid';
   };
 }
@@ -72,10 +84,18 @@ export function createValueParser(
 export function createEffectParser({ columns, format }: Table): RowParser<RowEffect | null> {
   const rules = [...(format.rowRules ?? []), ...COMMON_ROW_RULES];
   const ruledColumns = columns.flatMap((column) => {
-    const columnRules = rules.filter((rule) => rule.column.test(column.name));
+    const columnRules = rules.filter(
+      ({ column: namePattern, requiredCell }) =>
+        namePattern.test(column.name) &&
+        (!requiredCell ||
+          column.leadingCells.some((cell) => requiredCell.test(normalizeLabel(cell)))),
+    );
     const findEffect = memoizeParser((cell) => {
       const text = normalizeLabel(cell);
-      return columnRules.find((rule) => text !== '' && rule.cell.test(text))?.effect ?? null;
+      const rule = columnRules.find(
+        (candidate) => candidate.cell.test(text) && !candidate.exceptCell?.test(text),
+      );
+      return rule && text !== '' ? rule.effect : null;
     });
     return columnRules.length > 0 ? [{ column, findEffect }] : [];
   });

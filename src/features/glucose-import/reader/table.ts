@@ -1,6 +1,6 @@
 import { parseChunk } from './csvChunks';
 import { isDateCell } from './dateCells';
-import { EXPORT_FORMATS, type ExportFormat, findFormat, GENERIC_FORMAT } from './formats';
+import { EXPORT_FORMATS, type ExportFormat, findFormat } from './formats';
 import { ImportError } from './ImportError';
 import type { Column } from './types';
 import { isNumberCell, parseValue } from './valueCells';
@@ -62,7 +62,7 @@ function scoreHeader(row: string[], nextRow: string[] = []): number {
     (name) => GLUCOSE_NAME.test(name) || GENERIC_VALUE_NAME.test(name) || findUnit(name),
   );
   return (
-    (findFormat(names) === GENERIC_FORMAT ? 0 : CERTAIN_HEADER_SCORE) +
+    (findFormat(names).productName === null ? 0 : CERTAIN_HEADER_SCORE) +
     (hasValueName ? 2 : 0) +
     (names.some((name) => TIME_NAME.test(name)) ? 2 : 0) +
     (nextRow.some(isDateCell) ? 1 : 0)
@@ -118,12 +118,13 @@ export function detectTable(fileText: string): Table {
   if (header.dataRows.length === 0) throw new ImportError('empty');
 
   const columns = buildColumns(header);
+  const format = findFormat(columns.map((column) => column.name));
   return {
-    text,
+    text: format.hasUnescapedQuotes ? text.replaceAll('"', '') : text,
     delimiter: header.delimiter,
     preambleRowCount: header.preambleRowCount,
     headerCellCount: header.score >= CERTAIN_HEADER_SCORE ? header.labels.length : columns.length,
     columns,
-    format: findFormat(columns.map((column) => column.name)),
+    format,
   };
 }

@@ -14,6 +14,8 @@ export interface TimeLayout {
   timeColumn?: Column;
   /** Columns that complete the time of day: AM or PM, then a UTC offset. */
   suffixColumns: Column[];
+  /** The date is written only in the first row of each day. */
+  hasDatePerDay: boolean;
   /** The offset that a label such as "Zulu Time" states for every row. */
   utcOffsetMs: number | null;
 }
@@ -80,6 +82,14 @@ function hasCorruptNumbers(column: Column): boolean {
   );
 }
 
+function hasDatePerDay({ leadingCells: dateCells }: Column, timeColumn: Column): boolean {
+  const dates = dateCells.filter(isDateCell);
+  const undatedTimes = timeColumn.leadingCells.filter((cell, index) => cell && !dateCells[index]);
+  return (
+    undatedTimes.length >= Math.max(2, dates.length / 2) && new Set(dates).size === dates.length
+  );
+}
+
 function findSuffixColumns(columns: Column[]): Column[] {
   return [
     columns.find((column) => hasMostlyCells(column, (cell) => MERIDIEM.test(cell))),
@@ -127,14 +137,20 @@ export function findTimeLayout(allColumns: Column[], chosenIndexes?: number[]): 
         timeCandidates.filter((column) => column !== dateColumn),
         [(column) => getLabelOffsetMs(column) === getLabelOffsetMs(dateColumn), hasPlainName],
       );
-  if (!timeColumn && !dateColumn.leadingCells.some((cell) => splitDateTime(cell).timeText)) {
-    return null;
+  if (!timeColumn && !hasTimesOfDay(dateColumn)) {
+    const hasMidnight = dateColumn.leadingCells.some((cell) => splitDateTime(cell).timeText);
+    const hasOtherTimes = columns.some(
+      (column) =>
+        column !== dateColumn && (column.name === 'time' || timeCandidates.includes(column)),
+    );
+    if (!hasMidnight || hasOtherTimes) return null;
   }
   const isZoned = hasUtcOffsets(timeColumn ?? dateColumn);
   return {
     dateColumn,
     timeColumn,
     suffixColumns: isZoned ? [] : findSuffixColumns(columns),
+    hasDatePerDay: timeColumn !== undefined && hasDatePerDay(dateColumn, timeColumn),
     utcOffsetMs: getLabelOffsetMs(timeColumn) ?? getLabelOffsetMs(dateColumn),
   };
 }

@@ -7,14 +7,15 @@ import { normalizeLabel, parseUnit } from './vocabulary';
 const AMOUNT = /^([<>]?) ?(\d+(?:[.,]\d+)?(?:e[-+]?\d+)?) ?([a-zм].*)?$/;
 
 const FLAGS_BY_SIGN: Record<string, LimitFlag> = { '<': 'low', '>': 'high' };
+const FLAG_PREFIX = /^(glyc.mie|glucos[ae]|nivel|valore?) /;
 const FLAG_WORDS: [LimitFlag, RegExp][] = [
   [
     'low',
-    /^(lo|low|below range|niedrig|tief|laag|lagt?|lavt?|matala|(glyc.mie )?bas(se)?|basso|ba(j|ix)[oa]|niski|nizk[aey]|alacsony|dusuk|низк\S+)$/,
+    /^(lo|low|below range|niedrig|tief|laag|lagt?|lavt?|matala|bas(se)?|basso|ba(j|ix)[oa]|niski|nizk[aey]|alacsony|dusuk|низк\S+)$/,
   ],
   [
     'high',
-    /^(hi|high|above range|hoch|hoog|hogt?|ho[jy]t?|korkea|(glyc.mie )?(haute?|elevee?)|alt[oa]|wysoki|vysok[aey]|magas|yuksek|высок\S+)$/,
+    /^(hi|high|above range|hoch|hoog|hogt?|ho[jy]t?|korkea|haute?|elevee?|alt[oa]|wysoki|vysok[aey]|magas|yuksek|высок\S+)$/,
   ],
 ];
 
@@ -22,7 +23,7 @@ const FLAG_WORDS: [LimitFlag, RegExp][] = [
 export function parseValue(cell: string): ParsedValue | null {
   const [, sign = '', amountText, unitText] = AMOUNT.exec(normalizeText(cell)) ?? [];
   if (amountText === undefined) {
-    const word = normalizeLabel(cell);
+    const word = normalizeLabel(cell).replace(FLAG_PREFIX, '');
     const flag = FLAG_WORDS.find(([, pattern]) => pattern.test(word))?.[0];
     return flag ? { amount: null, unit: null, flag } : null;
   }

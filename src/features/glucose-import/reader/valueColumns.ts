@@ -12,8 +12,13 @@ import {
   NOTE_NAME,
   OTHER_QUANTITY_NAME,
   parseUnit,
+  PLAIN_TIME_NAME,
   SENSOR_NAME,
+  TIME_NAME,
 } from './vocabulary';
+
+const isEmpty = (column: Column): boolean => !column.leadingCells.some(Boolean);
+const hasValues = (column: Column): boolean => column.leadingCells.filter(Boolean).some(parseValue);
 
 function isLocatedBy(column: Column, locator: RegExp | number): boolean {
   return typeof locator === 'number' ? column.index === locator : locator.test(column.name);
@@ -43,12 +48,10 @@ export function findUnitColumn(columns: Column[], valueColumn: Column): Column |
     (column) =>
       !OTHER_QUANTITY_NAME.test(column.name) &&
       !NOTE_NAME.test(column.name) &&
-      [...new Set(column.leadingCells)].some(parseUnit),
+      ([...new Set(column.leadingCells)].some(parseUnit) ||
+        (isEmpty(valueColumn) && /^units?$/.test(column.name))),
   );
 }
-
-const isEmpty = (column: Column): boolean => !column.leadingCells.some(Boolean);
-const hasValues = (column: Column): boolean => column.leadingCells.filter(Boolean).some(parseValue);
 
 function hasAmounts(column: Column): boolean {
   return column.leadingCells.some((cell) => {
@@ -57,26 +60,50 @@ function hasAmounts(column: Column): boolean {
   });
 }
 
+/** Whether `column` has a cell in every row in which `otherColumn` has one. */
+function coversRows(column: Column, otherColumn: Column): boolean {
+  return otherColumn.leadingCells.every((cell, rowIndex) => !cell || column.leadingCells[rowIndex]);
+}
+
 /** Returns all of `columns` if they hold separate readings, one if they repeat it, or else none. */
-function selectDistinctColumns(columns: Column[], format: ExportFormat): Column[] {
+function selectDistinctColumns(columns: Column[], table: Table): Column[] {
   const [firstColumn] = columns;
   if (!firstColumn || columns.length === 1) return columns;
+
+  // In "Breakfast time, Breakfast BG, Lunch time, Lunch BG", each value has its own time.
+  const spannedColumns = table.columns.slice(firstColumn.index, columns.at(-1)?.index);
+  if (
+    spannedColumns.some(
+      (column) =>
+        !columns.includes(column) &&
+        TIME_NAME.test(column.name) &&
+        !PLAIN_TIME_NAME.test(column.name),
+    ) &&
+    !table.format.productName
+  )
+    return [];
 
   const hasSharedRow = firstColumn.leadingCells.some(
     (_, rowIndex) => columns.filter((column) => column.leadingCells[rowIndex]).length > 1,
   );
   const namesWithoutUnit = columns.map((column) => column.name.replace(/ ?(mg|mmol).*/, ''));
   if (hasSharedRow && new Set(namesWithoutUnit).size === 1) {
-    return new Set(columns.map(getColumnUnit)).size === columns.length ? [firstColumn] : [];
+    const fullColumn = columns.find((column) =>
+      columns.every((other) => coversRows(column, other)),
+    );
+    return fullColumn && new Set(columns.map(getColumnUnit)).size === columns.length
+      ? [fullColumn]
+      : [];
   }
   const areDistinct = columns.every(
-    (column) => getColumnDeviceKind(column, format) || !(hasSharedRow || isEmpty(column)),
+    (column) => getColumnDeviceKind(column, table.format) || !(hasSharedRow || isEmpty(column)),
   );
   return areDistinct ? columns : [];
 }
 
 /** Returns the columns that hold glucose, or none if the user has to choose. */
-export function findValueColumns({ columns, format }: Table, timeColumns: Column[]): Column[] {
+export function findValueColumns(table: Table, timeColumns: Column[]): Column[] {
+  const { columns, format } = table;
   if (format.valueColumns) {
     return format.valueColumns.flatMap(
       ([locator]) => columns.find((column) => isLocatedBy(column, locator)) ?? [],
@@ -84,14 +111,30 @@ export function findValueColumns({ columns, format }: Table, timeColumns: Column
   }
   const candidates = columns.filter((column) => !timeColumns.includes(column));
   const numericColumns = candidates.filter(hasAmounts);
-  const glucoseColumns = candidates.filter(
-    (column) => isGlucoseName(column.name) && (hasValues(column) || isEmpty(column)),
+  const genericColumns = candidates.filter((column) => GENERIC_VALUE_NAME.test(column.name));
+  const namedNumericColumns = numericColumns.filter(
+    (column) => isGlucoseName(column.name) || genericColumns.includes(column),
   );
+  // "Low" or "High" beside a number describes that number.
+  const isDescription = (column: Column): boolean =>
+    !hasAmounts(column) && namedNumericColumns.some((other) => coversRows(other, column));
+  const glucoseColumns = candidates.filter(
+    (column) =>
+      isGlucoseName(column.name) &&
+      (isEmpty(column) || (hasValues(column) && !isDescription(column))),
+  );
+  // Beside "Reading", "Sugars" could be a nutrient.
+  if (
+    namedNumericColumns.length > 1 &&
+    glucoseColumns.some(({ name }) => /^(total )?sugars?$/.test(name))
+  )
+    return [];
   // A column that is empty in the first rows can still be the one, if its name has a unit.
   if (glucoseColumns.some((column) => hasValues(column) || getColumnUnit(column))) {
-    return selectDistinctColumns(glucoseColumns, format);
+    return selectDistinctColumns(glucoseColumns, table);
   }
-  const genericColumns = numericColumns.filter((column) => GENERIC_VALUE_NAME.test(column.name));
-  if (genericColumns.length > 0) return selectDistinctColumns(genericColumns, format);
+  if (namedNumericColumns.length > 0) return selectDistinctColumns(namedNumericColumns, table);
+  const emptyColumns = [...glucoseColumns, ...genericColumns].filter(isEmpty);
+  if (emptyColumns.length === 1) return emptyColumns;
   return numericColumns.length === 1 ? numericColumns.filter((column) => !column.label) : [];
 }

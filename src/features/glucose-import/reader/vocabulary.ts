@@ -10,7 +10,7 @@ export function normalizeLabel(label: string): string {
     .trim();
 }
 
-function joinPatterns(...patterns: RegExp[]): RegExp {
+export function joinPatterns(...patterns: RegExp[]): RegExp {
   return new RegExp(patterns.map((pattern) => pattern.source).join('|'));
 }
 
@@ -40,7 +40,7 @@ export const GLUCOSE_NAME = joinPatterns(
 
 /** Names that mean glucose only when no column has a more specific one. */
 export const GENERIC_VALUE_NAME =
-  /^((meter|sensor|test) )?(value|reading|result|level|measurement|(mess)?wert|valeur|valore?|waarde|resultat|resultado|risultato)s?$/;
+  /^((meter|sensor|test) )?(value|reading|result|level|measurement|(mess)?wert|valeur|valore?|waarde|resultat|resultado|risultato)s?( (mg|mmol).*)?$/;
 
 /** Columns that mention glucose or its unit but hold something else. */
 export const OTHER_QUANTITY_NAME = joinPatterns(
@@ -49,6 +49,7 @@ export const OTHER_QUANTITY_NAME = joinPatterns(
   /target|ziel|cible|objeti|goal|threshold|limit|alert|alarm|sensitiv|correction|\bisf\b/,
   /average|\b(avg|mean|median|min|max|minimum|maximum|sd)\b|deviation/,
   /delta|change|diff|\brise\b|trend|\brate\b|predict|forecast/,
+  /\b(tab(let)?s?|gels?)\b|eaten|intake|added|treatment/,
   /bwz|bolus|input|eingabe|[ck]alib|\bid\b|serial|status|range|categor|source/,
 );
 
@@ -59,7 +60,7 @@ export const METER_NAME =
 
 export const TIME_NAME = joinPatterns(
   /date|time|\b(day|when|at|ts|epoch|unix|utc)\b/,
-  /datum|zeit|heure|horodat|fecha|tijd|czas|aika|\b(tag|dat[ao]|h?ora|tid\w*|klo\w*)\b|дата|время/,
+  /datum|zeit|heure|horodat|fecha|orario|giorno|tijd|czas|aika|\b(tag|dat[ao]|h?ora|tid\w*|klo\w*)\b|дата|время/,
 );
 
 export const PLAIN_TIME_NAME = /^(date|time|date ?\/? ?time|time ?stamp)$/;
