@@ -6,7 +6,7 @@ import type { Meal } from '@/domain/meal';
 import type { Orm } from './database';
 import { insertMeal, selectMeals } from './mealRows';
 import type { UserProfile } from './profileRepository';
-import { glucoseReadings, importBatches } from './schema/glucose';
+import { glucoseReadings, importBatches, removedReadings } from './schema/glucose';
 import { meals } from './schema/meals';
 import { userProducts } from './schema/products';
 import { userProfile } from './schema/profile';
@@ -32,6 +32,7 @@ const settingColumns = {
 export interface UnpagedRecords {
   settings: Pick<UserProfile, keyof typeof settingColumns>;
   importBatches: (typeof importBatches.$inferSelect)[];
+  removedReadings: (typeof removedReadings.$inferSelect)[];
   products: (typeof userProducts.$inferSelect)[];
 }
 
@@ -49,6 +50,7 @@ export async function selectUnpagedRecords(orm: Orm): Promise<UnpagedRecords> {
   return {
     settings,
     importBatches: await orm.select().from(importBatches),
+    removedReadings: await orm.select().from(removedReadings),
     products: await orm.select().from(userProducts),
   };
 }
@@ -124,6 +126,9 @@ export async function mergeUnpagedRecords(orm: Orm, records: UnpagedRecords): Pr
   await mergeSettings(orm, records.settings);
   for (const batch of records.importBatches) {
     await orm.insert(importBatches).values(batch).onConflictDoNothing();
+  }
+  for (const reading of records.removedReadings) {
+    await orm.insert(removedReadings).values(reading).onConflictDoNothing();
   }
   for (const product of records.products) {
     await orm

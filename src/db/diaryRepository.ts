@@ -1,7 +1,7 @@
 import { isNotNull, sql } from 'drizzle-orm';
 
 import type { Database, Orm } from './database';
-import { glucoseReadings, importBatches } from './schema/glucose';
+import { glucoseReadings, importBatches, removedReadings } from './schema/glucose';
 import { mealItems, meals } from './schema/meals';
 import { productCache, userProducts } from './schema/products';
 
@@ -9,6 +9,7 @@ const RECORD_TABLES = [
   mealItems,
   meals,
   glucoseReadings,
+  removedReadings,
   importBatches,
   productCache,
   userProducts,

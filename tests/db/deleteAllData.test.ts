@@ -28,6 +28,7 @@ it('removes records, photos and recordings, and keeps the settings', async () =>
     meals: [],
     readings: [],
     importBatches: [],
+    removedReadings: [],
     products: [],
     files: {},
   });

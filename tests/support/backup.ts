@@ -3,7 +3,7 @@ import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import { selectUnpagedRecords } from '@/db/backupRows';
 import { selectMeals } from '@/db/mealRows';
 import { insertReadings } from '@/db/readingRows';
-import { glucoseReadings, importBatches } from '@/db/schema/glucose';
+import { glucoseReadings, importBatches, removedReadings } from '@/db/schema/glucose';
 import { userProducts } from '@/db/schema/products';
 import { convertToMgDl } from '@/domain/glucose';
 import { openArchive } from '@/features/backup/archiveReader';
@@ -24,8 +24,9 @@ export const LUNCH = buildTestMeal({
   overrideCarbsG: 0,
   isFavorite: true,
   items: [
-    buildTestItem(),
+    buildTestItem({ id: 'rice' }),
     buildTestItem({
+      id: 'juice',
       name: 'Juice',
       portionUnit: 'ml',
       hasStatedCarbs: true,
@@ -76,6 +77,9 @@ export async function createFilledPhone() {
       skippedCount: 2,
       importedAt: '2027-01-08T09:00:00.000Z',
     });
+    await orm
+      .insert(removedReadings)
+      .values({ takenAt: '2027-01-08T01:00:00.000Z', valueMgDl: 55, importBatchId: 'batch' });
     await insertReadings(orm, [
       buildTestReading({ id: 'typed', valueMgDl: convertToMgDl(5.7, 'mmol/L') }),
       buildTestReading({

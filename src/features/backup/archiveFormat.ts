@@ -49,6 +49,7 @@ const unpagedRecordsSchema = z.object({
       importedAt: z.iso.datetime(),
     }),
   ),
+  removedReadings: z.array(z.object({ takenAt, valueMgDl, importBatchId: z.string() })),
   products: z.array(
     mealItemSchema.pick({ name: true, carbsPer100G: true, portionUnit: true }).extend({
       barcode: z.string(),
