@@ -16,6 +16,8 @@ class Amount:
     grams: float | None = None
     ounces: float | None = None
     milliliters: float | None = None
+    is_weight_total: bool = False
+    """Whether the weight or volume is known to cover all of `count`: "2 x 30 g"."""
     inches: float | None = None
     carbs_g: float | None = None
     carbs_per_100_g: float | None = None

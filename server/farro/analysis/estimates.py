@@ -3,6 +3,7 @@
 from dataclasses import dataclass
 from enum import Enum, auto
 
+from farro.analysis.amounts import Amount
 from farro.catalog.models import Food
 
 DOUBTFUL_QUALITY = 0.3
@@ -34,6 +35,8 @@ class PortionBasis(Enum):
 class Portion:
     weight_g: float
     basis: PortionBasis
+    amount: Amount | None = None
+    """The user's amount, if `weight_g` was converted from it."""
 
 
 @dataclass(frozen=True, slots=True)
@@ -44,8 +47,12 @@ class FoodEstimate:
     portion: Portion
 
     @property
+    def food(self) -> Food:
+        return self.match.food
+
+    @property
     def carbs_g(self) -> float:
-        return self.portion.weight_g * self.match.food.carbs_per_100_g / 100
+        return self.portion.weight_g * self.food.carbs_per_100_g / 100
 
 
 @dataclass(frozen=True, slots=True)

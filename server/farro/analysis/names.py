@@ -4,10 +4,11 @@ import math
 from collections import Counter, defaultdict
 from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
-from itertools import chain, pairwise
+from functools import cache
+from itertools import chain, dropwhile, pairwise
 
 from farro.analysis.tokens import Token, tokenize
-from farro.analysis.vocabulary.links import Link
+from farro.analysis.vocabulary.links import INGREDIENT_LINKS, Link
 from farro.analysis.vocabulary.variants import STOP_TERMS
 from farro.catalog.models import Food
 
@@ -20,9 +21,17 @@ class FoodName:
     terms: frozenset[str]
     head_term: str
     """The noun that the other terms modify: "cake" in "carrot cake with icing"."""
+    ingredient_terms: frozenset[str]
+    """The terms that follow "with" or "in"."""
     has_link: bool
     is_list: bool
     """Whether the name joins several foods: "fish and chips"."""
+
+
+@cache
+def tokenize_name(name: str) -> tuple[Token, ...]:
+    """Only for the catalog's names, because the cache is unbounded."""
+    return tuple(tokenize(name))
 
 
 def get_content_terms(tokens: Iterable[Token]) -> list[str]:
@@ -81,7 +90,7 @@ class NameIndex:
         )
 
     def _add_name(self, food: Food, text: str) -> None:
-        tokens = tokenize(text)
+        tokens = tokenize_name(text)
         phrase = tuple(token.term for token in tokens if token.link is not Link.COMMA)
         self.foods_by_phrase.setdefault(phrase, food)
         self.foods_by_phrase.setdefault(tuple(token.term for token in tokens), food)
@@ -89,6 +98,11 @@ class NameIndex:
             food=food,
             terms=frozenset(get_content_terms(tokens)),
             head_term=get_head_term(tokens),
+            ingredient_terms=frozenset(
+                get_content_terms(
+                    dropwhile(lambda token: token.link not in INGREDIENT_LINKS, tokens)
+                )
+            ),
             has_link=any(token.link for token in tokens),
             is_list=len(tokens) > 1 and tokens[-2].link is Link.AND,
         )

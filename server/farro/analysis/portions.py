@@ -4,7 +4,7 @@ import math
 from dataclasses import replace
 
 from farro.analysis.amounts import Amount
-from farro.analysis.estimates import Portion, PortionBasis
+from farro.analysis.estimates import FoodEstimate, Portion, PortionBasis
 from farro.analysis.schemas import MAX_PORTION_G
 from farro.analysis.unit_weights import (
     get_item_portion,
@@ -25,6 +25,7 @@ _MAX_PLAIN_ITEM_COUNT = 12
 _MAX_SMALL_ITEMS_WEIGHT_G = 650
 _ASSUMED_PLURAL_COUNT = 2
 _MAX_ITEM_G = 150
+_MAX_PACKAGE_RATIO = 1.3
 
 
 def estimate_portion(food: Food, amount: Amount) -> Portion | None:
@@ -32,13 +33,27 @@ def estimate_portion(food: Food, amount: Amount) -> Portion | None:
     weight_g = get_stated_weight(amount, food)
     if weight_g is None:
         portion = _convert_household_amount(food, amount)
+    elif amount.count and _is_weight_of_one_package(food, amount, weight_g):
+        portion = Portion(amount.count * weight_g, PortionBasis.APPROXIMATE)
     else:
         portion = Portion(weight_g, PortionBasis.STATED)
     if not is_possible_weight(portion.weight_g):
         return None
     if amount.is_approximate and portion.basis is not PortionBasis.ASSUMED:
-        return replace(portion, basis=PortionBasis.APPROXIMATE)
-    return portion
+        return Portion(portion.weight_g, PortionBasis.APPROXIMATE, amount)
+    return replace(portion, amount=amount)
+
+
+def convert_portion(estimate: FoodEstimate, food: Food) -> Portion:
+    """Returns the amount of `estimate` as a portion of another `food`."""
+    amount = estimate.portion.amount
+    is_served = amount is None or (
+        amount.measure in IMPRECISE_MEASURES and not amount.has_weight_or_volume
+    )
+    # Nobody measures dry pasta by the bowl.
+    if is_served and food.is_dry != estimate.food.is_dry:
+        return Portion(food.typical_portion_g, PortionBasis.ASSUMED)
+    return (amount and estimate_portion(food, amount)) or estimate.portion
 
 
 def is_possible_weight(weight_g: float) -> bool:
@@ -56,6 +71,15 @@ def get_stated_weight(amount: Amount, food: Food | None) -> float | None:
     if food and food.category in DRINKS:
         return amount.ounces * MILLILITERS_PER_UNIT["floz"] * density
     return amount.ounces * GRAMS_PER_UNIT["oz"]
+
+
+def _is_weight_of_one_package(food: Food, amount: Amount, weight_g: float) -> bool:
+    """True for "2 cans of cola, 330 ml", and false for "2 cans of cola, 660 ml"."""
+    is_packaged = amount.measure in PACKAGE_MEASURES or food.category == "yogurt"
+    if not is_packaged or amount.is_weight_total or (amount.count or 1) < _ASSUMED_PLURAL_COUNT:
+        return False
+    package_g = _convert_household_amount(food, replace(amount, count=1)).weight_g
+    return weight_g <= _MAX_PACKAGE_RATIO * package_g
 
 
 def _convert_household_amount(food: Food, amount: Amount) -> Portion:
@@ -87,7 +111,7 @@ def _is_eaten_in_numbers(food: Food) -> bool:
     is_produce = food.category in PRODUCE
     return (
         not is_produce
-        and item.unit not in (*PACKAGE_MEASURES, *IMPRECISE_MEASURES)
+        and item.unit not in (*PACKAGE_MEASURES, *IMPRECISE_MEASURES, "bar")
         and item.weight_g <= _MAX_ITEM_G
     )
 

@@ -11,10 +11,11 @@ from farro.analysis.estimates import (
     PortionBasis,
     StatedCarbs,
 )
+from farro.analysis.portions import convert_portion
 from farro.analysis.schemas import AnalysisItem, AnalysisResponse, FoodAlternative
 from farro.catalog.models import Food
 
-MAX_ALTERNATIVE_COUNT = 3
+_USUAL_ALTERNATIVE_COUNT = 3
 _MAX_NAME_LENGTH = 80
 _MIN_ALTERNATIVE_DIFFERENCE_G = 2
 _UNCERTAIN_BASES = (PortionBasis.APPROXIMATE, PortionBasis.ASSUMED)
@@ -37,7 +38,7 @@ class ResponseBuilder:
         )
 
     def _build_food_item(self, estimate: FoodEstimate) -> AnalysisItem:
-        food = estimate.match.food
+        food = estimate.food
         return AnalysisItem(
             name=food.name[:_MAX_NAME_LENGTH],
             portion_g=_round_weight(estimate.portion),
@@ -45,10 +46,13 @@ class ResponseBuilder:
             food_id=food.id,
             fiber_per_100_g=food.fiber_per_100_g,
             is_portion_assumed=estimate.portion.basis in _UNCERTAIN_BASES,
-            alternatives=self._select_alternatives(estimate.match),
+            alternatives=[
+                _build_alternative(estimate, other)
+                for other in self._select_alternatives(estimate.match)
+            ],
         )
 
-    def _select_alternatives(self, match: FoodMatch) -> list[FoodAlternative]:
+    def _select_alternatives(self, match: FoodMatch) -> list[Food]:
         """Lists the catalog's alternatives, then the runners-up that would change the figure."""
         runner_up_ids = [
             food.id
@@ -57,15 +61,20 @@ class ResponseBuilder:
             >= _MIN_ALTERNATIVE_DIFFERENCE_G
         ]
         food_ids = list(dict.fromkeys([*match.food.alternative_ids, *runner_up_ids]))
-        return [
-            FoodAlternative(
-                food_id=food.id,
-                name=food.name,
-                carbs_per_100_g=food.carbs_per_100_g,
-                fiber_per_100_g=food.fiber_per_100_g,
-            )
-            for food in map(self._foods_by_id.__getitem__, food_ids[:MAX_ALTERNATIVE_COUNT])
-        ]
+        max_count = max(_USUAL_ALTERNATIVE_COUNT, len(match.food.alternative_ids))
+        return [self._foods_by_id[food_id] for food_id in food_ids[:max_count]]
+
+
+def _build_alternative(estimate: FoodEstimate, food: Food) -> FoodAlternative:
+    portion = convert_portion(estimate, food)
+    return FoodAlternative(
+        food_id=food.id,
+        name=food.name,
+        portion_g=_round_weight(portion),
+        carbs_per_100_g=food.carbs_per_100_g,
+        fiber_per_100_g=food.fiber_per_100_g,
+        is_portion_assumed=portion.basis in _UNCERTAIN_BASES,
+    )
 
 
 def _build_stated_item(stated: StatedCarbs) -> AnalysisItem:
@@ -77,6 +86,7 @@ def _build_stated_item(stated: StatedCarbs) -> AnalysisItem:
         carbs_per_100_g=100 * (stated.carbs_g / portion_g),
         food_id=stated.food.id if stated.food else None,
         is_portion_assumed=stated.portion.basis is not PortionBasis.STATED,
+        stated_carbs_g=stated.carbs_g if stated.is_total_stated else None,
     )
 
 

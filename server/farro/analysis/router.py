@@ -12,7 +12,8 @@ from farro.analysis.photo.errors import (
     PhotoAnalysisTimeoutError,
     PhotoAnalysisUnavailableError,
 )
-from farro.analysis.schemas import MAX_TEXT_LENGTH, AnalysisResponse, TextAnalysisRequest
+from farro.analysis.scheduling import run_analysis
+from farro.analysis.schemas import MAX_TEXT_LENGTH, AnalysisResponse, Region, TextAnalysisRequest
 from farro.analysis.text_analyzer import TextAnalyzer
 from farro.errors import describe_errors
 from farro.guarded_route import GUARD_ERRORS, create_guarded_router
@@ -25,6 +26,7 @@ router = create_guarded_router("analysis")
 class ImageAnalysisRequest(ApiModel):
     image: UploadFile = Field(description="A photo of the meal, up to 15 MB.")
     note: str = Field(default="", max_length=MAX_TEXT_LENGTH)
+    region: Region = None
 
 
 async def get_text_analyzer(request: Request) -> TextAnalyzer:
@@ -37,13 +39,12 @@ async def get_photo_analyzer(request: Request) -> PhotoAnalyzer:
     return analyzer
 
 
-# Not async: parsing is CPU-bound, so FastAPI runs it in a thread.
 @router.post("/analyse/text", responses=describe_errors(*GUARD_ERRORS))
-def analyze_text(
+async def analyze_text(
     body: TextAnalysisRequest, analyzer: Annotated[TextAnalyzer, Depends(get_text_analyzer)]
 ) -> AnalysisResponse:
     """Finds the foods and amounts in a description. Text with no food gives no items."""
-    return analyzer.analyze(body.text)
+    return await run_analysis(lambda: analyzer.analyze(body.text, body.region), body.text)
 
 
 @router.post(
@@ -61,4 +62,4 @@ async def analyze_image(
     analyzer: Annotated[PhotoAnalyzer, Depends(get_photo_analyzer)],
 ) -> AnalysisResponse:
     """Finds the foods in a photo. Foods and amounts in the note override the vision model's."""
-    return await analyzer.analyze(await read_upload(body.image), body.note)
+    return await analyzer.analyze(await read_upload(body.image), body.note, body.region)

@@ -1,75 +1,29 @@
 """Estimates a meal from its description."""
 
 from collections.abc import Sequence
-from itertools import dropwhile
 
-from farro.analysis.estimates import FoodEstimate, FoodMatch, MealEstimate, StatedCarbs
-from farro.analysis.matcher import FoodMatcher
+from farro.analysis.localization import localize_catalog
 from farro.analysis.response import ResponseBuilder
 from farro.analysis.schemas import AnalysisResponse
 from farro.analysis.spelling import SpellingCorrector
-from farro.analysis.text.dish_estimator import estimate_dish
-from farro.analysis.text.dishes import Dish
-from farro.analysis.text.parser import parse_dishes
-from farro.analysis.text.queries import build_query
-from farro.analysis.text.senses import resolve_sense
-from farro.analysis.text.spans import Role, Span
-from farro.analysis.text.stated_totals import apply_stated_total
-from farro.analysis.text.unexplained import find_unexplained_spans
-from farro.analysis.tokens import tokenize
+from farro.analysis.text.estimator import TextEstimator
+from farro.analysis.vocabulary.dialects import DIALECTS, Dialect, get_dialect
 from farro.catalog.models import Food
 
 
 class TextAnalyzer:
     def __init__(self, foods: Sequence[Food]) -> None:
-        self._matcher = FoodMatcher(foods)
-        self._corrector = SpellingCorrector(foods)
-        self._response_builder = ResponseBuilder(foods)
+        corrector = SpellingCorrector(foods)
+        self._estimators: dict[Dialect, TextEstimator] = {}
+        self._response_builders: dict[Dialect, ResponseBuilder] = {}
+        for dialect in DIALECTS:
+            local_foods = localize_catalog(foods, dialect)
+            self._estimators[dialect] = TextEstimator(local_foods, dialect.senses, corrector)
+            self._response_builders[dialect] = ResponseBuilder(local_foods)
 
-    def analyze(self, text: str) -> AnalysisResponse:
-        return self._response_builder.build_response(self.estimate_meal(text))
+    def analyze(self, text: str, region: str | None = None) -> AnalysisResponse:
+        meal = self.get_estimator(region).estimate_meal(text)
+        return self._response_builders[get_dialect(region)].build_response(meal)
 
-    def estimate_meal(self, text: str) -> MealEstimate:
-        items: list[FoodEstimate | StatedCarbs] = []
-        unrecognized_phrases: list[str] = []
-        dishes = self._parse_dishes(text)
-        for dish in dishes:
-            match = self._match_dish(dish)
-            if match:
-                match = resolve_sense(match, dish, dishes, self._matcher.index.foods_by_id)
-            item = estimate_dish(dish, match, _get_text(text, dish.phrase.name))
-            if item is None:
-                unrecognized_phrases.append(_get_text(text, dish.phrase.spans))
-                continue
-            items.append(item)
-            if isinstance(item, FoodEstimate):
-                spans = find_unexplained_spans(dish.phrase, item.match.food, self._matcher.index)
-                unrecognized_phrases += [_get_text(text, [span]) for span in spans]
-        last_spans = dishes[-1].phrase.spans if dishes else []
-        is_called_total = any(span.term == "total" for span in last_spans)
-        return MealEstimate(
-            tuple(apply_stated_total(items, is_called_total=is_called_total)),
-            tuple(unrecognized_phrases),
-        )
-
-    def match_food(self, description: str) -> FoodMatch | None:
-        """Matches text that describes a single food, such as "white rice, steamed"."""
-        dishes = self._parse_dishes(description)
-        main_dish = next((dish for dish in dishes if dish.phrase.food), next(iter(dishes), None))
-        if main_dish is None:
-            return None
-        main_dish.details += [dish.phrase for dish in dishes if dish is not main_dish]
-        return self._match_dish(main_dish)
-
-    def _parse_dishes(self, text: str) -> list[Dish]:
-        return parse_dishes(tokenize(text, self._corrector.correct_word), self._matcher)
-
-    def _match_dish(self, dish: Dish) -> FoodMatch | None:
-        query = build_query(dish)
-        return self._matcher.match_query(query) if query else None
-
-
-def _get_text(text: str, spans: Sequence[Span]) -> str:
-    """Returns the part of `text` that `spans` cover, without the ordinary words that lead it."""
-    content = list(dropwhile(lambda span: span.role is Role.WORD, spans)) or spans
-    return text[content[0].tokens[0].start : content[-1].tokens[-1].end] if content else ""
+    def get_estimator(self, region: str | None = None) -> TextEstimator:
+        return self._estimators[get_dialect(region)]

@@ -23,6 +23,8 @@ def get_item_portion(food: Food, amount: Amount) -> Portion:
         candidates = filter_by_size(whole_units, sizes)
     else:
         candidates = [unit for unit in whole_units if unit.nouns or "whole" in unit.sizes]
+        if not sizes:
+            candidates = filter_by_size(candidates, ["whole"]) or candidates
         is_sliced = "slice" in count_unit.nouns and food.category in SLICED_FOODS
         if is_sliced and not candidates and not amount.is_plural:
             return Portion(_SLICES_PER_WHOLE * count_unit.weight_g, PortionBasis.ASSUMED)
@@ -110,7 +112,7 @@ def _get_generic_weight(food: Food, measure: str) -> float | None:
         return measures.DRINK_CONTAINER_VOLUMES_ML[measure] * get_density(food)
     if measure in measures.BULK_MEASURE_SERVINGS:
         return measures.BULK_MEASURE_SERVINGS[measure] * food.typical_portion_g
-    return measures.MORSEL_WEIGHTS_G.get(measure)
+    return measures.MEASURE_WEIGHTS_G.get(measure)
 
 
 def _select_unit(food: Food, units: Sequence[Unit], amount: Amount) -> Portion:

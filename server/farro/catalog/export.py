@@ -35,7 +35,10 @@ def _serialize_food(food: Food) -> str:
     portions_by_weight: dict[float, ExportedPortion] = {}
     for portion in exported.portions:
         portions_by_weight.setdefault(portion.weight_g, portion)
-    exported.portions = list(portions_by_weight.values())
+    # One fluid ounce is a unit for counting and not a serving, so it comes last.
+    exported.portions = sorted(
+        portions_by_weight.values(), key=lambda portion: portion.unit == "fl oz"
+    )
     return exported.model_dump_json(by_alias=True)
 
 

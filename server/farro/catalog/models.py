@@ -30,3 +30,8 @@ class Food:
     """From 0 (rarely eaten) to 9, on a logarithmic scale."""
     source: str
     """The food table rows that the figures come from."""
+
+    @property
+    def is_dry(self) -> bool:
+        """Whether this is the uncooked form of a food that absorbs water."""
+        return self.id.startswith("dry-")

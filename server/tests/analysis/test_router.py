@@ -44,6 +44,28 @@ def test_text_over_limit_is_rejected(client, auth_headers):
     assert get_error(post_text(client, auth_headers, "a" * 2001)) == (422, "invalid_request")
 
 
+def test_region_applies_to_text(client, auth_headers):
+    body = {"text": "chips", "region": "GB"}
+
+    [item] = client.post("/analyse/text", json=body, headers=auth_headers).json()["items"]
+
+    assert item["foodId"] == "chips-thick-cut"
+
+
+def test_malformed_region_is_rejected(client, auth_headers):
+    body = {"text": "chips", "region": "Britain"}
+
+    response = client.post("/analyse/text", json=body, headers=auth_headers)
+
+    assert get_error(response) == (422, "invalid_request")
+
+
+def test_region_applies_to_note(vision_client, auth_headers):
+    items = post_photo(vision_client, auth_headers, note="and chips", region="GB").json()["items"]
+
+    assert [item["foodId"] for item in items] == ["chips-thick-cut", "banana"]
+
+
 def test_photo_is_unavailable_without_model(client, auth_headers):
     assert get_error(post_photo(client, auth_headers)) == (503, "photo_analysis_unavailable")
 

@@ -9,6 +9,7 @@ from farro.analysis.photo.estimator import PhotoEstimator
 from farro.analysis.photo.image import prepare_image
 from farro.analysis.photo.vision_model import DetectedFood, VisionModelClient
 from farro.analysis.response import ResponseBuilder
+from farro.analysis.scheduling import run_analysis
 from farro.analysis.schemas import AnalysisResponse
 from farro.analysis.text_analyzer import TextAnalyzer
 from farro.catalog.loader import load_catalog
@@ -32,13 +33,15 @@ class PhotoAnalyzer:
         self._timeout_seconds = timeout_seconds
         self._decode_semaphore = asyncio.Semaphore(MAX_CONCURRENT_DECODES)
 
-    async def analyze(self, image: bytes, note: str) -> AnalysisResponse:
+    async def analyze(self, image: bytes, note: str, region: str | None = None) -> AnalysisResponse:
         try:
             async with asyncio.timeout(self._timeout_seconds):
                 detected_foods = await self._detect_foods(image, note.strip())
         except TimeoutError as error:
             raise PhotoAnalysisTimeoutError from error
-        return await asyncio.to_thread(self._estimator.estimate_meal, detected_foods, note)
+        return await run_analysis(
+            lambda: self._estimator.estimate_meal(detected_foods, note, region), note
+        )
 
     async def _detect_foods(self, image: bytes, note: str) -> list[DetectedFood]:
         if self._vision_model is None:

@@ -3,18 +3,18 @@
 from collections.abc import Sequence
 
 from farro.analysis.estimates import FoodEstimate
-from farro.analysis.names import get_head_term
-from farro.analysis.tokens import Token, tokenize
+from farro.analysis.names import get_head_term, tokenize_name
+from farro.analysis.tokens import Token
 from farro.analysis.vocabulary.links import Link
 from farro.catalog.models import Food
 
 
 def find_counterparts(food: Food, detected: Sequence[FoodEstimate]) -> list[FoodEstimate]:
     """Returns the estimates of `food` itself, or else of the first variant of it."""
-    detected_foods = [estimate.match.food for estimate in detected]
+    detected_foods = [estimate.food for estimate in detected]
     variants = (candidate for candidate in detected_foods if _is_variant(food, candidate))
     counterpart = food if food in detected_foods else next(variants, None)
-    return [estimate for estimate in detected if estimate.match.food == counterpart]
+    return [estimate for estimate in detected if estimate.food == counterpart]
 
 
 def is_generic_name(note: Sequence[Token], noted: Food, detected: Food) -> bool:
@@ -31,8 +31,8 @@ def get_name_terms(food: Food) -> set[str]:
     return {token.term for name in _tokenize_names(food) for token in name if not token.link}
 
 
-def _tokenize_names(food: Food) -> list[list[Token]]:
-    return [tokenize(name) for name in (food.name, *food.aliases)]
+def _tokenize_names(food: Food) -> list[tuple[Token, ...]]:
+    return [tokenize_name(name) for name in (food.name, *food.aliases)]
 
 
 def _is_variant(noted: Food, detected: Food) -> bool:

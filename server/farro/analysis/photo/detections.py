@@ -7,19 +7,19 @@ from dataclasses import replace
 from farro.analysis.estimates import FoodEstimate, MealEstimate, Portion, PortionBasis
 from farro.analysis.photo.vision_model import DetectedFood
 from farro.analysis.photo.weights import assess_weight, sum_weights
-from farro.analysis.text_analyzer import TextAnalyzer
+from farro.analysis.text.estimator import TextEstimator
 
 _ADDITION_PATTERN = re.compile(r" (with|on|over) ")
 
 
 def estimate_detected_foods(
-    detected_foods: Iterable[DetectedFood], text_analyzer: TextAnalyzer
+    detected_foods: Iterable[DetectedFood], estimator: TextEstimator
 ) -> tuple[list[FoodEstimate], list[str]]:
     """Returns the estimates, and the names that match no catalog food."""
     estimates: list[FoodEstimate] = []
     unrecognized_phrases: list[str] = []
     for detected in _merge_repeats(detected_foods):
-        parts, unrecognized_parts = _match_parts(detected, text_analyzer)
+        parts, unrecognized_parts = _match_parts(detected, estimator)
         unrecognized_phrases += unrecognized_parts
         if parts:
             estimates += _distribute_weight(assess_weight(detected.grams, parts), parts)
@@ -39,44 +39,44 @@ def _merge_repeats(detected_foods: Iterable[DetectedFood]) -> Iterable[DetectedF
 
 
 def _match_parts(
-    detected: DetectedFood, text_analyzer: TextAnalyzer
+    detected: DetectedFood, estimator: TextEstimator
 ) -> tuple[list[FoodEstimate], tuple[str, ...]]:
     """Returns a typical serving, which has two parts for "granola with milk", and unknown words."""
-    name = _restore_word_order(detected.name, text_analyzer)
-    match = text_analyzer.match_food(name)
+    name = _restore_word_order(detected.name, estimator)
+    match = estimator.match_food(name)
     if match is None:
         return [], (detected.name,)
     # Models answer "raw" for anything cold, and it must not select dry rice.
     if detected.preparation and detected.preparation != "raw":
-        description = _restore_word_order(f"{detected.name}, {detected.preparation}", text_analyzer)
-        match = text_analyzer.match_food(description) or match
-    meal = _split_foods(name, text_analyzer)
+        description = _restore_word_order(f"{detected.name}, {detected.preparation}", estimator)
+        match = estimator.match_food(description) or match
+    meal = _split_foods(name, estimator)
     parts = [item for item in meal.items if isinstance(item, FoodEstimate)]
     if len(parts) < 2:
         parts = [FoodEstimate(match, Portion(match.food.typical_portion_g, PortionBasis.ASSUMED))]
     return parts, meal.unrecognized_phrases
 
 
-def _split_foods(name: str, text_analyzer: TextAnalyzer) -> MealEstimate:
+def _split_foods(name: str, estimator: TextEstimator) -> MealEstimate:
     """Reads `name` as a meal if it may list several foods: "Bread, white, with jam"."""
     main_name, *additions = _ADDITION_PATTERN.split(name, maxsplit=1)
     noun, _, _ = main_name.partition(",")
     if " and " in noun:
-        return text_analyzer.estimate_meal(" ".join([noun, *additions]))
+        return estimator.estimate_meal(" ".join([noun, *additions]))
     if not additions:
         return MealEstimate(())
     # The catalog's name replaces `main_name`, whose commas would otherwise separate foods.
-    match = text_analyzer.match_food(main_name)
-    return text_analyzer.estimate_meal(" ".join([match.food.name if match else noun, *additions]))
+    match = estimator.match_food(main_name)
+    return estimator.estimate_meal(" ".join([match.food.name if match else noun, *additions]))
 
 
-def _restore_word_order(name: str, text_analyzer: TextAnalyzer) -> str:
+def _restore_word_order(name: str, estimator: TextEstimator) -> str:
     """Models imitate food tables. Turns "Bar, protein, pecan" into "protein Bar, pecan"."""
     noun, *qualifiers = name.split(", ")
     if not qualifiers:
         return name
     compound = f"{qualifiers[0]} {noun}"
-    match = text_analyzer.match_food(compound)
+    match = estimator.match_food(compound)
     return ", ".join([compound, *qualifiers[1:]]) if match and match.quality == 1 else name
 
 

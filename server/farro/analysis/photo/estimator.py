@@ -19,10 +19,14 @@ class PhotoEstimator:
         self._text_analyzer = text_analyzer
         self._response_builder = response_builder
 
-    def estimate_meal(self, detected_foods: Iterable[DetectedFood], note: str) -> AnalysisResponse:
-        meal = PhotoMeal(*estimate_detected_foods(detected_foods, self._text_analyzer))
+    def estimate_meal(
+        self, detected_foods: Iterable[DetectedFood], note: str, region: str | None = None
+    ) -> AnalysisResponse:
+        """`region` applies only to `note`, because the model does not use the user's dialect."""
+        default_estimator = self._text_analyzer.get_estimator()
+        meal = PhotoMeal(*estimate_detected_foods(detected_foods, default_estimator))
         if note.strip():
-            apply_note(meal, note, self._text_analyzer)
+            apply_note(meal, note, self._text_analyzer.get_estimator(region))
         response = self._response_builder.build_response(
             MealEstimate((*meal.note_items, *meal.photo_items), tuple(meal.unrecognized_phrases))
         )

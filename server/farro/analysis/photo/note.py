@@ -8,7 +8,7 @@ from farro.analysis.estimates import FoodEstimate, PortionBasis, StatedCarbs
 from farro.analysis.names import get_content_terms
 from farro.analysis.photo.counterparts import find_counterparts, get_name_terms, is_generic_name
 from farro.analysis.photo.weights import assess_weight, sum_weights
-from farro.analysis.text_analyzer import TextAnalyzer
+from farro.analysis.text.estimator import TextEstimator
 from farro.analysis.tokens import Token, tokenize
 from farro.analysis.vocabulary.links import Link
 from farro.catalog.models import Food
@@ -38,7 +38,7 @@ class PhotoMeal:
         has_amount = noted.portion.basis is not PortionBasis.ASSUMED
         if isinstance(noted, StatedCarbs) or has_amount or not counterparts:
             self.note_items.append(noted)
-        elif noted.match.food == counterparts[0].match.food:
+        elif noted.food == counterparts[0].food:
             self.photo_items += [replace(item, match=noted.match) for item in counterparts]
         elif counterparts[0].portion.basis is PortionBasis.ASSUMED:
             self.photo_items.append(noted)
@@ -47,16 +47,16 @@ class PhotoMeal:
             self.photo_items.append(replace(noted, portion=portion))
 
 
-def apply_note(meal: PhotoMeal, note: str, text_analyzer: TextAnalyzer) -> None:
-    _remove_omitted_foods(meal, note, text_analyzer)
-    noted_meal = text_analyzer.estimate_meal(note)
+def apply_note(meal: PhotoMeal, note: str, estimator: TextEstimator) -> None:
+    _remove_omitted_foods(meal, note, estimator)
+    noted_meal = estimator.estimate_meal(note)
     if not noted_meal.items and len(meal.photo_items) == 1:
         # "250 g" or "diet" can only describe the one food in the photo.
-        noted_meal = text_analyzer.estimate_meal(f"{meal.photo_items[0].match.food.name}, {note}")
+        noted_meal = estimator.estimate_meal(f"{meal.photo_items[0].food.name}, {note}")
         for item in noted_meal.items[:1]:
             meal.replace_photo_items(meal.photo_items, item)
     elif not noted_meal.items:
-        _apply_remark(meal, note, text_analyzer)
+        _apply_remark(meal, note, estimator)
     else:
         _apply_noted_foods(meal, noted_meal.items, tokenize(note))
     meal.unrecognized_phrases += noted_meal.unrecognized_phrases
@@ -65,10 +65,10 @@ def apply_note(meal: PhotoMeal, note: str, text_analyzer: TextAnalyzer) -> None:
 def _apply_noted_foods(meal: PhotoMeal, items: Sequence[_MealItem], note: Sequence[Token]) -> None:
     unclaimed = list(meal.photo_items)
     unmatched_items: list[_MealItem] = []
-    detected_foods = [item.match.food for item in unclaimed]
+    detected_foods = [item.food for item in unclaimed]
     # Exact matches claim their counterparts before variants do.
-    for item in sorted(items, key=lambda item: _get_food(item) not in detected_foods):
-        food = _get_food(item)
+    for item in sorted(items, key=lambda item: item.food not in detected_foods):
+        food = item.food
         counterparts = find_counterparts(food, unclaimed) if food else []
         unclaimed = [other for other in unclaimed if other not in counterparts]
         if counterparts:
@@ -77,22 +77,16 @@ def _apply_noted_foods(meal: PhotoMeal, items: Sequence[_MealItem], note: Sequen
             unmatched_items.append(item)
     for item in unmatched_items:
         meal.has_undetected_food |= bool(unclaimed)
-        counterparts = _guess_counterparts(_get_food(item), unclaimed, note)
+        counterparts = _guess_counterparts(item.food, unclaimed, note)
         unclaimed = [other for other in unclaimed if other not in counterparts]
         meal.replace_photo_items(counterparts, item)
         # Listing them lets the user add back a food that the note did not mean to replace.
-        meal.unrecognized_phrases += [other.match.food.name for other in counterparts]
-
-
-def _get_food(item: _MealItem) -> Food | None:
-    return item.food if isinstance(item, StatedCarbs) else item.match.food
+        meal.unrecognized_phrases += [other.food.name for other in counterparts]
 
 
 def _refine_food(noted: _MealItem, detected: FoodEstimate, note: Sequence[Token]) -> _MealItem:
     """Keeps detected brown rice for the note "200 g rice", but not for "200 g white rice"."""
-    if isinstance(noted, FoodEstimate) and is_generic_name(
-        note, noted.match.food, detected.match.food
-    ):
+    if isinstance(noted, FoodEstimate) and is_generic_name(note, noted.food, detected.food):
         return replace(noted, match=detected.match)
     return noted
 
@@ -105,30 +99,30 @@ def _guess_counterparts(
         return []
     if food is None:
         return list(detected)
-    same_category = [item for item in detected if item.match.food.category == food.category]
+    same_category = [item for item in detected if item.food.category == food.category]
     return same_category if len(same_category) == 1 else []
 
 
-def _apply_remark(meal: PhotoMeal, remark: str, text_analyzer: TextAnalyzer) -> None:
+def _apply_remark(meal: PhotoMeal, remark: str, estimator: TextEstimator) -> None:
     """Replaces each food that `remark` turns into another, as "sugar free" does to cola."""
     for item in list(meal.photo_items):
-        food = item.match.food
-        for noted in text_analyzer.estimate_meal(f"{food.name}, {remark}").items[:1]:
-            if isinstance(noted, FoodEstimate) and noted.match.food != food:
+        food = item.food
+        for noted in estimator.estimate_meal(f"{food.name}, {remark}").items[:1]:
+            if isinstance(noted, FoodEstimate) and noted.food != food:
                 meal.replace_photo_items([item], noted)
 
 
-def _remove_omitted_foods(meal: PhotoMeal, note: str, text_analyzer: TextAnalyzer) -> None:
+def _remove_omitted_foods(meal: PhotoMeal, note: str, estimator: TextEstimator) -> None:
     """Removes the rice for "no rice", and reports an unclear phrase such as "not much rice"."""
     for negation, phrase in _find_negated_phrases(note):
-        match = text_analyzer.match_food(note[negation.end : phrase[-1].end])
+        match = estimator.match_food(note[negation.end : phrase[-1].end])
         omitted = find_counterparts(match.food, meal.photo_items) if match else []
         if match is None or not omitted:
             continue
         terms = get_content_terms(token for token in phrase if token.word not in _EATING_WORDS)
-        if get_name_terms(omitted[0].match.food).issuperset(terms):
+        if get_name_terms(omitted[0].food).issuperset(terms):
             meal.remove_photo_items(omitted)
-        elif match.food == omitted[0].match.food:
+        elif match.food == omitted[0].food:
             meal.unrecognized_phrases.append(note[negation.start : phrase[-1].end])
 
 

@@ -24,7 +24,7 @@ def assess_weight(weight_g: float | None, typical_parts: Sequence[FoodEstimate])
         return Portion(typical_g, PortionBasis.ASSUMED)
 
     # One cracker is a plausible serving, although people typically eat six.
-    small_serving_g = min(typical_g, typical_parts[0].match.food.portions[0].weight_g)
+    small_serving_g = min(typical_g, typical_parts[0].food.portions[0].weight_g)
     if weight_g < _MIN_SERVING_FRACTION * small_serving_g:
         return _shrink_deviation(weight_g, small_serving_g)
 

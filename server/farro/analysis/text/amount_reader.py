@@ -8,6 +8,7 @@ from farro.analysis.amounts import Amount
 from farro.analysis.text.phrases import Phrase
 from farro.analysis.text.quantities import Dimension
 from farro.analysis.text.spans import Role, Span, get_span_terms
+from farro.analysis.vocabulary.links import ITEM_FIGURE_TERMS
 from farro.analysis.vocabulary.measures import MEASURE_VOLUMES_ML, MEASURES, STANDARD_MEASURES
 
 _PER_ITEM_TERMS = frozenset({"each", "per"})
@@ -35,6 +36,7 @@ def read_amount(phrase: Phrase) -> Amount:
         grams=values.get(Dimension.GRAMS),
         ounces=values.get(Dimension.OUNCES),
         milliliters=values.get(Dimension.MILLILITERS),
+        is_weight_total=_is_weight_total(phrase),
         inches=values.get(Dimension.INCHES),
         carbs_g=values.get(Dimension.CARB_GRAMS),
         carbs_per_100_g=values.get(Dimension.CARB_GRAMS_PER_100_G),
@@ -68,11 +70,23 @@ def _read_values(spans: Sequence[Span]) -> dict[Dimension, float]:
             multiplier *= value
         elif dimension is Dimension.ADDED_COUNT:
             values[Dimension.COUNT] = count + value
+        elif _has_unknown_serving_count(spans, index):
+            values[dimension] = math.nan
         else:
             if dimension in _SCALED_DIMENSIONS:
                 value *= count if _is_per_item(spans, index) else multiplier
             values[dimension] = value if values.get(dimension, value) == value else math.nan
     return values
+
+
+def _is_weight_total(phrase: Phrase) -> bool:
+    is_multiplied = any(
+        first.quantity and second.quantity
+        for first, second in pairwise(
+            span for span in phrase.spans if span.is_amount or span.is_noun
+        )
+    )
+    return is_multiplied or any(span.term in ("total", *_PER_ITEM_TERMS) for span in phrase.spans)
 
 
 def _is_volume_count(spans: Sequence[Span], index: int) -> bool:
@@ -81,7 +95,18 @@ def _is_volume_count(spans: Sequence[Span], index: int) -> bool:
 
 
 def _is_per_item(spans: Sequence[Span], index: int) -> bool:
-    return any(span.term in _PER_ITEM_TERMS for span in spans[max(index - 2, 0) : index + 2])
+    """True for "15 g each", "15 g per slice", "each is 15 g" and "a whole one is 15 g"."""
+    after = [token.term for span in spans[index : index + 2] for token in span.tokens]
+    before = takewhile(lambda span: not (span.is_noun or span.quantity), reversed(spans[:index]))
+    is_introduced = any(span.term in ITEM_FIGURE_TERMS for span in before)
+    return is_introduced or not _PER_ITEM_TERMS.isdisjoint(after)
+
+
+def _has_unknown_serving_count(spans: Sequence[Span], index: int) -> bool:
+    """True for "3 cookies, 20 g carbs per serving"."""
+    is_per_serving = spans[index].tokens[-1].term == "serving"
+    has_other_amount = any(span.quantity for span in spans[:index])
+    return is_per_serving and has_other_amount and all(span.term != "serving" for span in spans)
 
 
 def _find_part_noun(spans: Sequence[Span]) -> str | None:

@@ -40,11 +40,18 @@ def _split_at_links(spans: Iterable[Span]) -> list[Clause]:
         link = span.tokens[0].link
         if span.role is not Role.LINK or link is None:
             clauses[-1].spans.append(span)
+        elif link in INGREDIENT_LINKS and all(map(_is_adverb, clauses[-1].spans)):
+            clauses[-1] = Clause(link)
         elif clauses[-1].spans:
             clauses.append(Clause(link))
         elif link is not Link.COMMA:
             clauses[-1].link = link
     return [clause for clause in clauses if clause.spans]
+
+
+def _is_adverb(span: Span) -> bool:
+    """True for the word between the links of "and generously covered in"."""
+    return span.role is Role.WORD and (span.term == "all" or span.term.endswith("ly"))
 
 
 def _is_continued_by(clause: Clause, next_clause: Clause) -> bool:

@@ -3,12 +3,13 @@
 from collections.abc import Sequence
 from itertools import takewhile
 
-from farro.analysis.text.spans import Span
-from farro.analysis.vocabulary.categories import FAMILIES, FILLINGS, FLAVORS
+from farro.analysis.text.spans import Role, Span
+from farro.analysis.vocabulary.categories import ACCOMPANIMENTS, FAMILIES, FILLINGS, FLAVORS
 from farro.analysis.vocabulary.compounds import (
     FILLED_HEADS,
     JOINING_TERMS,
     MODIFIER_CATEGORIES_BY_HEADS,
+    SODA_FLAVORS,
 )
 
 _MAX_GAP_LENGTH = 2
@@ -28,6 +29,8 @@ def is_compound(modifier: Span, gap: Sequence[Span], noun: Span) -> bool:
         return True
     if modifier.tokens[-1].is_plural or (noun.head_term == "juice" and len(noun.tokens) > 1):
         return False
+    if noun.food.category in ("low_treatments", "soft_drinks") and modifier.term in SODA_FLAVORS:
+        return len(modifier.tokens) == 1
     if noun.food.category == "frozen_desserts":
         return modifier.food.category in FLAVORS
     return any(
@@ -36,12 +39,21 @@ def is_compound(modifier: Span, gap: Sequence[Span], noun: Span) -> bool:
     )
 
 
-def may_be_compound(modifier: Span | None, gap: Sequence[Span], noun: Span) -> bool:
-    """Two foods of one family may be one name: "brownie cookie"."""
+def may_be_compound(
+    modifier: Span | None, gap: Sequence[Span], noun: Span, *, is_weighed: bool
+) -> bool:
+    """True for "brownie cookie", "Tango can of soda" and the weighed "85 g meat pastry"."""
     if not (modifier and modifier.food and noun.food):
         return False
-    if len(gap) > 1 or any(span.starts_phrase for span in gap):
+    is_package = [span.role for span in gap[:-1]] == [Role.MEASURE] and gap[-1].term == "of"
+    if not is_package and (len(gap) > 1 or any(span.starts_phrase for span in gap)):
         return False
+    if (
+        is_weighed
+        and not modifier.tokens[-1].is_plural
+        and noun.food.category not in ACCOMPANIMENTS
+    ):
+        return True
     categories = {modifier.food.category, noun.food.category}
     return len(categories) == 1 or any(categories <= family for family in FAMILIES)
 

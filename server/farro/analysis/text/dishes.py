@@ -1,20 +1,21 @@
 """Groups phrases into dishes, so that a dish's ingredients are not counted a second time."""
 
-from collections.abc import Iterable
+from collections.abc import Iterable, Sequence
 from dataclasses import dataclass, field
 
-from farro.analysis.text.ingredients import is_ingredient
-from farro.analysis.text.negation import is_omitted, modifies_next_food
+from farro.analysis.text.ingredients import is_blend_of, is_casing, is_ingredient
+from farro.analysis.text.negation import is_omitted, modifies_next_food, retracts
 from farro.analysis.text.phrases import Phrase
 from farro.analysis.text.remarks import (
     can_measure,
     describes_food,
     is_amount_of,
+    may_be_list_entry,
     names_food,
     states_amount,
 )
 from farro.analysis.text.spans import Role, Span
-from farro.analysis.tokens import Token
+from farro.analysis.vocabulary.categories import ENCASED_DISHES
 from farro.analysis.vocabulary.links import INGREDIENT_LINKS, LIST_LINKS, Link
 from farro.catalog.models import Food
 
@@ -37,20 +38,22 @@ class Dish:
         return self.recipe or self.phrase.food
 
 
-def create_unread_dish(first_token: Token, last_token: Token) -> Dish:
-    """Returns a dish without a name, so that its text is reported as unrecognized."""
-    return Dish(Phrase(Link.SEPARATE, leading=[Span(Role.UNKNOWN, [first_token, last_token])]))
+def create_unread_dish(spans: Sequence[Span]) -> Dish:
+    """Returns a dish without a name, so that the text of `spans` is reported as unrecognized."""
+    tokens = [spans[0].tokens[0], spans[-1].tokens[-1]]
+    return Dish(Phrase(Link.SEPARATE, leading=[Span(Role.UNKNOWN, tokens)]))
 
 
-def group_dishes(phrases: Iterable[Phrase]) -> list[Dish]:
-    grouper = _DishGrouper()
+def group_dishes(phrases: Iterable[Phrase], *, is_prose: bool) -> list[Dish]:
+    grouper = _DishGrouper(is_prose=is_prose)
     for phrase in phrases:
         grouper.add_phrase(phrase)
     return grouper.dishes
 
 
 class _DishGrouper:
-    def __init__(self) -> None:
+    def __init__(self, *, is_prose: bool) -> None:
+        self._is_prose = is_prose
         self.dishes: list[Dish] = []
         self._host: Dish | None = None
         self._list_link = Link.SEPARATE
@@ -82,16 +85,18 @@ class _DishGrouper:
     def _add_omission(self, phrase: Phrase) -> None:
         # "No, three slices of toast" may be a correction.
         if phrase.has_quantity and phrase.name:
-            self.dishes.append(
-                create_unread_dish(phrase.spans[0].tokens[0], phrase.spans[-1].tokens[-1])
-            )
+            self.dishes.append(create_unread_dish(phrase.spans))
+        elif dish := next((dish for dish in self.dishes if retracts(phrase, dish.phrase)), None):
+            self.dishes[self.dishes.index(dish)] = create_unread_dish(dish.phrase.spans)
         elif self._host:
             self._host.omissions.append(phrase)
 
     def _add_remark(self, remark: Phrase) -> None:
         subject = self.dishes[-1].phrase if self.dishes else None
         if not states_amount(remark, subject):
-            if subject and describes_food(remark):
+            if not self._is_prose and may_be_list_entry(remark):
+                self.dishes.append(Dish(remark))
+            elif subject and describes_food(remark):
                 self.dishes[-1].details.append(remark)
         elif subject and can_measure(remark, subject):
             subject.trailing += remark.spans
@@ -101,7 +106,7 @@ class _DishGrouper:
     def _add_food(self, phrase: Phrase) -> None:
         if self.dishes and is_amount_of(self.dishes[-1].phrase, phrase):
             phrase.leading = [*self.dishes.pop().phrase.spans, *phrase.leading]
-        is_addition = self._list_link in INGREDIENT_LINKS or _is_poured_on(phrase, self._host)
+        is_addition = self._list_link in INGREDIENT_LINKS or _is_listed_part(phrase, self._host)
         host = self._host if is_addition else None
         if host and host.food and is_ingredient(phrase, self._list_link, host.food):
             host.details.append(phrase)
@@ -118,7 +123,8 @@ class _DishGrouper:
 def _find_host(phrase: Phrase, last_dish: Dish) -> Dish:
     """The bread of "a sandwich with jam on rye" belongs to the sandwich."""
     is_bread = phrase.food is not None and phrase.food.category == "bread"
-    return last_dish.host if last_dish.host and is_bread else last_dish
+    is_encased = last_dish.food is not None and last_dish.food.category in ENCASED_DISHES
+    return last_dish.host if last_dish.host and is_bread and not is_encased else last_dish
 
 
 def _get_open_link(phrase: Phrase) -> Link | None:
@@ -127,9 +133,13 @@ def _get_open_link(phrase: Phrase) -> Link | None:
     return next((link for link in reversed(links) if link in (Link.WITH, Link.CONTAINS)), None)
 
 
-def _is_poured_on(phrase: Phrase, host: Dish | None) -> bool:
-    """The milk of "tea, milk, two sugars" is in the tea."""
+def _is_listed_part(phrase: Phrase, host: Dish | None) -> bool:
+    """True for the milk of "tea, milk, two sugars" and the bun of "burger and bun"."""
     if not (host and host.food and phrase.food) or phrase.link not in LIST_LINKS:
         return False
+    if host.food.category in ENCASED_DISHES:
+        return is_casing(phrase, host.food)
+    if is_blend_of(host.food, phrase.food):
+        return phrase.link is Link.COMMA and phrase.has_quantity and not host.phrase.leading
     is_poured = phrase.food.category in ("milk", "sugars") and not phrase.has_article
     return is_poured and host.food.category in ("cereals", "coffee_and_tea")

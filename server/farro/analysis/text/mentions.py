@@ -12,6 +12,7 @@ from farro.analysis.vocabulary.senses import STAPLE_TERMS, WEIGHING_TERMS
 from farro.catalog.models import Food
 
 _MENTION_COST = 0.5
+_PREPARATION_COVERAGE = 0.25
 
 
 class Mention(NamedTuple):
@@ -29,8 +30,8 @@ def find_mentions(tokens: Sequence[Token], names: NameIndex) -> dict[int, Mentio
     for index in reversed(range(len(tokens))):
         scores[index] = scores[index + 1]
         for mention in _list_mentions_at(tokens, index, names):
-            word_count = sum(not token.link for token in tokens[index : mention.end_index])
-            score = word_count - _MENTION_COST + scores[mention.end_index]
+            coverage = sum(map(_get_coverage, tokens[index : mention.end_index]))
+            score = coverage - _MENTION_COST + scores[mention.end_index]
             if score > scores[index]:
                 scores[index], choices[index] = score, mention
 
@@ -41,6 +42,13 @@ def find_mentions(tokens: Sequence[Token], names: NameIndex) -> dict[int, Mentio
             mentions[index] = choices[index]
             end_index = choices[index].end_index
     return mentions
+
+
+def _get_coverage(token: Token) -> float:
+    """Preparation counts little, so that "raw bean sprouts" is not raw beans and sprouts."""
+    if token.link:
+        return 0
+    return _PREPARATION_COVERAGE if token.term in ("boiled", "cooked", "raw") else 1
 
 
 def _list_mentions_at(tokens: Sequence[Token], index: int, names: NameIndex) -> Iterator[Mention]:
@@ -86,7 +94,7 @@ def _joins_measured_food(tokens: Sequence[Token], index: int, end_index: int) ->
     is_counted = first.is_plural and reader.read_number(index - 1)
     is_weighed = first.term in STAPLE_TERMS and reader.get_term(index - 1) in WEIGHING_TERMS
     link = tokens[index + 1].link
-    if (link and is_counted) or (link is Link.WITH and is_weighed):
+    if (link in (Link.AND, Link.WITH) and is_counted) or (link is Link.WITH and is_weighed):
         return True
     is_side = tokens[end_index - 2].link and last.term in STAPLE_TERMS
     return bool(is_side and reader.read_number(end_index))

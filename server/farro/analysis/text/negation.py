@@ -1,6 +1,7 @@
 """Tells which foods a description rules out."""
 
 from farro.analysis.text.phrases import Phrase
+from farro.analysis.vocabulary.categories import STARCHES
 from farro.analysis.vocabulary.links import HEDGE_TERMS, LIST_LINKS, Link
 
 
@@ -12,6 +13,12 @@ def is_omitted(phrase: Phrase, previous_omission: Phrase | None) -> bool:
         return False
     foods = (previous_omission.food, phrase.food)
     return all(food and food.category == "vegetables" for food in foods)
+
+
+def retracts(omission: Phrase, earlier: Phrase) -> bool:
+    """Tells whether `omission` is the end of "chicken and rice, but I left the rice"."""
+    food = omission.food
+    return food is not None and food is earlier.food and food.category in (*STARCHES, "fruit")
 
 
 def modifies_next_food(omission: Phrase, phrase: Phrase) -> bool:

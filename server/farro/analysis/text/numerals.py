@@ -50,6 +50,9 @@ class NumberReader:
     def get_term(self, index: int) -> str:
         return self._tokens[index].term if 0 <= index < len(self._tokens) else ""
 
+    def is_clause_end(self, index: int) -> bool:
+        return index >= len(self._tokens) or self._tokens[index].link is not None
+
     def read_number(self, index: int) -> Number | None:
         """A range such as "2 or 3" gives its midpoint."""
         if self.get_word(index) in APPROXIMATE_COUNTS:

@@ -5,36 +5,49 @@ from dataclasses import replace
 from farro.analysis.estimates import DOUBTFUL_QUALITY, FoodEstimate, FoodMatch, PortionBasis
 from farro.analysis.text.dishes import Dish
 from farro.analysis.text.spans import Span
-from farro.analysis.vocabulary.categories import ENCASED_DISHES
+from farro.analysis.vocabulary.categories import ENCASED_DISHES, MIXED_DISHES, STARCHES
 from farro.analysis.vocabulary.compounds import CASING_HEADS, COATING_TERMS
+from farro.catalog.models import Food
 
 _CASING_WEIGHT_SHARE = 0.35
 _CASING_CARBS_PER_100_G = 50
 _MIN_REMAINING_CARB_SHARE = 0.1
 _DERIVED_QUALITY = 0.4
+_MIN_STARCHY_CARBS_PER_100_G = 11.5
 
 
 def apply_omissions(estimate: FoodEstimate, dish: Dish) -> FoodEstimate:
-    category = estimate.match.food.category
+    category = estimate.food.category
     spans = [span for omission in dish.omissions for span in omission.spans]
     casing = next((span for span in spans if _is_casing(span)), None)
     if casing and category in ENCASED_DISHES:
-        return _remove_casing(estimate, casing)
-    # The figure still includes the crust of "pizza without the crust".
-    if category != "sandwiches" and any(span.term in COATING_TERMS for span in spans):
+        name = casing.tokens[-1].word
+        if any(span.term in ("bottom", "top") for span in spans):
+            return _remove_casing(estimate, f"half the {name}", _CASING_WEIGHT_SHARE / 2)
+        return _remove_casing(estimate, name, _CASING_WEIGHT_SHARE)
+    if any(_may_be_included(span, estimate.food) for span in spans):
         return replace(estimate, match=replace(estimate.match, quality=DOUBTFUL_QUALITY))
     return estimate
 
 
-def _remove_casing(estimate: FoodEstimate, casing: Span) -> FoodEstimate:
-    """Assumes that the bread is a fixed share of the dish's weight."""
-    food, portion = estimate.match.food, estimate.portion
-    weight_share = 1 - _CASING_WEIGHT_SHARE
-    casing_carb_share = _CASING_WEIGHT_SHARE * _CASING_CARBS_PER_100_G / food.carbs_per_100_g
+def _may_be_included(omitted: Span, food: Food) -> bool:
+    """The figures still include the crust of "pizza, no crust" and the rice of "sushi, no rice"."""
+    if omitted.term in COATING_TERMS:
+        return food.category != "sandwiches"
+    is_starch = omitted.food is not None and omitted.food.category in STARCHES
+    is_starchy_dish = food.carbs_per_100_g >= _MIN_STARCHY_CARBS_PER_100_G
+    return is_starch and is_starchy_dish and food.category in (*MIXED_DISHES, "mexican")
+
+
+def _remove_casing(estimate: FoodEstimate, casing_name: str, casing_share: float) -> FoodEstimate:
+    """`casing_share` is the removed bread's share of the dish's weight."""
+    food, portion = estimate.food, estimate.portion
+    weight_share = 1 - casing_share
+    casing_carb_share = casing_share * _CASING_CARBS_PER_100_G / food.carbs_per_100_g
     factor = max(1 - casing_carb_share, _MIN_REMAINING_CARB_SHARE) / weight_share
     filling = replace(
         food,
-        name=f"{food.name} without {casing.tokens[-1].word}",
+        name=f"{food.name} without {casing_name}",
         carbs_per_100_g=round(food.carbs_per_100_g * factor, 1),
         fiber_per_100_g=round(food.fiber_per_100_g * factor, 1),
         alternative_ids=(),

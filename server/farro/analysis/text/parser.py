@@ -23,8 +23,9 @@ def parse_dishes(tokens: Sequence[Token], matcher: FoodMatcher) -> list[Dish]:
     for clause in split_clauses(label_spans(tokens, matcher.index)):
         clause.spans = list(join_reworded_names(clause.spans, matcher))
         phrases += split_phrases(clause, is_prose=is_prose)
-    dishes = group_dishes(phrases)
-    parsed = list(fold_recipes(remove_restatements(dishes[:MAX_DISH_COUNT]), matcher))
+    dishes = group_dishes(phrases, is_prose=is_prose)
+    distinct = remove_restatements(dishes[:MAX_DISH_COUNT], matcher.index, is_prose=is_prose)
+    parsed = list(fold_recipes(distinct, matcher))
     if excess := dishes[MAX_DISH_COUNT:]:
-        parsed.append(create_unread_dish(excess[0].phrase.spans[0].tokens[0], tokens[-1]))
+        parsed.append(create_unread_dish([*excess[0].phrase.spans, *phrases[-1].spans]))
     return parsed

@@ -11,7 +11,7 @@ from farro.analysis.text.spans import Role, Span
 from farro.analysis.vocabulary.categories import (
     INGREDIENTS_BY_CATEGORY,
 )
-from farro.analysis.vocabulary.links import MEAL_TERMS, Link
+from farro.analysis.vocabulary.links import MEAL_TERMS, PARTIAL_TERMS, Link
 from farro.catalog.models import Food
 
 _TRAILING_DIMENSIONS = (
@@ -95,7 +95,11 @@ def _group_compounds(clause: Clause, *, is_prose: bool) -> Iterator[Phrase]:
             phrase = Phrase(clause.link, gap, [span])
         elif _continues_name(phrase, gap, span):
             phrase.name += [*gap, span]
-        elif is_prose and phrase.leading and may_be_compound(phrase.head, gap, span):
+        elif (
+            is_prose
+            and phrase.leading
+            and may_be_compound(phrase.head, gap, span, is_weighed=phrase.has_weight)
+        ):
             phrase.name += [*gap, span]
             phrase.is_name_uncertain = True
         else:
@@ -124,7 +128,11 @@ def _drop_preamble(spans: list[Span]) -> list[Span]:
             start_index = index
         elif span.term in MEAL_TERMS and index < len(spans) - 1:
             start_index = index + 1
-    return spans[start_index:]
+    return [
+        span
+        for index, span in enumerate(spans)
+        if index >= start_index or span.term in PARTIAL_TERMS
+    ]
 
 
 def _find_gap_boundary(phrase: Phrase, gap: Sequence[Span], *, ends_with_amount: bool) -> int:

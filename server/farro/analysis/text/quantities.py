@@ -48,7 +48,7 @@ class QuantityReader(NumberReader):
             return self._read_carbs_after_label(index + 1)
         if term == MULTIPLICATION_SIGN and (number := self.read_number(index + 1)):
             return Quantity(number.value, Dimension.REPEAT_COUNT, number.end_index)
-        if self.get_term(index - 1) in MEASURES and (added := self.read_added_fraction(index)):
+        if added := self._read_trailing_fraction(index):
             return Quantity(added.value, Dimension.ADDED_COUNT, added.end_index)
         if self.get_word(index) == "minus" and (number := self.read_number(index + 1)):
             return Quantity(math.nan, Dimension.GRAMS, number.end_index)
@@ -60,13 +60,31 @@ class QuantityReader(NumberReader):
         if number is None:
             return None
         quantity = self._read_carbs(number) or self._read_unit(number)
-        return quantity or self._read_count(number, self.get_term(index - 1))
+        return quantity or self._read_count(number, index)
 
-    def _read_count(self, number: Number, previous_term: str) -> Quantity:
+    def _read_trailing_fraction(self, index: int) -> Number | None:
+        """Reads the end of "a cup and a half of rice" and of "a banana and a half"."""
+        fraction = self.read_added_fraction(index)
+        is_trailing = self.get_term(index - 1) in MEASURES or (
+            fraction is not None and self.is_clause_end(fraction.end_index)
+        )
+        return fraction if is_trailing else None
+
+    def _is_unrelated(self, number: Number, index: int) -> bool:
+        """True for a list's numbering, "at 8" and the glucose reading in "was 58 had juice"."""
+        next_word = self.get_word(number.end_index)
+        is_numbered_list = self.get_word(0) == "1" and self.get_word(1) in (".", ")")
+        if is_numbered_list and next_word == self.get_word(1):
+            return True
+        if self.get_term(index - 1) in NON_FOOD_NUMBER_PREFIXES:
+            return self.get_term(number.end_index) not in MEASURES
+        return number.value > 1 and next_word in ("ate", "drank", "had", "so", "took")
+
+    def _read_count(self, number: Number, index: int) -> Quantity:
         next_term = self.get_term(number.end_index)
         if next_term in NON_FOOD_UNITS:
             return Quantity(number.value, Dimension.UNRELATED, number.end_index + 1)
-        if previous_term in NON_FOOD_NUMBER_PREFIXES and next_term not in MEASURES:
+        if self._is_unrelated(number, index):
             return Quantity(number.value, Dimension.UNRELATED, number.end_index)
         end_index = number.end_index + (next_term == MULTIPLICATION_SIGN)
         return Quantity(number.value, Dimension.COUNT, end_index, number.is_approximate)
@@ -100,7 +118,10 @@ class QuantityReader(NumberReader):
     def _read_carbs(self, number: Number) -> Quantity | None:
         """Reads "22 g of carbs"."""
         index = number.end_index + (self.get_term(number.end_index) == "g")
-        index = self._skip_words(index, "of", "fast", "quick", "acting")
+        index = self._skip_words(index, "ish", "of", "fast", "quick", "acting")
+        if self.get_term(index) == "exchange":
+            # An exchange is 10, 12 or 15 g, depending on who taught it.
+            return Quantity(math.nan, Dimension.CARB_GRAMS, index + 1)
         if self.get_term(index) != CARBS_TERM:
             return None
         return self._read_reference_weight(number.value, index + 1)
@@ -114,13 +135,17 @@ class QuantityReader(NumberReader):
         return self._read_reference_weight(number.value, end_index)
 
     def _read_reference_weight(self, carbs_g: float, index: int) -> Quantity:
-        """Reads the "per 100 g" that may follow a carbohydrate figure."""
+        """Reads the "per 100 g" or "per 2 cookies" that may follow a carbohydrate figure."""
         number = self.read_number(index + 1) if self.get_word(index) in ("per", "/") else None
         weight = self._read_unit(number) if number and number.value else None
         if weight and weight.dimension in (Dimension.GRAMS, Dimension.MILLILITERS):
             density = 100 * carbs_g / weight.value
             return Quantity(density, Dimension.CARB_GRAMS_PER_100_G, weight.end_index)
-        return Quantity(carbs_g, Dimension.CARB_GRAMS, index)
+        if self.get_word(index) != "per":
+            return Quantity(carbs_g, Dimension.CARB_GRAMS, index)
+        count, noun_index, _ = number or Number(1, index + 1)
+        item_carbs_g = carbs_g / count if count and not weight else math.nan
+        return Quantity(item_carbs_g, Dimension.CARB_GRAMS, noun_index + 1)
 
     def _skip_words(self, index: int, *words: str) -> int:
         while self.get_word(index) in words:

@@ -7,7 +7,7 @@ from farro.analysis.food_query import FoodQuery
 from farro.analysis.names import NEGATION_PREFIX
 from farro.analysis.text.dishes import Dish
 from farro.analysis.text.spans import Span, get_span_terms
-from farro.analysis.vocabulary.categories import CLASS_TERMS
+from farro.analysis.vocabulary.categories import CLASS_TERMS, PRODUCE
 from farro.analysis.vocabulary.links import MEAL_TERMS
 from farro.analysis.vocabulary.measures import MEASURES, SHAPES
 from farro.analysis.vocabulary.variants import DRY_TERMS
@@ -41,9 +41,12 @@ def get_description_terms(dish: Dish) -> list[str]:
     categories = {span.food.category for span in spans if span.food and span is not head}
     omitted_terms = get_span_terms(span for omission in dish.omissions for span in omission.spans)
     terms = get_span_terms(spans)
-    is_raw_grain = "raw" in terms and dish.food is not None and dish.food.category == "grains"
+    category = dish.food.category if dish.food else None
+    is_raw_grain = "raw" in terms and category == "grains"
+    is_canned = any(span.term == "can" for span in phrase.leading) and category in PRODUCE
     return [
         *terms,
+        *(["canned"] if is_canned else []),
         *(["uncooked"] if is_raw_grain else []),
         *(term for category, term in CLASS_TERMS.items() if category in categories),
         *(NEGATION_PREFIX + term for term in omitted_terms),

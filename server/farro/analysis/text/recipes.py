@@ -7,16 +7,16 @@ from collections.abc import Iterator, Sequence
 from itertools import takewhile
 
 from farro.analysis.matcher import FoodMatcher
-from farro.analysis.names import FoodName
+from farro.analysis.names import FoodName, NameIndex
 from farro.analysis.text.dishes import Dish
-from farro.analysis.text.ingredients import is_ingredient
+from farro.analysis.text.ingredients import is_casing, is_ingredient
 from farro.analysis.text.queries import get_description_terms
 from farro.analysis.text.spans import get_span_terms
 from farro.analysis.vocabulary.categories import (
-    BABY_FOOD,
     CLASS_TERMS,
     DRINKS,
     ENCASED_DISHES,
+    PROTEINS,
     SAVORY_DISHES,
     TOPPED_FOODS,
 )
@@ -33,9 +33,9 @@ def fold_recipes(dishes: Sequence[Dish], matcher: FoodMatcher) -> Iterator[Dish]
         dish = remaining.pop(0)
         parts = list(takewhile(_may_be_part, remaining[:_MAX_PART_COUNT]))
         if parts and dish.food and not _is_weighed_staple(dish):
-            folded = _fold_baby_food(dish, parts) or _fold_named_recipe(dish, parts, matcher)
+            folded = _fold_packaged_meal(dish, parts) or _fold_named_recipe(dish, parts, matcher)
             for part in parts:
-                if part in folded or _is_already_counted(part, dish):
+                if part in folded or _is_already_counted(part, dish, matcher.index):
                     dish.details += [part.phrase, *part.details]
                     dish.omissions += part.omissions
                     remaining.remove(part)
@@ -62,29 +62,34 @@ def _may_be_part(dish: Dish) -> bool:
 def _is_measured_casing(dish: Dish) -> bool:
     """Tells whether `dish` is the bread of "a ham sandwich on 2 slices of rye"."""
     host_food = dish.host.food if dish.host else None
-    if not dish.food or not host_food or dish.phrase.link not in (Link.ON, Link.CONTAINS):
+    if not dish.food or not host_food or host_food.category not in ENCASED_DISHES:
         return False
-    return dish.food.category == "bread" and host_food.category in ENCASED_DISHES
+    is_under = dish.food.category == "bread" and dish.phrase.link in (Link.ON, Link.CONTAINS)
+    return is_under or (dish.phrase.link is not Link.AND and is_casing(dish.phrase, host_food))
 
 
-def _is_already_counted(part: Dish, dish: Dish) -> bool:
+def _is_already_counted(part: Dish, dish: Dish, names: NameIndex) -> bool:
     """Tells whether `part` repeats what the name says: "a jam sandwich with strawberry jam"."""
     head = part.phrase.head
-    if (
-        not (head and head.food and dish.food and part.host)
-        or dish.food.category == head.food.category
+    if not (head and head.food and dish.food and part.host):
+        return False
+    if any(
+        head.head_term in name.ingredient_terms for name in names.names_by_food_id[dish.food.id]
     ):
+        return True
+    if dish.food.category == head.food.category:
         return False
     is_repeated = head.head_term in get_span_terms(dish.phrase.name)
     return dish.food.category in SAVORY_DISHES and (is_repeated or _is_measured_casing(part))
 
 
-def _fold_baby_food(dish: Dish, parts: list[Dish]) -> list[Dish]:
-    """Every food listed around "baby food" is in the same jar."""
-    for other in (dish, *parts):
-        if other.food and other.food.category == BABY_FOOD:
+def _fold_packaged_meal(dish: Dish, parts: list[Dish]) -> list[Dish]:
+    """The foods listed before "baby food" or "frozen meal" are in the same package."""
+    for index, other in enumerate((dish, *parts)):
+        category = other.food.category if other.food else None
+        if category == "baby_food" or (category == "ready_meals" and dish.phrase.has_amount):
             dish.recipe = other.food
-            return parts
+            return parts if category == "baby_food" else parts[:index]
     return []
 
 
@@ -92,13 +97,15 @@ def _fold_named_recipe(dish: Dish, parts: list[Dish], matcher: FoodMatcher) -> l
     """Sets `dish.recipe` and returns the parts that it includes."""
     terms = [term for other in (dish, *parts) for term in get_description_terms(other)]
     for name in matcher.find_contained_names(terms):
+        if not _is_recipe_for(dish, name, parts[0].phrase.link):
+            continue
         included = [part for part in parts if _is_named_in(part, name, dish)]
         folded = [
             part
             for part in parts
             if part in included or is_ingredient(part.phrase, Link.WITH, name.food)
         ]
-        if included and parts[0] in folded and _is_recipe_for(dish, name, parts[0].phrase.link):
+        if included and parts[0] in folded:
             dish.recipe = name.food
             return folded
     return []
@@ -113,7 +120,9 @@ def _is_named_in(part: Dish, name: FoodName, dish: Dish) -> bool:
     terms = name.terms.difference(get_span_terms(dish.phrase.name))
     # "Rice with stir fried vegetables" is not vegetable fried rice.
     modifiers = set(get_span_terms([head])) - OPTIONAL_TERMS - {head.head_term}
-    if modifiers & terms and not modifiers <= name.terms:
+    if head.food.category == "frozen_desserts" and not name.has_link:
+        return False
+    if (modifiers & terms or head.food.category in SAVORY_DISHES) and not modifiers <= name.terms:
         return False
     return head.head_term in terms or CLASS_TERMS.get(head.food.category) in terms
 
@@ -121,7 +130,11 @@ def _is_named_in(part: Dish, name: FoodName, dish: Dish) -> bool:
 def _is_recipe_for(dish: Dish, name: FoodName, link: Link) -> bool:
     head, category = dish.phrase.head, name.food.category
     if link is Link.COMMA:
-        return False
+        # "An egg, cheese and bacon bagel" is one food, but "eggs, bacon, bagel" is a list.
+        is_first_filling = head is not None and not head.tokens[-1].is_plural
+        is_protein = dish.food is not None and dish.food.category in PROTEINS
+        is_introduced = dish.phrase.has_article and is_first_filling and is_protein
+        return is_introduced and category in ("meat_dishes", "sandwiches")
     if name.food is dish.food and name.has_link:
         return True
     if head is None or head.food is None or head.head_term not in name.terms:
@@ -136,4 +149,6 @@ def _is_recipe_for(dish: Dish, name: FoodName, link: Link) -> bool:
     is_specific = name.has_link or len(name.terms) >= _MIN_REWORDED_TERM_COUNT
     if category in SAVORY_DISHES:
         return is_specific
+    if category == "frozen_desserts" and not name.has_link:
+        return False
     return is_specific and is_same_category and link is Link.WITH and category not in TOPPED_FOODS

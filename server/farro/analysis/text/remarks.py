@@ -6,7 +6,13 @@ from farro.analysis.text.phrases import Phrase
 from farro.analysis.text.quantities import Dimension
 from farro.analysis.text.spans import Role
 from farro.analysis.vocabulary.compounds import DESCRIPTIVE_HEADS, VAGUE_FOOD_TERMS
-from farro.analysis.vocabulary.links import EATING_TERMS, INGREDIENT_LINKS, MEAL_TERMS, Link
+from farro.analysis.vocabulary.links import (
+    EATING_TERMS,
+    INGREDIENT_LINKS,
+    MEAL_TERMS,
+    NON_FOOD_EVENTS,
+    Link,
+)
 from farro.analysis.vocabulary.measures import MEASURES
 
 
@@ -20,8 +26,18 @@ def names_food(phrase: Phrase) -> bool:
         )
         return is_new_entry and (is_served or terms[-1] in VAGUE_FOOD_TERMS)
     if any(span.term in DESCRIPTIVE_HEADS for span in phrase.trailing[:1]):
-        return phrase.has_amount or (is_new_entry and len(phrase.trailing) > 1)
+        is_continued = len(phrase.trailing) > 1 or phrase.trailing[0].tokens[0].word == "coated"
+        return phrase.has_amount or (is_new_entry and is_continued)
     return phrase.food is not None or phrase.link is not Link.ORIGIN
+
+
+def may_be_list_entry(remark: Phrase) -> bool:
+    """True for "a Picnic" and "4 tabs", whose ordinary words may name a food."""
+    if remark.link not in (Link.SEPARATE, Link.AND, Link.COMMA):
+        return False
+    *modifiers, last = remark.spans
+    is_counted = any(span.quantity or span.role is Role.ARTICLE for span in modifiers[-2:])
+    return is_counted and last.term not in MEAL_TERMS | NON_FOOD_EVENTS
 
 
 def states_amount(remark: Phrase, subject: Phrase | None) -> bool:
@@ -31,6 +47,8 @@ def states_amount(remark: Phrase, subject: Phrase | None) -> bool:
         return True
     if _is_share_eaten(remark):
         return subject is not None
+    if subject and not subject.has_amount and not quantities and _is_container(remark):
+        return True
     if subject and remark.link in INGREDIENT_LINKS and not subject.has_amount:
         return False
     if quantities and any(span.role is Role.MEASURE for span in remark.spans):
@@ -58,7 +76,14 @@ def is_amount_of(previous: Phrase, phrase: Phrase) -> bool:
     return not is_complete and not phrase.has_quantity and phrase.link is Link.COMMA
 
 
+def _is_container(remark: Phrase) -> bool:
+    """True for the end of "cereal in a big bowl" and of "rice, a cup"."""
+    is_attached = remark.link in (Link.COMMA, Link.ON, Link.ORIGIN)
+    return is_attached and remark.has_article and remark.spans[-1].role is Role.MEASURE
+
+
 def _is_share_eaten(remark: Phrase) -> bool:
-    """True for "only ate half" and "left a third", which may be about any of the foods."""
+    """True for "only ate half" and "a cup of each", which may be about any of the foods."""
     has_fraction = any(span.quantity and span.quantity.value < 1 for span in remark.spans)
-    return has_fraction and any(span.term in EATING_TERMS for span in remark.spans)
+    terms = [span.term for span in remark.spans]
+    return terms[-2:] == ["of", "each"] or (has_fraction and not EATING_TERMS.isdisjoint(terms))

@@ -2,20 +2,29 @@
 
 from collections.abc import Sequence
 
+from farro.analysis.names import NameIndex
 from farro.analysis.text.dishes import Dish
+from farro.analysis.text.ingredients import is_blend_of
 from farro.analysis.text.phrases import Phrase
 from farro.analysis.text.quantities import Dimension
-from farro.analysis.text.spans import get_span_terms
+from farro.analysis.text.spans import Role, get_span_terms
 from farro.analysis.vocabulary.categories import BRANDED_FOODS, ENCASED_DISHES, FILLINGS, RECIPES
 from farro.analysis.vocabulary.compounds import CATEGORIES_BY_CLASS_NOUN
-from farro.analysis.vocabulary.links import REPETITION_TERMS, Link
+from farro.analysis.vocabulary.links import ITEM_FIGURE_TERMS, LIST_LINKS, REPETITION_TERMS, Link
 
 
-def remove_restatements(dishes: Sequence[Dish]) -> list[Dish]:
+def remove_restatements(dishes: Sequence[Dish], names: NameIndex, *, is_prose: bool) -> list[Dish]:
     hosts = {dish.host for dish in dishes}
     kept: list[Dish] = []
-    for dish in dishes:
-        if kept and _is_apposition(dish.phrase, kept[-1].phrase):
+    for index, dish in enumerate(dishes):
+        next_link = next(
+            (other.phrase.link for other in dishes[index + 1 :] if not other.host), None
+        )
+        may_be_comment = is_prose and next_link not in LIST_LINKS
+        if kept and (
+            _is_apposition(dish.phrase, kept[-1].phrase)
+            or (may_be_comment and _is_comment(dish.phrase, kept[-1].phrase, names))
+        ):
             _merge_apposition(dish, kept[-1])
         elif dish in hosts or not any(_refers_to(dish, earlier.phrase) for earlier in kept):
             kept.append(dish)
@@ -26,7 +35,7 @@ def _is_apposition(phrase: Phrase, previous: Phrase) -> bool:
     """Tells whether `phrase` renames the food before it: "a sports drink, Powerade"."""
     if not phrase.food or not previous.food or (phrase.has_weight and previous.has_weight):
         return False
-    if phrase.link is Link.SPECIFIES:
+    if phrase.link is Link.SPECIFIES or _gives_item_figure(phrase, previous):
         return True
     if phrase.link is Link.ORIGIN:
         return not phrase.has_amount or phrase.food.category == previous.food.category
@@ -37,11 +46,42 @@ def _is_apposition(phrase: Phrase, previous: Phrase) -> bool:
     return is_branded and is_set_off and not phrase.has_article and _is_class_of(previous, phrase)
 
 
+def _gives_item_figure(phrase: Phrase, previous: Phrase) -> bool:
+    """True for the end of "2 cookies, each cookie is 11 g carbs"."""
+    has_figure = phrase.has_weight or any(
+        span.has_dimension(Dimension.CARB_GRAMS) for span in phrase.spans
+    )
+    is_same_food = phrase.name[-1].head_term == previous.name[-1].head_term
+    return (
+        has_figure
+        and is_same_food
+        and any(span.term in ITEM_FIGURE_TERMS for span in phrase.leading)
+    )
+
+
+def _is_comment(phrase: Phrase, previous: Phrase, names: NameIndex) -> bool:
+    """True for the end of "I had a cup of fideo, a delicious noodle soup"."""
+    is_measured = any(span.is_amount for span in phrase.leading)
+    if not (phrase.food and previous.food) or is_measured or phrase.link is Link.AND:
+        return False
+    if phrase.has_quantity and previous.has_quantity:
+        return False
+    if phrase.link is Link.COMMA and previous.link is not Link.COMMA:
+        is_described = bool(phrase.leading) and phrase.leading[-1].role is Role.WORD
+        if is_described and (_is_class_of(phrase, previous) or _is_class_of(previous, phrase)):
+            return True
+    is_known = names.terms_by_food_id[previous.food.id].issuperset(get_span_terms(phrase.name))
+    return is_known and not phrase.has_article and phrase.food.category == previous.food.category
+
+
 def _merge_apposition(dish: Dish, previous: Dish) -> None:
     phrase = dish.phrase
     previous.details += [phrase, *dish.details]
-    if phrase.has_weight or (phrase.has_amount and not previous.phrase.has_quantity):
-        previous.phrase.trailing += [span for span in phrase.spans if span.is_amount]
+    is_first_amount = phrase.has_amount and not previous.phrase.has_quantity
+    if phrase.has_weight or is_first_amount or _gives_item_figure(phrase, previous.phrase):
+        previous.phrase.trailing += [
+            span for span in phrase.spans if span.is_amount or span.term in ITEM_FIGURE_TERMS
+        ]
     is_source = phrase.link is Link.CONTAINS or "powder" in get_span_terms(phrase.name)
     if (
         not is_source
@@ -56,17 +96,21 @@ def _refers_to(dish: Dish, earlier: Phrase) -> bool:
     phrase = dish.phrase
     if not phrase.head or not earlier.head or any(detail.food for detail in dish.details):
         return False
+    words = {token.word for span in phrase.spans for token in span.tokens}
+    if words & {"entire", "this"} and _is_class_of(phrase, earlier) and not phrase.has_weight:
+        return phrase.link not in (Link.AND, Link.SEPARATE)
     is_same_name = set(get_span_terms(phrase.name)) <= set(get_span_terms(earlier.spans))
     categories = {food.category for food in (phrase.food, earlier.food) if food}
     if not is_same_name or len(categories) > 1 or phrase.head.head_term != earlier.head.head_term:
         return False
-    words = {token.word for span in phrase.spans for token in span.tokens}
     if not words.isdisjoint(REPETITION_TERMS) or phrase.has_weight:
         return False
     if phrase.has_amount:
         counts = [span for span in phrase.spans if span.has_dimension(Dimension.COUNT)]
         is_summary = phrase.link is not Link.COMMA or len(phrase.leading) > 1
-        return "one" in words and len(counts) == 1 and earlier.has_article and is_summary
+        return (
+            bool(words & {"1", "one"}) and len(counts) == 1 and earlier.has_article and is_summary
+        )
     is_remark = bool(phrase.leading) and phrase.link is not Link.AND
     return not phrase.has_article and (is_remark or bool(words & {"the", "my"}))
 
@@ -87,6 +131,8 @@ def _is_itemized(dish: Dish, dishes: Sequence[Dish]) -> bool:
     categories = {part.food.category for part in parts if part.food}
     if dish.food.category in ENCASED_DISHES:
         return "bread" in categories and len(get_span_terms(dish.phrase.name)) == 1
-    if not parts or parts[0].phrase.link is not Link.CONTAINS:
+    if not parts or not (
+        parts[0].phrase.link is Link.CONTAINS or is_blend_of(dish.food, parts[0].food)
+    ):
         return False
     return len(parts) > 1 or dish.food.category in categories

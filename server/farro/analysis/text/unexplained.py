@@ -7,6 +7,7 @@ from farro.analysis.text.phrases import Phrase
 from farro.analysis.text.spans import Role, Span
 from farro.analysis.vocabulary.categories import ENCASED_DISHES
 from farro.analysis.vocabulary.compounds import SET_MEAL_TERMS
+from farro.analysis.vocabulary.links import PARTIAL_TERMS
 from farro.catalog.models import Food
 
 
@@ -24,5 +25,6 @@ def find_unexplained_spans(phrase: Phrase, food: Food, names: NameIndex) -> Iter
             is_other_food = span is not head and span.food.category != food.category
             if is_other_food and span.head_term not in food_terms:
                 yield span
+    yield from (span for span in (*phrase.leading, *phrase.trailing) if span.term in PARTIAL_TERMS)
     if food.category in ENCASED_DISHES:
         yield from (span for span in phrase.trailing[:1] if span.term in SET_MEAL_TERMS)

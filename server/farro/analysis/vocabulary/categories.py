@@ -5,7 +5,9 @@ DRINKS = frozenset({"alcohol", "coffee_and_tea", "juices", "milk", "soft_drinks"
 PROTEINS = frozenset({"cheese", "eggs", "meat", "poultry", "seafood"})
 FILLINGS = PROTEINS | {"vegetables"}
 PRODUCE = frozenset({"fruit", "potatoes", "vegetables"})
+STARCHES = frozenset({"bread", "grains", "potatoes", "pulses", "snacks"})
 SEASONINGS = frozenset({"condiments", "sauces", "spreads"})
+ACCOMPANIMENTS = PROTEINS | PRODUCE | SEASONINGS | {"milk", "sugars"}
 FLAVORS = frozenset({"confectionery", "fruit", "nuts", "spreads", "sugars", "condiments"})
 
 ENCASED_DISHES = frozenset({"burgers", "mexican", "sandwiches"})
@@ -25,8 +27,6 @@ SLICED_FOODS = frozenset({"cakes", "fruit", "pastries", "pizza"})
 
 TOPPED_FOODS = frozenset({"cereals", "milk", "pancakes", "yogurt"})
 """What follows "with" was added at the table: yogurt with strawberries is not strawberry yogurt."""
-
-BABY_FOOD = "baby_food"
 
 CLASS_TERMS = {
     "cheese": "cheese", "fruit": "fruit", "meat": "meat", "nuts": "nut", "poultry": "poultry",
@@ -59,6 +59,7 @@ BRANDED_FOODS = frozenset({"bars", "cereals", "crackers", "snacks", "soft_drinks
 INGREDIENTS_BY_CATEGORY = {
     **dict.fromkeys(MIXED_DISHES, FILLINGS | {"sauces"}),
     **dict.fromkeys(BAKED_SWEETS, frozenset({"confectionery", "nuts"})),
+    "baby_food": FILLINGS | PRODUCE | MAINS_AND_SIDES,
     "burgers": FILLINGS,
     "confectionery": FLAVORS,
     "mexican": FILLINGS | {"pulses"},

@@ -47,6 +47,9 @@ MODIFIER_CATEGORIES_BY_HEADS = (
     (_stem_words("juice sauce smoothie"), {"vegetables"}),
 )
 
+SODA_FLAVORS = _stem_words("berry blackcurrant cherry grape lemon lime raspberry strawberry")
+"""Nobody eats just one of these, so before a drink or a glucose tablet it is the flavor."""
+
 CATEGORIES_BY_CLASS_NOUN = {
     stem_word(noun): frozenset(categories)
     for nouns, categories in (
@@ -66,6 +69,7 @@ CATEGORIES_BY_CLASS_NOUN = {
         ("coffee tea", {"coffee_and_tea"}),
         ("cracker", {"crackers"}),
         ("dip dressing sauce", {"condiments", "sauces"}),
+        ("fish", {"seafood"}),
         ("fries", {"potatoes"}),
         ("fruit", {"fruit"}),
         ("granola", {"bars"}),
@@ -87,6 +91,17 @@ CATEGORIES_BY_CLASS_NOUN = {
 JOINING_TERMS = _stem_words("based coated covered dipped filled flavored sized stuffed style type")
 
 CASING_HEADS = _stem_words("bun roll shell tortilla wrap")
+
+CASING_HEADS_BY_CATEGORY = {
+    "burgers": _stem_words("bun roll"),
+    "mexican": _stem_words("shell tortilla wrap"),
+    "sandwiches": _stem_words("bread bun tortilla"),
+}
+
+BREAD_TYPES = _stem_words("""
+    brioche brown burger corn dog flour granary hamburger hot multigrain rye seeded sourdough taco
+    wheat white wholegrain wholewheat
+""")
 
 BAKED_IN_HEADS = _stem_words("caramel cereal cinnamon creme fruit icing oats raisins")
 

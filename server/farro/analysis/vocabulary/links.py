@@ -43,11 +43,12 @@ LINK_PHRASES = {
     Link.OR: ("or", "and / or", "nor"),
     Link.WITH: (
         "with", "w", "w /", "topped with", "spread with", "enhanced with", "drizzled with",
-        "smothered in",
+        "smothered in", "sweetened with",
     ),
     Link.ON: (
         "on", "in", "over", "into", "atop", "on top of", "served on", "served in", "served over",
-        "spread on", "wrapped in", "nestled in", "between",
+        "spread on", "wrapped in", "nestled in", "covered in", "dipped in", "encased in",
+        "enveloped in", "tossed in", "cooked in", "simmered in", "between",
     ),
     Link.CONTAINS: (
         "made with", "made from", "made of", "made using", "using", "prepared with",
@@ -64,7 +65,7 @@ LINK_PHRASES = {
         "without", "with no", "with out", "w / o", "no", "not", "minus", "except", "hold the",
         "instead of", "rather than", "skipped", "skip the", "didnt", "wasnt", "left the", "sans",
         "excluding", "exclude", "omitting", "avoiding", "leaving out", "other than", "free of",
-        "free from", "never",
+        "free from", "never", "dont want", "wont", "havent", "absence of",
     ),
     Link.SPECIFIES: (
         "specifically", "namely", "known as", "also known as", "which is", "which was", "called",
@@ -72,7 +73,10 @@ LINK_PHRASES = {
         ", appreciating the", "such as",
     ),
     Link.ORIGIN: ("from", "by"),
-    Link.PURPOSE: ("for", "to", "as", "during", "because", "making", "keeping", "providing"),
+    Link.PURPOSE: (
+        "for", "to", "as", "during", "because", "making", "keeping", "providing", "for pudding",
+        "for tea", "for my tea",
+    ),
 }  # fmt: skip
 
 LIST_LINKS = frozenset({Link.AND, Link.COMMA, Link.OR})
@@ -88,6 +92,8 @@ MEAL_TERMS = frozenset({
 })  # fmt: skip
 """An adjective before one of these describes the occasion and not a food."""
 
+NON_FOOD_EVENTS = frozenset({"bolus", "correction", "hypo", "low", "run", "walk", "workout"})
+
 REPETITION_TERMS = frozenset({"again", "another", "extra", "later", "more", "second", "some"})
 """These mark a second helping of a food that was already named."""
 
@@ -96,5 +102,11 @@ HEDGE_TERMS = frozenset({
     "sure", "think", "too", "very", "wait",
 })  # fmt: skip
 """One of these cancels a negation: "not much rice"."""
+
+ITEM_FIGURE_TERMS = frozenset({"each", "whole"})
+"""A weight or a carbohydrate figure after one of these is for one item."""
+
+PARTIAL_TERMS = frozenset({"shared", "split", "unfinished"})
+"""These say that an unknown share of a food was eaten."""
 
 EATING_TERMS = frozenset({"ate", "drank", "eaten", "finished", "had", "left", "only", "shared"})

@@ -9,7 +9,8 @@ MILLILITERS_PER_UNIT = {
 
 MEASURE_VOLUMES_ML = {
     "cup": 240.0, "floz": 29.5735, "tablespoon": 15.0, "teaspoon": 5.0, "dessertspoon": 10.0,
-    "spoon": 15.0, "glass": 250.0, "mug": 300.0, "pint": 568.0, "shot": 40.0, "ladle": 120.0,
+    "spoon": 15.0, "servingspoon": 60.0,
+    "glass": 250.0, "mug": 300.0, "pint": 568.0, "shot": 40.0, "ladle": 120.0,
     "bowl": 320.0, "plate": 400.0, "katori": 150.0, "scoop": 120.0, "handful": 80.0,
     "dollop": 30.0, "splash": 30.0, "sip": 20.0, "gulp": 40.0, "mouthful": 25.0, "drizzle": 10.0,
     "squirt": 10.0, "squeeze": 10.0, "pump": 8.0, "smear": 7.0, "knob": 12.0, "pat": 7.0,
@@ -42,14 +43,17 @@ SHAPES = frozenset({"bar", "cone"})
 BULK_MEASURE_SERVINGS = {"loaf": 14.0, "bunch": 2.5, "punnet": 3.0, "head": 5.0, "row": 0.6}
 """The number of typical portions in each measure."""
 
-MORSEL_WEIGHTS_G = {"bite": 15.0, "forkful": 15.0, "nibble": 5.0, "sliver": 25.0}
+MEASURE_WEIGHTS_G = {
+    "bite": 15.0, "forkful": 15.0, "nibble": 5.0, "sliver": 25.0, "grabbag": 45.0,
+    "sharingbag": 140.0, "sleeve": 120.0,
+}  # fmt: skip
 
 EQUIVALENT_MEASURES = (PACKAGE_MEASURES, PIECE_MEASURES, SERVING_MEASURES)
 """A food that lacks a measure uses the first one that it has from the same group."""
 
 MEASURES = frozenset({
     *MEASURE_VOLUMES_ML, *PACKAGE_MEASURES, *PIECE_MEASURES, *SERVING_MEASURES,
-    *BULK_MEASURE_SERVINGS, *MORSEL_WEIGHTS_G,
+    *BULK_MEASURE_SERVINGS, *MEASURE_WEIGHTS_G,
 })  # fmt: skip
 
 STANDARD_MEASURES = frozenset({"cup", "floz", "pint", "tablespoon", "teaspoon"})
@@ -60,6 +64,7 @@ SIZE_FACTORS = {
     "mini": 0.4, "funsize": 0.35, "kid": 0.6, "small": 0.7, "thin": 0.75, "personal": 1.0,
     "individual": 1.0, "medium": 1.0, "regular": 1.0, "whole": 1.0, "level": 1.0, "thick": 1.35,
     "heaped": 1.5, "large": 1.4, "kingsize": 1.7, "extralarge": 1.8, "footlong": 2.0,
+    "doublesize": 2.0,
 }  # fmt: skip
 
 EQUIVALENT_SIZES = {

@@ -29,7 +29,9 @@ NON_FOOD_UNITS = frozenset({
 })  # fmt: skip
 """A number before one of these is not an amount of food."""
 
-NON_FOOD_NUMBER_PREFIXES = frozenset({"at", "bg", "bloodsugar", "stage", "type", "number"})
+NON_FOOD_NUMBER_PREFIXES = frozenset(
+    {"at", "between", "bloodsugar", "glucose", "stage", "type", "number"}
+)
 """A number without a unit after one of these is not an amount of food."""
 
 OTHER_NUTRIENTS = frozenset({"protein", "fat", "fiber"})

@@ -10,12 +10,18 @@ class Sense(NamedTuple):
     food_id: str
     terms: frozenset[str]
     categories: frozenset[str] = frozenset()
+    is_common: bool = True
+    """Whether the word stays ambiguous when there is no evidence."""
 
 
-OTHER_SENSES = (
-    Sense("bean", "baked-beans-in-tomato-sauce", frozenset({"toast", "jacket", "can", "chip"})),
-    Sense("biscuit", "digestive-biscuit", frozenset({"tea", "cuppa", "chai"})),
-    Sense("chip", "tortilla-chips", frozenset({"salsa", "guacamole", "guac", "queso"})),
+TORTILLA_CHIPS = Sense(
+    "chip", "tortilla-chips", frozenset({"salsa", "guacamole", "guac", "queso"}), is_common=False
+)
+SWEET_PIE = Sense("pie", "sweet-pie", frozenset({"cream", "custard", "slice"}), is_common=False)
+VEGETABLE_SQUASH = Sense("squash", "butternut-squash", frozenset({"g", "roasted"}), is_common=False)
+
+CHIP_SENSES = (
+    TORTILLA_CHIPS,
     Sense(
         "chip",
         "chips-thick-cut",
@@ -25,6 +31,12 @@ OTHER_SENSES = (
             "south_asian",
         }),
     ),
+)  # fmt: skip
+
+OTHER_SENSES = (
+    Sense("bean", "baked-beans-in-tomato-sauce", frozenset({"toast", "jacket", "can", "chip"})),
+    Sense("biscuit", "digestive-biscuit", frozenset({"tea", "cuppa", "chai"})),
+    *CHIP_SENSES,
     Sense("jelly", "jelly-dessert", frozenset({"bowl", "pot"}), frozenset({"frozen_desserts"})),
     Sense("squash", "fruit-squash-diluted", frozenset({"glass", "pint", "ml", "bottle", "drank"})),
 )  # fmt: skip

@@ -73,7 +73,7 @@ def test_unclear_negation_keeps_the_food_and_is_reported(estimator):
     response = estimator.estimate_meal(RICE_AND_COLA, "I didn't finish the rice")
 
     assert get_portions(response) == {"cooked-white-rice": 150, "cola": 330}
-    assert response.unrecognized_phrases == ["didn't finish the rice"]
+    assert response.unrecognized_phrases == ["didn't finish"]
 
 
 def test_food_that_the_model_did_not_list_lowers_confidence(estimator):
