@@ -1,19 +1,19 @@
-import { desc, eq } from 'drizzle-orm';
+import { and, desc, eq, sql } from 'drizzle-orm';
 
 import type { GlucoseReading, GlucoseSample } from '@/domain/glucose';
 
-import type { Database } from './database';
-import { countStoredSamples, insertReadings } from './readingRows';
-import { glucoseReadings, importBatches } from './schema/glucose';
+import type { Database, Orm } from './database';
+import { insertReadings } from './readingRows';
+import { glucoseReadings, importBatches, removedReadings } from './schema/glucose';
 import { userProfile } from './schema/profile';
 
-const CHUNK_SIZE = 2000;
+const CHUNK_SIZE = 1000;
 const ID_SUFFIX_LENGTH = 7;
 
 /** Awaited after each chunk with the completed share. If it rejects, the operation does too. */
 type ProgressListener = (progress: number) => Promise<void>;
 
-/** `rowCount` is the number of data rows in the file: the imported and the skipped ones. */
+/** `fileName` describes the file. `rowCount` includes the imported and the skipped rows. */
 export type ImportBatch = typeof importBatches.$inferSelect;
 
 export interface NewImport {
@@ -42,13 +42,38 @@ async function sumOverChunks(
   return total;
 }
 
+async function countKnownSamples(orm: Orm, samples: GlucoseSample[]): Promise<number> {
+  const keys = JSON.stringify(samples.map((sample) => [sample.takenAt, sample.valueMgDl]));
+  const [isStored, isRemoved] = [glucoseReadings, removedReadings].map(
+    (table) => sql`exists (select 1 from ${table}
+      where ${table.takenAt} = value ->> 0 and ${table.valueMgDl} = value ->> 1)`,
+  );
+  const [knownCount] = await orm.get<[number]>(
+    sql`select count(*) from json_each(${keys}) where ${isStored} or ${isRemoved}`,
+  );
+  return knownCount;
+}
+
+/** Deletes the batch's readings that the user removed from an earlier one. Returns their count. */
+async function deleteRemovedReadings(orm: Orm, batchId: string): Promise<number> {
+  const { id, takenAt, valueMgDl, importBatchId } = glucoseReadings;
+  const isRemoved = sql`(${takenAt}, ${valueMgDl}) in
+    (select ${removedReadings.takenAt}, ${removedReadings.valueMgDl} from ${removedReadings})`;
+  const deletedRows = await orm
+    .delete(glucoseReadings)
+    .where(and(isRemoved, eq(importBatchId, batchId)))
+    .returning({ id });
+  return deletedRows.length;
+}
+
+/** Counts the `samples` that have the time and value of a stored or removed reading. */
 export function countDuplicateSamples(
   database: Database,
   samples: GlucoseSample[],
   onProgress: ProgressListener,
 ): Promise<number> {
   return sumOverChunks(samples, onProgress, (chunk) =>
-    database.read((orm) => countStoredSamples(orm, chunk)),
+    database.read((orm) => countKnownSamples(orm, chunk)),
   );
 }
 
@@ -70,12 +95,13 @@ export function insertImportBatch(
 
   return database.write(async (orm) => {
     await orm.insert(importBatches).values({ ...batch, skippedCount: batch.rowCount });
-    const importedCount = await sumOverChunks(samples, onProgress, (chunk, startIndex) =>
+    const insertedCount = await sumOverChunks(samples, onProgress, (chunk, startIndex) =>
       insertReadings(
         orm,
         chunk.map((sample, index) => buildReading(sample, startIndex + index)),
       ),
     );
+    const importedCount = insertedCount - (await deleteRemovedReadings(orm, batch.id));
     await orm
       .update(importBatches)
       .set({ skippedCount: batch.rowCount - importedCount })

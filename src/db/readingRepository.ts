@@ -3,8 +3,8 @@ import { and, asc, desc, eq, gte, lt, ne, type SQL } from 'drizzle-orm';
 import type { TimeRange } from '@/domain/dates';
 import type { GlucoseReading, GlucoseSample, GlucoseUnit } from '@/domain/glucose';
 
-import type { Database } from './database';
-import { glucoseReadings } from './schema/glucose';
+import type { Database, Orm } from './database';
+import { glucoseReadings, removedReadings } from './schema/glucose';
 import { userProfile } from './schema/profile';
 
 const { id, takenAt, valueMgDl, deviceKind, sensorLimitFlag } = glucoseReadings;
@@ -14,14 +14,22 @@ function buildRangeCondition(range: TimeRange): SQL | undefined {
 }
 
 /** Returns the samples taken in `range`, oldest first. */
-export function listSamples(database: Database, range: TimeRange): Promise<GlucoseSample[]> {
-  return database.read((orm) =>
+export async function listSamples(database: Database, range: TimeRange): Promise<GlucoseSample[]> {
+  // Drizzle's own row mapping is slow without a JIT compiler.
+  const rows = await database.read((orm) =>
     orm
       .select({ takenAt, valueMgDl, deviceKind, sensorLimitFlag })
       .from(glucoseReadings)
       .where(buildRangeCondition(range))
-      .orderBy(takenAt),
+      .orderBy(takenAt)
+      .values(),
   );
+  return rows.map((row) => ({
+    takenAt: row[0],
+    valueMgDl: row[1],
+    deviceKind: row[2],
+    sensorLimitFlag: row[3],
+  })) as GlucoseSample[];
 }
 
 /** Returns the readings taken in `range`, oldest first. */
@@ -60,6 +68,20 @@ export function findFirstReadingFrom(
   return findFirstReading(database, gte(takenAt, time.toISOString()));
 }
 
+/** Does nothing unless `readingId` belongs to an import batch. */
+async function recordRemovedReading(orm: Orm, readingId: string): Promise<void> {
+  const [reading] = await orm.select().from(glucoseReadings).where(eq(id, readingId));
+  if (!reading?.importBatchId) return;
+  await orm
+    .insert(removedReadings)
+    .values({
+      takenAt: reading.takenAt,
+      valueMgDl: reading.valueMgDl,
+      importBatchId: reading.importBatchId,
+    })
+    .onConflictDoNothing();
+}
+
 /**
  * Inserts `reading` or replaces the one that has its id, unless another has the same time and
  * value. `entryUnit` becomes the display unit if the user has not confirmed one yet.
@@ -76,6 +98,7 @@ export function storeReading(
     );
     if (duplicateCount > 0) return 'duplicate';
 
+    await recordRemovedReading(orm, reading.id);
     await orm
       .insert(glucoseReadings)
       .values(reading)
@@ -89,5 +112,8 @@ export function storeReading(
 }
 
 export async function deleteReading(database: Database, readingId: string): Promise<void> {
-  await database.write((orm) => orm.delete(glucoseReadings).where(eq(id, readingId)));
+  await database.write(async (orm) => {
+    await recordRemovedReading(orm, readingId);
+    await orm.delete(glucoseReadings).where(eq(id, readingId));
+  });
 }

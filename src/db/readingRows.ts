@@ -1,6 +1,6 @@
 import { getTableColumns, sql } from 'drizzle-orm';
 
-import type { GlucoseReading, GlucoseSample } from '@/domain/glucose';
+import type { GlucoseReading } from '@/domain/glucose';
 
 import type { Orm } from './database';
 import { glucoseReadings } from './schema/glucose';
@@ -9,21 +9,6 @@ const CHUNK_SIZE = 5000;
 
 const fieldNames = Object.keys(getTableColumns(glucoseReadings)) as (keyof GlucoseReading)[];
 const jsonFields = sql.raw(fieldNames.map((_name, index) => `value ->> ${index}`).join(', '));
-
-/** Counts the `samples` that have the time and value of a stored reading. */
-export async function countStoredSamples(
-  orm: Orm,
-  samples: readonly GlucoseSample[],
-): Promise<number> {
-  const keys = JSON.stringify(samples.map((sample) => [sample.takenAt, sample.valueMgDl]));
-  const { takenAt, valueMgDl } = glucoseReadings;
-  const [storedCount] = await orm.get<[number]>(
-    sql`select count(*) from json_each(${keys}) where exists (
-      select 1 from ${glucoseReadings} where ${takenAt} = value ->> 0 and ${valueMgDl} = value ->> 1
-    )`,
-  );
-  return storedCount;
-}
 
 /**
  * Inserts the readings whose id, and whose time and value, are not stored yet, and returns their count.
