@@ -71,6 +71,7 @@ describe('column choice', () => {
       'valueColumns',
     ],
     ['there is no time of day', 'Date,Glucose\n2025-03-14,101', 'timeColumns'],
+    ['a count looks like a time', 'Date,Steps per day,BG\n2025-03-14,1930,101', 'timeColumns'],
     ['times are day fractions', 'Date,Time,Glucose\n2025-03-14,0.25,101', 'timeColumns'],
     ['two times fit', 'Date,Meal time,Test time,BG\n2025-03-14,07:30,09:30,101', 'timeColumns'],
   ])('is required when %s', async (_condition, text, expected) => {

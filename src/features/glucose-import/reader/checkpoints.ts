@@ -1,7 +1,7 @@
 import type { Checkpoint } from './types';
 
 const SLICE_LENGTH = 1000;
-const MAX_BLOCKING_MS = 40;
+const MAX_BLOCKING_MS = 24;
 
 /** Returns a checkpoint that regularly yields to the event loop, and rejects once `signal` aborts. */
 export function createYieldingCheckpoint(

@@ -8,7 +8,7 @@ import type { ExportFormat } from './formats';
 import type { TableContent } from './measurements';
 import { findSecondPasses, type TimedMeasurement } from './repeatedHour';
 import { recordSkippedRow } from './skippedRows';
-import { createWallClockConverter } from './timeZones';
+import { createWallClockConverter, type WallClockConverter } from './timeZones';
 import type {
   Checkpoint,
   DateOrder,
@@ -27,7 +27,7 @@ const MAX_SENSOR_INTERVAL_MS = 16 * millisecondsInMinute;
 const MIN_SENSOR_INTERVAL_COUNT = 5;
 const CONVERSION_PROGRESS_SHARE = 0.5;
 
-export interface SampleSettings {
+interface SampleSettings {
   format: ExportFormat;
   dateOrder: DateOrder;
   units: Map<FileUnit | null, FileUnit>;
@@ -38,6 +38,14 @@ export interface SampleSettings {
 }
 
 type UnsortedSample = Omit<GlucoseSample, 'takenAt'> & { instantMs: number };
+
+/** The state that all series of one file share. */
+interface Conversion {
+  settings: SampleSettings;
+  convertWallClock: WallClockConverter;
+  samplesByDay: Map<number, UnsortedSample[]>;
+  skippedRows: SkippedRows;
+}
 
 /** A series is from a sensor if most of its readings follow each other within minutes. */
 function inferDeviceKind(series: TimedMeasurement[]): DeviceKind {
@@ -65,8 +73,7 @@ function getValueMgDl({ value, deviceKind }: Measurement, settings: SampleSettin
 
 /** Sorts one day at a time, because a single sort of a large file would block the UI. */
 async function sortDistinctSamples(
-  samplesByDay: Map<number, UnsortedSample[]>,
-  skippedRows: SkippedRows,
+  { samplesByDay, skippedRows }: Conversion,
   checkpoint: Checkpoint,
 ): Promise<GlucoseSample[]> {
   const samples: GlucoseSample[] = [];
@@ -88,6 +95,58 @@ async function sortDistinctSamples(
   return samples;
 }
 
+async function resolveInstants(
+  measurements: Measurement[],
+  { settings, convertWallClock, skippedRows }: Conversion,
+  checkpoint: Checkpoint,
+): Promise<TimedMeasurement[]> {
+  const latestDayMs = settings.now.getTime() + millisecondsInDay;
+  const series: TimedMeasurement[] = [];
+  await visitInSlices(measurements, checkpoint, (measurement) => {
+    const { date, timeOfDayMs, utcOffsetMs } = measurement.time;
+    const dayMs = date[settings.dateOrder] ?? -Infinity;
+    if (dayMs < EARLIEST_DAY_MS) return recordSkippedRow(skippedRows, 'invalidTime');
+    if (dayMs > latestDayMs) return recordSkippedRow(skippedRows, 'future');
+    const timeMs = dayMs + timeOfDayMs - (utcOffsetMs ?? 0);
+    const { earlierMs, laterMs } =
+      utcOffsetMs === null ? convertWallClock(timeMs) : { earlierMs: timeMs, laterMs: timeMs };
+    series.push({ measurement, earlierMs, laterMs });
+  });
+  return series;
+}
+
+async function addSeries(
+  measurements: Measurement[],
+  conversion: Conversion,
+  checkpoint: Checkpoint,
+): Promise<void> {
+  const { settings, samplesByDay, skippedRows } = conversion;
+  const nowMs = settings.now.getTime();
+  const series = await resolveInstants(
+    measurements,
+    conversion,
+    scaleCheckpoint(checkpoint, 0, 0.5),
+  );
+  const secondPasses = findSecondPasses(series);
+  let inferredKind: DeviceKind | undefined;
+  const getInferredKind = (): DeviceKind => (inferredKind ??= inferDeviceKind(series));
+
+  await visitInSlices(series, scaleCheckpoint(checkpoint, 0.5, 1), (entry) => {
+    const instantMs = secondPasses.has(entry) ? entry.laterMs : entry.earlierMs;
+    const valueMgDl = getValueMgDl(entry.measurement, settings);
+    if (valueMgDl === null) return recordSkippedRow(skippedRows, 'outOfRange');
+    if (instantMs > nowMs) return recordSkippedRow(skippedRows, 'future');
+    const dayIndex = Math.floor(instantMs / millisecondsInDay);
+    if (!samplesByDay.has(dayIndex)) samplesByDay.set(dayIndex, []);
+    samplesByDay.get(dayIndex)?.push({
+      instantMs,
+      valueMgDl,
+      deviceKind: settings.deviceKind ?? entry.measurement.deviceKind ?? getInferredKind(),
+      sensorLimitFlag: entry.measurement.value.flag,
+    });
+  });
+}
+
 /** Returns the valid, distinct readings, oldest first, and adds the others to `skippedRows`. */
 export async function buildSamples(
   { seriesList, skippedRows }: TableContent,
@@ -95,50 +154,13 @@ export async function buildSamples(
   checkpoint: Checkpoint,
 ): Promise<GlucoseSample[]> {
   const convertWallClock = createWallClockConverter(settings.timeZone);
-  const nowMs = settings.now.getTime();
-  const samplesByDay = new Map<number, UnsortedSample[]>();
-
-  async function addSeries(
-    measurements: Measurement[],
-    seriesCheckpoint: Checkpoint,
-  ): Promise<void> {
-    const series: TimedMeasurement[] = [];
-    await visitInSlices(measurements, scaleCheckpoint(seriesCheckpoint, 0, 0.5), (measurement) => {
-      const { date, timeOfDayMs, utcOffsetMs } = measurement.time;
-      const dayMs = date[settings.dateOrder] ?? -Infinity;
-      if (dayMs < EARLIEST_DAY_MS) return recordSkippedRow(skippedRows, 'invalidTime');
-      if (dayMs > nowMs + millisecondsInDay) return recordSkippedRow(skippedRows, 'future');
-      const timeMs = dayMs + timeOfDayMs - (utcOffsetMs ?? 0);
-      const { earlierMs, laterMs } =
-        utcOffsetMs === null ? convertWallClock(timeMs) : { earlierMs: timeMs, laterMs: timeMs };
-      series.push({ measurement, earlierMs, laterMs });
-    });
-
-    const secondPasses = findSecondPasses(series);
-    const inferredKind = inferDeviceKind(series);
-    await visitInSlices(series, scaleCheckpoint(seriesCheckpoint, 0.5, 1), (entry) => {
-      const instantMs = secondPasses.has(entry) ? entry.laterMs : entry.earlierMs;
-      const valueMgDl = getValueMgDl(entry.measurement, settings);
-      if (valueMgDl === null) return recordSkippedRow(skippedRows, 'outOfRange');
-      if (instantMs > nowMs) return recordSkippedRow(skippedRows, 'future');
-      const dayIndex = Math.floor(instantMs / millisecondsInDay);
-      if (!samplesByDay.has(dayIndex)) samplesByDay.set(dayIndex, []);
-      samplesByDay.get(dayIndex)?.push({
-        instantMs,
-        valueMgDl,
-        deviceKind: settings.deviceKind ?? entry.measurement.deviceKind ?? inferredKind,
-        sensorLimitFlag: entry.measurement.value.flag,
-      });
-    });
-  }
-
+  const conversion = { settings, convertWallClock, samplesByDay: new Map(), skippedRows };
   const measurementCount = sumValues(seriesList.map((series) => series.length));
   let progress = 0;
   for (const series of seriesList) {
     const share = (CONVERSION_PROGRESS_SHARE * series.length) / measurementCount;
-    await addSeries(series, scaleCheckpoint(checkpoint, progress, progress + share));
+    await addSeries(series, conversion, scaleCheckpoint(checkpoint, progress, progress + share));
     progress += share;
   }
-  const sortCheckpoint = scaleCheckpoint(checkpoint, CONVERSION_PROGRESS_SHARE, 1);
-  return sortDistinctSamples(samplesByDay, skippedRows, sortCheckpoint);
+  return sortDistinctSamples(conversion, scaleCheckpoint(checkpoint, CONVERSION_PROGRESS_SHARE, 1));
 }

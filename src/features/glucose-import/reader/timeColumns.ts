@@ -54,6 +54,9 @@ function selectColumn(
 }
 
 const isReadingTime = (column: Column): boolean => !OTHER_TIME_NAME.test(column.name);
+/** "Steps per day" and "BG at bedtime" can hold 1930 and 7.25. */
+const isQuantity = (column: Column): boolean =>
+  column.name.includes(' ') && hasMostlyCells(column, isNumberCell);
 const hasPlainName = (column: Column): boolean => PLAIN_TIME_NAME.test(column.name);
 const hasUnixTimes = (column: Column): boolean =>
   column.leadingCells.some((cell) => UNIX_TIME.test(cell));
@@ -117,7 +120,7 @@ export function findTimeLayout(allColumns: Column[], chosenIndexes?: number[]): 
     );
 
   const timeCandidates = filterByCells(
-    candidates.filter((column) => chosenIndexes || isReadingTime(column)),
+    candidates.filter((column) => chosenIndexes || (isReadingTime(column) && !isQuantity(column))),
     (cell) => parseTime(cell) !== null,
   );
   // Beside "Date" and "Time", a form's "Timestamp" is the time of entry.

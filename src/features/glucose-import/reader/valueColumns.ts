@@ -12,7 +12,6 @@ import {
   NOTE_NAME,
   OTHER_QUANTITY_NAME,
   parseUnit,
-  PLAIN_TIME_NAME,
   SENSOR_NAME,
   TIME_NAME,
 } from './vocabulary';
@@ -65,40 +64,57 @@ function coversRows(column: Column, otherColumn: Column): boolean {
   return otherColumn.leadingCells.every((cell, rowIndex) => !cell || column.leadingCells[rowIndex]);
 }
 
+/** In "Breakfast time, Breakfast BG, Lunch time, Lunch BG", each value has its own time. */
+function hasSeparateTimes(columns: Column[], table: Table): boolean {
+  const timeColumns = table.columns.filter(
+    (column) => !columns.includes(column) && TIME_NAME.test(column.name) && !isEmpty(column),
+  );
+  const precedingCounts = columns.map(
+    ({ index }) => timeColumns.filter((timeColumn) => timeColumn.index < index).length,
+  );
+  return table.format.productName === null && new Set(precedingCounts).size > 1;
+}
+
 /** Returns all of `columns` if they hold separate readings, one if they repeat it, or else none. */
 function selectDistinctColumns(columns: Column[], table: Table): Column[] {
   const [firstColumn] = columns;
   if (!firstColumn || columns.length === 1) return columns;
-
-  // In "Breakfast time, Breakfast BG, Lunch time, Lunch BG", each value has its own time.
-  const spannedColumns = table.columns.slice(firstColumn.index, columns.at(-1)?.index);
-  if (
-    spannedColumns.some(
-      (column) =>
-        !columns.includes(column) &&
-        TIME_NAME.test(column.name) &&
-        !PLAIN_TIME_NAME.test(column.name),
-    ) &&
-    !table.format.productName
-  )
-    return [];
+  if (hasSeparateTimes(columns, table)) return [];
 
   const hasSharedRow = firstColumn.leadingCells.some(
     (_, rowIndex) => columns.filter((column) => column.leadingCells[rowIndex]).length > 1,
   );
   const namesWithoutUnit = columns.map((column) => column.name.replace(/ ?(mg|mmol).*/, ''));
   if (hasSharedRow && new Set(namesWithoutUnit).size === 1) {
-    const fullColumn = columns.find((column) =>
-      columns.every((other) => coversRows(column, other)),
-    );
-    return fullColumn && new Set(columns.map(getColumnUnit)).size === columns.length
-      ? [fullColumn]
-      : [];
+    if (new Set(columns.map(getColumnUnit)).size < columns.length) return [];
+    return columns
+      .filter((column) => columns.every((other) => coversRows(column, other)))
+      .slice(0, 1);
   }
   const areDistinct = columns.every(
     (column) => getColumnDeviceKind(column, table.format) || !(hasSharedRow || isEmpty(column)),
   );
   return areDistinct ? columns : [];
+}
+
+/** Prefers glucose names to generic ones, and columns with values in the first rows to empty ones. */
+function findNamedColumns(columns: Column[]): Column[] {
+  const namedColumns = columns.filter(
+    ({ name }) => isGlucoseName(name) || GENERIC_VALUE_NAME.test(name),
+  );
+  const numericColumns = namedColumns.filter(hasAmounts);
+  // Beside "Reading", "Sugars" could be a nutrient, so it gets no preference.
+  if (numericColumns.some(({ name }) => /^(total )?sugars?$/.test(name))) return numericColumns;
+
+  // "Low" or "High" beside a number describes that number.
+  const isDescription = (column: Column): boolean =>
+    !hasAmounts(column) && numericColumns.some((other) => coversRows(other, column));
+  const glucoseColumns = namedColumns
+    .filter((column) => isGlucoseName(column.name))
+    .filter((column) => isEmpty(column) || (hasValues(column) && !isDescription(column)));
+  if (glucoseColumns.some((column) => hasValues(column) || getColumnUnit(column)))
+    return glucoseColumns;
+  return numericColumns.length > 0 ? numericColumns : namedColumns.filter(isEmpty);
 }
 
 /** Returns the columns that hold glucose, or none if the user has to choose. */
@@ -110,31 +126,8 @@ export function findValueColumns(table: Table, timeColumns: Column[]): Column[] 
     );
   }
   const candidates = columns.filter((column) => !timeColumns.includes(column));
+  const namedColumns = findNamedColumns(candidates);
+  if (namedColumns.length > 0) return selectDistinctColumns(namedColumns, table);
   const numericColumns = candidates.filter(hasAmounts);
-  const genericColumns = candidates.filter((column) => GENERIC_VALUE_NAME.test(column.name));
-  const namedNumericColumns = numericColumns.filter(
-    (column) => isGlucoseName(column.name) || genericColumns.includes(column),
-  );
-  // "Low" or "High" beside a number describes that number.
-  const isDescription = (column: Column): boolean =>
-    !hasAmounts(column) && namedNumericColumns.some((other) => coversRows(other, column));
-  const glucoseColumns = candidates.filter(
-    (column) =>
-      isGlucoseName(column.name) &&
-      (isEmpty(column) || (hasValues(column) && !isDescription(column))),
-  );
-  // Beside "Reading", "Sugars" could be a nutrient.
-  if (
-    namedNumericColumns.length > 1 &&
-    glucoseColumns.some(({ name }) => /^(total )?sugars?$/.test(name))
-  )
-    return [];
-  // A column that is empty in the first rows can still be the one, if its name has a unit.
-  if (glucoseColumns.some((column) => hasValues(column) || getColumnUnit(column))) {
-    return selectDistinctColumns(glucoseColumns, table);
-  }
-  if (namedNumericColumns.length > 0) return selectDistinctColumns(namedNumericColumns, table);
-  const emptyColumns = [...glucoseColumns, ...genericColumns].filter(isEmpty);
-  if (emptyColumns.length === 1) return emptyColumns;
   return numericColumns.length === 1 ? numericColumns.filter((column) => !column.label) : [];
 }

@@ -50,7 +50,7 @@ export const OTHER_QUANTITY_NAME = joinPatterns(
   /average|\b(avg|mean|median|min|max|minimum|maximum|sd)\b|deviation/,
   /delta|change|diff|\brise\b|trend|\brate\b|predict|forecast/,
   /\b(tab(let)?s?|gels?)\b|eaten|intake|added|treatment/,
-  /bwz|bolus|input|eingabe|[ck]alib|\bid\b|serial|status|range|categor|source/,
+  /bwz|bolus|input|eingabe|[ck]alib|\bid\b|serial|status|range|categor|source|^units? bg/,
 );
 
 export const SENSOR_NAME =
