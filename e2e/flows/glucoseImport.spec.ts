@@ -17,7 +17,7 @@ test('an export is imported once, kept after a restart and undone', async ({ pag
   await expect(page.getByText('Nothing new')).toBeVisible();
 
   await page.reload();
-  await pressButton(page, `Undo import of ${FILE_NAME}`);
+  await pressButton(page, /^Undo import of Dexcom Clarity export/);
   await pressDialogButton(page, 'Undo import');
   await chooseFile(page, FILE_NAME);
   await expect(page.getByText('13 readings', { exact: true })).toBeVisible();

@@ -31,12 +31,18 @@ describe('an import', () => {
     await confirmImport();
 
     expect(await listStoredBatches(app)).toMatchObject([
-      { fileName: 'glucose.csv', rowCount: 28, skippedCount: 12 },
+      {
+        fileName: expect.stringMatching(/^Dexcom Clarity export, .*18.*2025$/),
+        rowCount: 28,
+        skippedCount: 12,
+      },
     ]);
   });
 
-  it('stores no name or serial number from the file', async () => {
-    const app = await openPreview(loadSample('libreview_us_mg_dl.csv'));
+  it('stores no name or serial number from the file or its name', async () => {
+    const app = await openImport();
+    const name = 'SampleUser_glucose_4-14-2025.csv';
+    await chooseDocument(app, createDocument(loadSample('libreview_us_mg_dl.csv'), { name }));
 
     await confirmImport();
 
@@ -82,7 +88,7 @@ describe('an import', () => {
     await confirmImport();
     await pressButton('Import more or undo');
 
-    await pressButton('Undo import of glucose.csv');
+    await pressButton(/^Undo import of Dexcom Clarity export/);
     expect(screen.getByText(/removes the 16 readings/)).toBeOnTheScreen();
     await pressDialogButton('Undo import');
 

@@ -3,20 +3,19 @@ import { StyleSheet, View } from 'react-native';
 
 import { Card, IconButton, IconTile, spacing, Text } from '@/design-system';
 
-import { formatSampleSpan } from './choiceLabels';
+import { formatFileKind, formatSampleSpan } from './choiceLabels';
 import type { ImportDraft } from './importDraft';
 import { useImportActions } from './useImportActions';
 
 export function FileCard({ draft }: { draft: ImportDraft }): ReactNode {
   const { chooseFile } = useImportActions();
-  const { productName } = draft.table.format;
   const dateSpan = formatSampleSpan(draft.result.samples);
 
   return (
     <Card style={styles.card}>
       <IconTile icon="file-check-outline" />
       <View accessible style={styles.details}>
-        <Text variant="label">{productName ? `${productName} export` : 'Spreadsheet'}</Text>
+        <Text variant="label">{formatFileKind(draft.table.format)}</Text>
         <Text variant="bodySmall" color="textSecondary" numberOfLines={1} ellipsizeMode="middle">
           {draft.fileName}
         </Text>

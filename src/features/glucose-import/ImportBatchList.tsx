@@ -26,7 +26,7 @@ function ImportBatchRow({ batch, now }: { batch: ImportBatchListing; now: Date }
   function confirmUndo(): void {
     showDialog(
       'Undo this import?',
-      `This removes the ${countText} that ${batch.fileName} added. You can import the file again later.`,
+      `This removes the ${countText} added from “${batch.fileName}”. You can import the file again later.`,
       [
         { text: 'Keep', style: 'cancel' },
         { text: 'Undo import', style: 'destructive', onPress: () => deletion.mutate() },

@@ -26,7 +26,7 @@ function PreviewNotice({ draft: { result, counts } }: { draft: ImportDraft }): R
         <Notice
           tone="success"
           icon="check"
-          message="The readings in this file are already in your diary."
+          message="You have added the readings in this file before."
         />
       )}
     </>

@@ -2,6 +2,7 @@ import { formatDate } from '@/domain/dates';
 import type { GlucoseSample } from '@/domain/glucose';
 import { truncateText } from '@/domain/text';
 
+import type { ExportFormat } from './reader/formats';
 import type { Column, DateOrder, DeviceKind, ImportChoices } from './reader/types';
 
 const MAX_LABEL_LENGTH = 60;
@@ -22,6 +23,10 @@ export const DATE_ORDER_LABELS: Record<DateOrder, string> = {
 };
 
 export const DEVICE_KIND_LABELS: Record<DeviceKind, string> = { sensor: 'Sensor', meter: 'Meter' };
+
+export function formatFileKind({ productName }: ExportFormat): string {
+  return productName ? `${productName} export` : 'Spreadsheet';
+}
 
 export function formatColumnLabel({ label, index }: Column): string {
   return truncateText(label, MAX_LABEL_LENGTH) || `Column ${index + 1}`;

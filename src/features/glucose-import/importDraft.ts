@@ -2,6 +2,7 @@ import type { Database } from '@/db/database';
 import { countDuplicateSamples, insertImportBatch } from '@/db/importBatchRepository';
 import type { Diary } from '@/providers/diary';
 
+import { formatFileKind, formatSampleSpan } from './choiceLabels';
 import { scaleCheckpoint } from './reader/checkpoints';
 import { readTable } from './reader/readTable';
 import { addDuplicates, countSkippedRows } from './reader/skippedRows';
@@ -54,14 +55,15 @@ export async function createImportDraft(
 /** Stores all of the draft's new readings or, if the write or `checkpoint` rejects, none. */
 export async function storeImportDraft(
   { database, userId }: Diary,
-  { fileName, choices, result }: ImportDraft,
+  { table, choices, result }: ImportDraft,
   batchId: string,
   checkpoint: Checkpoint,
 ): Promise<ImportCounts> {
   const { samples, skippedRows, usesTimeZone } = result;
   const batch = {
     id: batchId,
-    fileName,
+    // The real file name often contains the person's name.
+    fileName: `${formatFileKind(table.format)}, ${formatSampleSpan(samples)}`,
     rowCount: samples.length + countSkippedRows(skippedRows),
     importedAt: new Date().toISOString(),
   };

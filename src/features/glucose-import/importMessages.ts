@@ -25,7 +25,7 @@ const SKIP_REASON_LABELS: Record<SkipReason, string> = {
 const SKIP_REASON_HINTS: Partial<Record<SkipReason, string>> = {
   outOfRange: 'Outside 20–600 mg/dL (1.2–33.3 mmol/L)',
   future: 'Check the time zone and the device’s clock',
-  duplicate: 'Repeated, or already in your diary',
+  duplicate: 'Repeated, or added before',
   notGlucose: 'Such as insulin, food or alerts',
 };
 
