@@ -1,6 +1,7 @@
+import type { Database } from '@/db/database';
 import { listMediaPaths } from '@/db/mealCleanupRepository';
 import { deleteMealFiles } from '@/features/meals/deleteMeal';
-import { type Diary, getAccountDirectory } from '@/providers/diary';
+import { getAccountDirectory } from '@/providers/diary';
 import type { FileStorage } from '@/services/device/types';
 
 export function getMediaDirectory(userId: string): string {
@@ -11,12 +12,12 @@ export function getMediaPath(userId: string, mealId: string, extension: 'jpg' | 
   return `${getMediaDirectory(userId)}/${mealId}.${extension}`;
 }
 
-/** Deletes the photos and recordings that no meal refers to, such as those left by a crash. */
+/** Deletes the `storedPaths` that no meal refers to, such as files left by a crash. */
 export async function deleteOrphanFiles(
-  { database, userId }: Diary,
+  database: Database,
   files: FileStorage,
+  storedPaths: string[],
 ): Promise<void> {
-  const storedPaths = await files.listFiles(getMediaDirectory(userId));
   const referencedPaths = new Set(await listMediaPaths(database));
   await deleteMealFiles(
     files,

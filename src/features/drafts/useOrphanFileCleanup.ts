@@ -3,17 +3,26 @@ import { useEffect } from 'react';
 import { useDiary } from '@/providers/DiaryProvider';
 import { useServices } from '@/providers/ServicesContext';
 
-import { deleteOrphanFiles } from './mediaFiles';
+import { deleteOrphanFiles, getMediaDirectory } from './mediaFiles';
+
+/** The database runs one query at a time, and Today's queries must not wait for this one. */
+const CLEANUP_DELAY_MS = 2000;
 
 /**
- * Deletes orphan files when the diary opens. It is not safe later, because a capture and a restore
- * write each file before its row.
+ * Deletes the orphans among the files that exist when the diary opens. A later listing is not safe,
+ * because a capture and a restore write each file before its row. After a failure, the next launch
+ * tries again.
  */
 export function useOrphanFileCleanup(): void {
-  const diary = useDiary();
+  const { database, userId } = useDiary();
   const { persistentFiles } = useServices();
   useEffect(() => {
-    // After a failure, the next launch tries again.
-    deleteOrphanFiles(diary, persistentFiles).catch(() => undefined);
-  }, [diary, persistentFiles]);
+    const listing = persistentFiles.listFiles(getMediaDirectory(userId)).catch(() => []);
+    const timer = setTimeout(() => {
+      listing
+        .then((storedPaths) => deleteOrphanFiles(database, persistentFiles, storedPaths))
+        .catch(() => undefined);
+    }, CLEANUP_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [database, userId, persistentFiles]);
 }
