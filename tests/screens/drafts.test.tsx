@@ -4,12 +4,13 @@ import { findMeal, listDrafts } from '@/db/mealRepository';
 
 import { advanceTime, pressButton, pressDialogButton } from '../support/actions';
 import { buildTestMeal } from '../support/builders';
-import { listMediaFiles, MEDIA_DIRECTORY } from '../support/captureActions';
+import { listMediaFiles, MEDIA_DIRECTORY, takePhoto } from '../support/captureActions';
 import { createTestServices } from '../support/createTestServices';
 import { launchSignedIn } from '../support/renderApp';
 
 const PHOTO_PATH = `${MEDIA_DIRECTORY}/photo.jpg`;
 const MINUTE_MS = 60_000;
+const CLEANUP_DELAY_MS = 2000;
 const UNANALYZED = { items: [], pendingAnalysis: 'image' };
 
 /** Launches with a photo draft that expires in one minute. */
@@ -77,6 +78,14 @@ describe('expiry', () => {
     expect(await listMediaFiles(services)).toEqual([]);
   });
 
+  it('is stated when the analysis of an old draft fails', async () => {
+    await launchWithDraft(UNANALYZED, { scenarios: { analysis: 'server error' } });
+
+    await pressButton('Analyse');
+
+    expect(await screen.findByText(/It expires today, 17:26\./)).toBeOnTheScreen();
+  });
+
   it('deletes a draft that expired while the app was closed', async () => {
     const { database } = await launchWithDraft({ eatenAt: '2027-01-01T12:00' });
 
@@ -111,7 +120,27 @@ describe('opening the diary', () => {
     ];
 
     await launchSignedIn({ services, meals });
+    await advanceTime(CLEANUP_DELAY_MS);
 
     expect(await listMediaFiles(services)).toEqual([PHOTO_PATH, audioPath]);
+  });
+
+  it('shows Today before it deletes an orphan file', async () => {
+    const services = createTestServices();
+    await services.persistentFiles.writeFile(PHOTO_PATH, 'photo');
+
+    await launchSignedIn({ services });
+
+    expect(await screen.findByText('No meals yet today')).toBeOnTheScreen();
+    expect(await listMediaFiles(services)).toEqual([PHOTO_PATH]);
+  });
+
+  it('keeps a photo that is taken before the cleanup runs', async () => {
+    const { services } = await launchSignedIn();
+
+    await takePhoto();
+    await advanceTime(CLEANUP_DELAY_MS);
+
+    expect(await listMediaFiles(services)).toHaveLength(1);
   });
 });

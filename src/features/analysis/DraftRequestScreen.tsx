@@ -3,7 +3,9 @@ import type { ReactNode } from 'react';
 
 import { Button, IconButton, Screen, StatusMessage } from '@/design-system';
 import type { Meal } from '@/domain/meal';
+import { formatDraftExpiry } from '@/features/drafts/draftExpiry';
 import { useDeleteDraft } from '@/features/drafts/useDeleteDraft';
+import { useCurrentTime } from '@/hooks/useCurrentTime';
 
 import { type FailureAction, getRequestFailure, type RequestSubject } from './requestFailures';
 import { type DraftRequest, useDraftRequest } from './useDraftRequest';
@@ -13,6 +15,8 @@ interface DraftRequestScreenProps {
   draft: Meal;
   subject: RequestSubject;
   request: DraftRequest;
+  /** Shown in every state. */
+  notice?: ReactNode;
   /** Shown while the request is pending. */
   children: ReactNode;
 }
@@ -23,8 +27,10 @@ export function DraftRequestScreen({
   draft,
   subject,
   request,
+  notice,
   children,
 }: DraftRequestScreenProps): ReactNode {
+  const now = useCurrentTime();
   const { errorCode, startRequest, cancelRequest } = useDraftRequest(request, draft.id);
   const recordingDeletion = useDeleteDraft(draft, () => router.replace('/voice'));
   const openManual = (): void =>
@@ -38,7 +44,10 @@ export function DraftRequestScreen({
     signIn: { label: 'Sign in again', onPress: () => router.navigate('/reauthenticate') },
     close: { label: 'Back to Today', onPress: () => router.dismissTo('/') },
   };
-  const failure = errorCode === null ? null : getRequestFailure(errorCode, subject);
+  const failure =
+    errorCode === null
+      ? null
+      : getRequestFailure(errorCode, subject, formatDraftExpiry(draft, now));
 
   return (
     <Screen
@@ -57,6 +66,7 @@ export function DraftRequestScreen({
         )
       }
     >
+      {notice}
       {failure ? <StatusMessage {...failure} /> : children}
     </Screen>
   );

@@ -1,5 +1,4 @@
 import type { IconName, Tone } from '@/design-system';
-import { DRAFT_LIFETIME_HOURS } from '@/domain/limits';
 import { STORAGE_FAILURE_MESSAGE } from '@/providers/storageFailureMessage';
 
 /** What was sent to the server, in the user's words. */
@@ -94,12 +93,16 @@ const FAILURES_BY_SUBJECT: Record<RequestSubject, Record<string, Partial<Request
   },
 };
 
-export function getRequestFailure(errorCode: string, subject: RequestSubject): RequestFailure {
+export function getRequestFailure(
+  errorCode: string,
+  subject: RequestSubject,
+  expiryText: string,
+): RequestFailure {
   return {
     icon: 'alert-circle-outline',
     tone: 'danger',
     title: `The server could not ${subject === 'recording' ? 'transcribe' : 'analyse'} this`,
-    message: `Your ${subject} is saved as a draft on Today for ${DRAFT_LIFETIME_HOURS}\u00a0hours.`,
+    message: `Your ${subject} is saved as a draft on Today. It expires ${expiryText}.`,
     actions: ['retry', 'enterManually'],
     ...FAILURES_BY_SUBJECT[subject][errorCode],
   };

@@ -3,21 +3,19 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { IconButton, IconTile, ListRow, spacing } from '@/design-system';
-import { formatRelativeDay, formatTime } from '@/domain/dates';
 import type { Meal } from '@/domain/meal';
 import { getMealTitle } from '@/domain/mealTitle';
 import { getDraftRoute } from '@/features/meals/draftRoute';
 import { MealTile } from '@/features/meals/MealTile';
 import { useServices } from '@/providers/ServicesContext';
 
-import { getDraftExpiry } from './draftExpiry';
+import { formatDraftExpiry } from './draftExpiry';
 import { useDeleteDraft } from './useDeleteDraft';
 
 export function DraftRow({ draft, now }: { draft: Meal; now: Date }): ReactNode {
   const { showDialog } = useServices();
   const deletion = useDeleteDraft(draft);
   const title = getMealTitle(draft);
-  const expiry = getDraftExpiry(draft);
 
   function confirmDeletion(): void {
     showDialog('Delete this draft?', 'It will not be added to your diary.', [
@@ -35,7 +33,7 @@ export function DraftRow({ draft, now }: { draft: Meal; now: Date }): ReactNode 
           }
           title={title}
           titleVariant="label"
-          subtitle={`Expires ${formatRelativeDay(expiry, now).toLowerCase()}, ${formatTime(expiry)}`}
+          subtitle={`Expires ${formatDraftExpiry(draft, now)}`}
           onPress={() => router.navigate(getDraftRoute(draft))}
         />
       </View>
