@@ -56,7 +56,6 @@ it.each([
 });
 
 it.each([
-  [429, '<html>Too many requests</html>'],
   [503, { status: 0 }],
   [500, '<html>Software error</html>'],
   [404, '<html>Not found</html>'],
@@ -66,6 +65,14 @@ it.each([
   const { fetchProduct } = await connectToServer(respondWith(status, body));
 
   await expect(fetchProduct(BARCODE)).rejects.toMatchObject({ code: 'invalid_response' });
+});
+
+it('rejects HTTP 429 as rate limited', async () => {
+  const { fetchProduct } = await connectToServer(
+    respondWith(429, '<html>Too many requests</html>'),
+  );
+
+  await expect(fetchProduct(BARCODE)).rejects.toMatchObject({ code: 'rate_limited' });
 });
 
 it('times out when the server does not answer', async () => {

@@ -46,6 +46,16 @@ describe('carbohydrate', () => {
     },
   );
 
+  it.each([
+    [{ carbohydrates_100g: 0, sugars_100g: 48 }, null],
+    [{ carbohydrates_100g: 5.75, sugars_100g: '56.3' }, null],
+    [{ carbohydrates_prepared_100g: 0, sugars_prepared_100g: 9 }, null],
+    [{ carbohydrates_100g: 10.6, sugars_100g: 11 }, 10.6],
+    [{ carbohydrates_prepared_100g: 10, sugars_100g: 75 }, 10],
+  ])('compares the figure in %j with its sugars, and reads %j', (nutriments, expected) => {
+    expect(parseProduct({ nutriments }).carbsPer100G).toBe(expected);
+  });
+
   it('ignores a figure estimated from the ingredients', () => {
     expect(
       parseProduct({ nutriments_estimated: { carbohydrates_100g: 40 } }).carbsPer100G,

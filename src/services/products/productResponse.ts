@@ -37,13 +37,18 @@ const CARB_NUTRIMENTS = [
   { key: 'carbohydrates-total_prepared_100g', includesFiber: true, isPrepared: true },
 ];
 
+/** A label rounds each figure separately, so its sugars can slightly exceed its carbs. */
+const ROUNDING_TOLERANCE_G = 1;
+
 /** Reads the first figure present. If it is impossible, the record's others are not trusted. */
 function readCarbs(
   nutriments: Record<string, unknown>,
 ): Pick<Product, 'carbsPer100G' | 'includesFiber' | 'isPrepared'> {
   const nutriment = CARB_NUTRIMENTS.find(({ key }) => (nutriments[key] ?? '') !== '');
   const carbs = carbsSchema.safeParse(nutriment && nutriments[nutriment.key]);
-  if (!nutriment || !carbs.success) {
+  const sugarsKey = nutriment?.isPrepared ? 'sugars_prepared_100g' : 'sugars_100g';
+  const minCarbsG = (carbsSchema.safeParse(nutriments[sugarsKey]).data ?? 0) - ROUNDING_TOLERANCE_G;
+  if (!nutriment || !carbs.success || carbs.data < minCarbsG) {
     return { carbsPer100G: null, includesFiber: false, isPrepared: false };
   }
   const { includesFiber, isPrepared } = nutriment;

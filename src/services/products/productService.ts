@@ -45,9 +45,10 @@ export function createProductService({
       const response = await client.get(`/api/v2/product/${barcode}.json`, {
         params: { fields: PRODUCT_FIELD_NAMES.join(',') },
         headers: { 'User-Agent': userAgent },
-        validateStatus: (status) => status === 200 || status === 404,
+        validateStatus: (status) => [200, 404, 429].includes(status),
         signal,
       });
+      if (response.status === 429) throw new ServiceError('rate_limited');
       return parseProductResponse(response.data);
     },
   };
