@@ -82,6 +82,12 @@ test('scan', async ({ page }) => {
   await selectScenario(page, 'products', 'real');
   await pressButton(page, 'Retry');
   await captureState(page, LONG_TEXT, 'scan-long-name');
+
+  await selectScenario(page, 'products', 'missing carbs');
+  await pressButton(page, 'Scan again');
+  await page.getByRole('radio', { name: 'Per serving' }).click();
+  await fillField(page, 'Carbs per serving', '17');
+  await captureScreen(page, 'scan-per-serving');
 });
 
 test('voice', async ({ page }) => {

@@ -57,7 +57,7 @@ it('prefers the user’s figures to the cache', async () => {
   await cacheEarlierRecipe(1);
   await rememberBarcode(database, buildTestItem({ barcode: BARCODE }));
 
-  expect(await lookUpBarcode()).toMatchObject({ carbsPer100G: 28, source: 'user' });
+  expect(await lookUpBarcode()).toMatchObject({ carbsPer100G: 28, source: 'corrected' });
 });
 
 it('does not cache that a product is unknown', async () => {

@@ -1,21 +1,13 @@
 import type { ReactNode } from 'react';
 
-import { Notice, NumberField, Section, TextField } from '@/design-system';
-import type { FoodFormErrors, FoodFormInput } from '@/features/foods/foodForm';
-import { getCarbsPer100Label } from '@/features/foods/portionLabels';
+import { Notice, TextField } from '@/design-system';
 
-import type { ScannedProduct } from './lookUpProduct';
-
-export interface ProductFieldsProps {
-  product: ScannedProduct;
-  food: FoodFormInput;
-  errors: FoodFormErrors;
-  onChange: (changes: Partial<FoodFormInput>) => void;
-}
+import { LabelCarbsFields } from './LabelCarbsFields';
+import type { ProductFieldsProps } from './productFields';
 
 /** The fields that the user copies from the pack's label. */
-export function LabelFields({ product, food, errors, onChange }: ProductFieldsProps): ReactNode {
-  const carbsLabel = `${getCarbsPer100Label(food.portionUnit)}${product.isPrepared ? ' prepared' : ''}`;
+export function LabelFields(props: ProductFieldsProps): ReactNode {
+  const { product, food, errors, onChange } = props;
   return (
     <>
       {product.carbsPer100G === null && (
@@ -33,15 +25,7 @@ export function LabelFields({ product, food, errors, onChange }: ProductFieldsPr
           error={errors.name}
         />
       )}
-      <Section title={carbsLabel} detail={product.includesFiber ? 'Including fibre' : undefined}>
-        <NumberField
-          label={carbsLabel}
-          unit="g carbs"
-          value={food.carbsPer100G}
-          onChangeText={(carbsPer100G) => onChange({ carbsPer100G })}
-          error={errors.carbsPer100G}
-        />
-      </Section>
+      <LabelCarbsFields {...props} />
     </>
   );
 }

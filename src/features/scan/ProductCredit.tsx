@@ -24,7 +24,9 @@ export function ProductCredit({ product }: { product: ScannedProduct }): ReactNo
       style={({ pressed }) => [styles.row, pressed && styles.pressed]}
     >
       <Text variant="bodySmall" color="textSecondary" style={styles.text}>
-        Product data: Open Food Facts (ODbL)
+        {product.source === 'corrected'
+          ? 'Open Food Facts (ODbL), edited by you'
+          : 'Product data: Open Food Facts (ODbL)'}
       </Text>
       <Icon name="open-in-new" size={14} />
     </Pressable>

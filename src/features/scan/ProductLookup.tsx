@@ -28,19 +28,24 @@ function getFailureMessage(error: unknown): string {
 interface ProductLookupProps {
   scannedBarcode: ScannedBarcode;
   onCancel: () => void;
+  onEditedChange: (isEdited: boolean) => void;
 }
 
-export function ProductLookup({ scannedBarcode, onCancel }: ProductLookupProps): ReactNode {
+export function ProductLookup({
+  scannedBarcode,
+  onCancel,
+  onEditedChange,
+}: ProductLookupProps): ReactNode {
   const { mealId } = useLocalSearchParams<{ mealId?: string }>();
   const { products } = useServices();
   const { database } = useDiary();
   const [isEnteringFigures, setIsEnteringFigures] = useState(false);
   const barcode = normalizeBarcode(scannedBarcode.digits);
   const lookup = useQuery({
-    // Each scan has its own static entry, so that a diary write never repeats the request.
     queryKey: ['product', barcode, useId()],
-    staleTime: 'static',
     queryFn: ({ signal }) => lookUpProduct(scannedBarcode, { database, products, signal }),
+    // A diary write cancels a pending lookup and must restart it, but must not repeat a settled one.
+    staleTime: ({ state }) => (state.status === 'pending' ? 0 : 'static'),
     throwOnError: false,
   });
 
@@ -55,9 +60,9 @@ export function ProductLookup({ scannedBarcode, onCancel }: ProductLookupProps):
 
   if (lookup.data || isEnteringFigures) {
     const product = lookup.data ?? { ...UNKNOWN_PRODUCT, barcode, source: 'user' };
-    return <ProductPanel product={product} mealId={mealId} />;
+    return <ProductPanel product={product} mealId={mealId} onEditedChange={onEditedChange} />;
   }
-  if (lookup.isFetching) {
+  if (lookup.isPending) {
     return (
       <StatusPanel icon="spinner" title="Looking up the product" message={`Barcode ${barcode}`}>
         <Button variant="secondary" label="Cancel" onPress={onCancel} />

@@ -6,8 +6,7 @@ import { formatDecimalInput, formatNumber } from '@/domain/numbers';
 import { getPortionLabel } from '@/features/foods/portionLabels';
 import { useHaptics } from '@/hooks/useHaptics';
 
-import type { ProductFieldsProps } from './LabelFields';
-import { listPortionPresets } from './productFields';
+import { listPortionPresets, type ProductFieldsProps } from './productFields';
 
 const PORTION_STEP_G = 5;
 

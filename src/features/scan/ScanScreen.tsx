@@ -2,6 +2,7 @@ import { type ReactNode, useRef, useState } from 'react';
 
 import { CameraButton } from '@/features/camera/CameraButton';
 import { CameraScreen } from '@/features/camera/CameraScreen';
+import { useDiscardConfirmation } from '@/features/drafts/useDiscardConfirmation';
 import { PermissionRefusedScreen } from '@/features/permissions/PermissionRefusedScreen';
 import { usePermission } from '@/features/permissions/usePermission';
 import { useHaptics } from '@/hooks/useHaptics';
@@ -22,6 +23,7 @@ export function ScanScreen(): ReactNode {
   const [step, setStep] = useState<ScanStep>({ name: 'scan' });
   const [cameraState, setCameraState] = useState<CameraState>('starting');
   const [isTorchOn, setIsTorchOn] = useState(false);
+  const [isProductEdited, setIsProductEdited] = useState(false);
   const hasScannedRef = useRef(false);
   const isScanning = step.name === 'scan';
 
@@ -37,8 +39,11 @@ export function ScanScreen(): ReactNode {
 
   function restartScan(): void {
     hasScannedRef.current = false;
+    setIsProductEdited(false);
     setStep({ name: 'scan' });
   }
+
+  const confirmRestart = useDiscardConfirmation(isProductEdited, restartScan);
 
   if (permission === 'refused' && isScanning) {
     return (
@@ -70,7 +75,7 @@ export function ScanScreen(): ReactNode {
             onPress={() => setIsTorchOn(!isTorchOn)}
           />
         ) : (
-          <CameraButton icon="barcode-scan" label="Scan again" onPress={restartScan} />
+          <CameraButton icon="barcode-scan" label="Scan again" onPress={confirmRestart} />
         )
       }
     >
@@ -79,7 +84,11 @@ export function ScanScreen(): ReactNode {
       )}
       {step.name === 'type' && <BarcodeEntry onSubmit={startLookup} />}
       {step.name === 'lookup' && (
-        <ProductLookup scannedBarcode={step.barcode} onCancel={restartScan} />
+        <ProductLookup
+          scannedBarcode={step.barcode}
+          onCancel={restartScan}
+          onEditedChange={setIsProductEdited}
+        />
       )}
     </CameraScreen>
   );

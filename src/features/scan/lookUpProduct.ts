@@ -2,19 +2,23 @@ import { differenceInDays } from 'date-fns/differenceInDays';
 
 import type { Database } from '@/db/database';
 import { cacheProduct, findCachedProduct } from '@/db/productCacheRepository';
-import { findUserProduct } from '@/db/userProductRepository';
+import { findUserProduct, type UserProduct } from '@/db/userProductRepository';
 import { type Product, UNKNOWN_PRODUCT } from '@/domain/product';
 import type { ScannedBarcode } from '@/services/device/captureTypes';
 import type { ProductService } from '@/services/products/productService';
 
 import { listLookupCodes, normalizeBarcode } from './barcodes';
+import { hasPreparedSuffix } from './preparedName';
 
 /** Recipes change, so an older cache entry is used only when no newer data can be fetched. */
 const MAX_CACHE_AGE_DAYS = 30;
 
 export interface ScannedProduct extends Product {
   barcode: string;
-  source: 'product' | 'user';
+  /** "corrected" is an Open Food Facts product with a name or carb figure from the user. */
+  source: 'product' | 'corrected' | 'user';
+  /** The portion that the user had when they entered the figures. */
+  userPortionG?: number;
 }
 
 interface LookupContext {
@@ -49,6 +53,21 @@ async function findOpenFoodFactsProduct(
   return (await fetchAndCacheProduct(scannedBarcode, context).catch(() => null)) ?? entry;
 }
 
+function mergeUserProduct(userProduct: UserProduct, cachedProduct: Product | null): ScannedProduct {
+  const { barcode, name, carbsPer100G, portionUnit } = userProduct;
+  return {
+    ...UNKNOWN_PRODUCT,
+    barcode,
+    name,
+    carbsPer100G,
+    portionUnit,
+    isPrepared: hasPreparedSuffix(name),
+    servingG: cachedProduct?.portionUnit === portionUnit ? cachedProduct.servingG : null,
+    userPortionG: userProduct.servingG > 0 ? userProduct.servingG : undefined,
+    source: cachedProduct ? 'corrected' : 'user',
+  };
+}
+
 /** Tries the user's own figures, the cache, then the network. Returns null for an unknown product. */
 export async function lookUpProduct(
   scannedBarcode: ScannedBarcode,
@@ -56,7 +75,9 @@ export async function lookUpProduct(
 ): Promise<ScannedProduct | null> {
   const barcode = normalizeBarcode(scannedBarcode.digits);
   const userProduct = await findUserProduct(context.database, barcode);
-  if (userProduct) return { ...UNKNOWN_PRODUCT, ...userProduct, source: 'user' };
+  if (userProduct) {
+    return mergeUserProduct(userProduct, await findCachedProduct(context.database, barcode));
+  }
 
   const product = await findOpenFoodFactsProduct(scannedBarcode, context);
   return product && { ...product, barcode, source: 'product' };

@@ -1,6 +1,6 @@
 import { UNKNOWN_PRODUCT } from '@/domain/product';
 
-import { getInitialProductForm } from './productFields';
+import { convertToCarbsPer100G, getInitialProductForm, listPortionPresets } from './productFields';
 
 const PRODUCT = { ...UNKNOWN_PRODUCT, barcode: '12345670', source: 'product', name: 'Soup' };
 
@@ -19,9 +19,32 @@ describe('getInitialProductForm', () => {
     expect(getInitialProductForm({ ...PRODUCT, carbsPer100G }).carbsPer100G).toBe(expected);
   });
 
-  it('keeps the prepared label when it truncates a long name', () => {
-    const { name } = getInitialProductForm({ ...PRODUCT, name: 'a'.repeat(200), isPrepared: true });
+  it('marks the portion of an earlier scan as assumed', () => {
+    expect(getInitialProductForm({ ...PRODUCT, userPortionG: 40 })).toMatchObject({
+      portionG: '40',
+      isPortionAssumed: true,
+    });
+  });
+});
 
-    expect(name).toBe(`${'a'.repeat(68)}… (prepared)`);
+describe('listPortionPresets', () => {
+  it('lists each amount once', () => {
+    expect(listPortionPresets({ ...PRODUCT, servingG: 50, userPortionG: 50 })).toEqual([
+      { label: '1 serving', amount: 50 },
+      { label: '2 servings', amount: 100 },
+    ]);
+  });
+});
+
+describe('convertToCarbsPer100G', () => {
+  it.each([
+    ['22', '30', '73.33'],
+    ['7,5', '250', '3'],
+    ['0', '30', '0'],
+    ['', '30', ''],
+    ['22', '', ''],
+    ['22', '0', ''],
+  ])('converts "%s" g in a serving of "%s" g to "%s"', (carbsText, servingText, expected) => {
+    expect(convertToCarbsPer100G(carbsText, servingText)).toBe(expected);
   });
 });
