@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { listDrafts } from '@/db/mealRepository';
 
-import { advanceTime, fillField, goBack, pressButton } from '../support/actions';
+import { advanceTime, fillField, goBack, pressButton, pressDialogButton } from '../support/actions';
 import {
   changeAppState,
   findHeading,
@@ -10,6 +10,7 @@ import {
   pressRecordButton,
   recordMeal,
 } from '../support/captureActions';
+import { RECORDING_URI } from '../support/fakeCaptureServices';
 import { launchSignedIn } from '../support/renderApp';
 
 const TRANSCRIPT = 'a plate of pasta with tomato sauce';
@@ -49,6 +50,27 @@ describe('recording', () => {
     expect(screen.getByText(/Could not record/)).toBeOnTheScreen();
   });
 
+  it('keeps recording after a tap that ends before the next render', async () => {
+    const button = screen.getByRole('button', { name: 'Record' });
+
+    await act(async () => {
+      await fireEvent(button, 'pressIn');
+      await fireEvent(button, 'pressOut');
+    });
+    await advanceTime(2000);
+
+    expect(screen.getByText('0:02 of 1:00')).toBeOnTheScreen();
+  });
+
+  it('does not call an immediate interruption too short', async () => {
+    await pressRecordButton(TAP_MS);
+
+    app.services.recorder.simulateInterruption();
+    await advanceTime(100);
+
+    expect(screen.getByText(/Could not record/)).toBeOnTheScreen();
+  });
+
   describe('after a tap', () => {
     beforeEach(async () => {
       await pressRecordButton(TAP_MS);
@@ -83,6 +105,25 @@ describe('recording', () => {
 
       expect(await screen.findByDisplayValue(TRANSCRIPT)).toBeOnTheScreen();
       expect(screen.getByText(/The recording was interrupted/)).toBeOnTheScreen();
+    });
+
+    it('warns of an interruption while offline', async () => {
+      await act(async () => app.setScenarios({ network: 'offline' }));
+
+      await changeAppState('background');
+
+      expect(await findHeading('Analyse when back online')).toBeOnTheScreen();
+      expect(screen.getByText(/The recording was interrupted/)).toBeOnTheScreen();
+    });
+
+    it('deletes the file when Back releases the recorder before it stops', async () => {
+      jest
+        .spyOn(app.services.recorder, 'stopRecording')
+        .mockRejectedValue(new Error('The shared object was already released'));
+
+      await goBack();
+
+      expect(app.services.deleteTemporaryFile).toHaveBeenCalledWith(RECORDING_URI);
     });
 
     it('is stopped and discarded by Back', async () => {
@@ -124,6 +165,15 @@ describe('the transcript', () => {
     await fillField('What Farro heard', ' ');
 
     expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
+  });
+
+  it('keeps its edits when Record again is not confirmed', async () => {
+    await fillField('What Farro heard', 'pasta with pesto');
+
+    await pressButton('Record again');
+    await pressDialogButton('Keep editing');
+
+    expect(screen.getByDisplayValue('pasta with pesto')).toBeOnTheScreen();
   });
 
   it('is deleted by Record again', async () => {

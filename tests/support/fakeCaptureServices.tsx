@@ -9,6 +9,8 @@ function FakeCameraPreview({ ref, ...props }) {
   return <View testID="camera" {...props} />;
 }
 
+export const RECORDING_URI = 'file:///temporary/recording.m4a';
+
 function createFakeRecorder() {
   let startTimeMs = 0;
   let isRecording = false;
@@ -16,11 +18,12 @@ function createFakeRecorder() {
     async startRecording() {
       startTimeMs = Date.now();
       isRecording = true;
+      return RECORDING_URI;
     },
     getStatus: () => ({ isRecording, durationMs: Date.now() - startTimeMs, levelDb: -20 }),
     async stopRecording() {
       isRecording = false;
-      return { uri: 'file:///temporary/recording.m4a', durationMs: Date.now() - startTimeMs };
+      return { uri: RECORDING_URI, durationMs: Date.now() - startTimeMs };
     },
     /** Pauses the recording, as the system does for a phone call. */
     simulateInterruption() {

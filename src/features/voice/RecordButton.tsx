@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
 import { Pressable, View } from 'react-native';
 import Animated, { useAnimatedStyle, withSpring } from 'react-native-reanimated';
 
@@ -26,24 +26,27 @@ export function RecordButton({
   onStop,
 }: RecordButtonProps): ReactNode {
   const styles = useStyles();
-  /** When the press that started the recording began. Null once the finger has lifted. */
-  const [holdStartMs, setHoldStartMs] = useState<number | null>(null);
+  const [isHeld, setIsHeld] = useState(false);
+  // A ref, because a tap can end before the next render.
+  const holdStartMsRef = useRef<number>(null);
   const haloStyle = useAnimatedStyle(() => ({
     transform: [{ scale: withSpring(isRecording ? 1 : 0.7, spring.slide) }],
   }));
-  const isHeld = holdStartMs !== null;
   const label = isRecording ? 'Stop recording' : 'Record';
   const stopHint = isHeld ? 'Release to finish' : 'Tap to finish';
 
   function handlePressIn(): void {
     if (isRecording) return;
-    setHoldStartMs(Date.now());
+    holdStartMsRef.current = Date.now();
+    setIsHeld(true);
     onStart();
   }
 
   function handlePressOut(): void {
-    if (!isHeld || Date.now() - holdStartMs >= MIN_HOLD_MS) onStop();
-    setHoldStartMs(null);
+    const holdStartMs = holdStartMsRef.current;
+    if (holdStartMs === null || Date.now() - holdStartMs >= MIN_HOLD_MS) onStop();
+    holdStartMsRef.current = null;
+    setIsHeld(false);
   }
 
   return (

@@ -1,33 +1,27 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
 import { updateDraft } from '@/db/mealRepository';
-import { Button, Notice, Screen, Text, TextField } from '@/design-system';
+import { Button, Screen, Text, TextField } from '@/design-system';
 import { descriptionFieldSchema, getFieldError } from '@/domain/fieldSchemas';
 import type { Meal } from '@/domain/meal';
 import { useDeleteDraft } from '@/features/drafts/useDeleteDraft';
+import { useDiscardConfirmation } from '@/features/drafts/useDiscardConfirmation';
 import { getDraftRoute } from '@/features/meals/draftRoute';
 import { useDiaryMutation } from '@/hooks/useDiaryMutation';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 
-import type { StopReason } from './recordAudio';
+import { StopReasonNotice } from './StopReasonNotice';
 
 const transcriptFieldSchema = descriptionFieldSchema.min(1, 'Describe what you are eating');
 
-const WARNINGS_BY_STOP_REASON: Record<StopReason, string | null> = {
-  user: null,
-  limit: 'The recording stopped at 1 minute. Check that nothing is missing.',
-  interruption: 'The recording was interrupted. Check that nothing is missing.',
-};
-
 export function TranscriptEditor({ draft }: { draft: Meal }): ReactNode {
-  const { stopReason = 'user' } = useLocalSearchParams<{ stopReason?: StopReason }>();
   const [text, setText] = useState(draft.transcript ?? '');
   const error = getFieldError(transcriptFieldSchema, text);
-  const warning = WARNINGS_BY_STOP_REASON[stopReason];
+  const isEdited = text !== draft.transcript;
 
   const disableGuard = useDiscardGuard({
-    hasChanges: text !== draft.transcript,
+    hasChanges: isEdited,
     title: 'Discard your changes?',
     message: 'What Farro heard stays on Today as a draft.',
   });
@@ -43,6 +37,7 @@ export function TranscriptEditor({ draft }: { draft: Meal }): ReactNode {
     disableGuard();
     router.replace('/voice');
   });
+  const confirmDeletion = useDiscardConfirmation(isEdited, draftDeletion.mutate);
 
   return (
     <Screen
@@ -54,7 +49,7 @@ export function TranscriptEditor({ draft }: { draft: Meal }): ReactNode {
       <Text role="heading" variant="title" align="center">
         Is this right?
       </Text>
-      {warning && <Notice tone="warning" icon="alert-outline" message={warning} />}
+      <StopReasonNotice />
       <TextField
         label="What Farro heard"
         hint="Check the foods and amounts, and correct anything that was misheard."
@@ -68,7 +63,7 @@ export function TranscriptEditor({ draft }: { draft: Meal }): ReactNode {
         variant="text"
         icon="microphone-outline"
         label="Record again"
-        onPress={draftDeletion.mutate}
+        onPress={confirmDeletion}
       />
     </Screen>
   );

@@ -10,6 +10,7 @@ import { PermissionRefusedScreen } from '@/features/permissions/PermissionRefuse
 import { usePermission } from '@/features/permissions/usePermission';
 import { useServices } from '@/providers/ServicesContext';
 
+import { StopReasonNotice } from './StopReasonNotice';
 import { transcribeDraft } from './transcribeDraft';
 import { TranscriptEditor } from './TranscriptEditor';
 import { VoiceRecorder } from './VoiceRecorder';
@@ -47,6 +48,7 @@ function RecordedDraft({ draft }: { draft: Meal }): ReactNode {
       draft={draft}
       subject="recording"
       request={transcriptionRequest}
+      notice={<StopReasonNotice />}
     >
       <StatusMessage
         icon="spinner"

@@ -15,6 +15,7 @@ interface RecordingOptions {
   /** Aborts when the user stops the recording. */
   signal: AbortSignal;
   onProgress: (status: RecorderStatus) => void;
+  deleteTemporaryFile: (uri: string) => void;
 }
 
 function waitForStop(
@@ -49,7 +50,12 @@ export async function recordAudio(
   recorder: Recorder,
   options: RecordingOptions,
 ): Promise<Recording> {
-  await recorder.startRecording();
+  const uri = await recorder.startRecording();
   const stopReason = await waitForStop(recorder, options);
-  return { ...(await recorder.stopRecording()), stopReason };
+  try {
+    return { ...(await recorder.stopRecording()), stopReason };
+  } catch (error) {
+    if (uri) options.deleteTemporaryFile(uri);
+    throw error;
+  }
 }

@@ -8,6 +8,8 @@ import type { Recorder, RecorderStatus } from '@/services/device/captureTypes';
 import { recordAudio, type Recording } from './recordAudio';
 
 const MIN_RECORDING_MS = 700;
+const TOO_SHORT_MESSAGE = 'That was too short. Keep holding the button while you speak.';
+const FAILURE_MESSAGE = 'Could not record. Another app or a call may be using the microphone.';
 
 interface RecordingControls {
   /** The statuses of the current recording, oldest first, or null while there is none. */
@@ -49,16 +51,17 @@ export function useRecording(
       const recording = await recordAudio(recorder, {
         signal: controllerRef.current.signal,
         onProgress: (status) => setStatuses((previous) => previous && [...previous, status]),
+        deleteTemporaryFile,
       });
       if (isFocusedRef.current && recording.durationMs >= MIN_RECORDING_MS) {
         playHaptic('impact');
         onRecorded(recording);
       } else {
         deleteTemporaryFile(recording.uri);
-        setErrorMessage('That was too short. Keep holding the button while you speak.');
+        setErrorMessage(recording.stopReason === 'user' ? TOO_SHORT_MESSAGE : FAILURE_MESSAGE);
       }
     } catch {
-      setErrorMessage('Could not record. Another app or a call may be using the microphone.');
+      setErrorMessage(FAILURE_MESSAGE);
     } finally {
       controllerRef.current = null;
       setStatuses(null);

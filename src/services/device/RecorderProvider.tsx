@@ -28,6 +28,7 @@ function createRecorder(audioRecorder: AudioRecorder): Recorder {
       // Android rejects a second prepare call, which would follow a record call that failed.
       if (!audioRecorder.getStatus().canRecord) await audioRecorder.prepareToRecordAsync();
       audioRecorder.record();
+      return audioRecorder.uri;
     },
     getStatus() {
       const { isRecording, durationMillis, metering = SILENCE_DB } = audioRecorder.getStatus();
@@ -41,7 +42,8 @@ function createRecorder(audioRecorder: AudioRecorder): Recorder {
         if (!audioRecorder.uri) throw new Error('The recorder has no URI after stopping');
         return { uri: audioRecorder.uri, durationMs: durationMillis };
       } finally {
-        await setAudioModeAsync({ allowsRecording: false });
+        // A failure to restore the audio mode must not lose the recording.
+        await setAudioModeAsync({ allowsRecording: false }).catch(() => undefined);
       }
     },
   };

@@ -53,8 +53,10 @@ export interface RecordedFile {
 }
 
 export interface Recorder {
-  startRecording(): Promise<void>;
+  /** Resolves to the URI of the temporary file, or to null if it is created only on stopping. */
+  startRecording(): Promise<string | null>;
   getStatus(): RecorderStatus;
+  /** Rejects once `RecorderProvider` has unmounted, which also ends the recording. */
   stopRecording(): Promise<RecordedFile>;
 }
 
