@@ -100,6 +100,7 @@ describe('refusals', () => {
     ['splitDecimal', 'Time,Glucose (mmol/L)\n2025-03-14 07:30,11,8'],
     ['splitDecimal', 'Time,Glucose (mmol/L),Notes\n2025-03-14 07:30,11,8'],
     ['splitDecimal', 'Time,Insulin,Glucose (mmol/L)\n2025-03-14 07:30,4,5,11.8'],
+    ['convertedDates', 'Time,Historic Glucose mg/dL\n2025-12-03 23:45,101\n03-13-2025 00:00,99'],
     ['longRow', `Time,BG\n2025-03-14 07:30,101\n${'a,'.repeat(600_000)}`],
     ['brokenQuotes', `Time,BG,Note\n${'2025-03-14 07:30,101,"a"b\n'.repeat(500)}`],
   ])('gives the cause %s (case %#)', async (code, text) => {

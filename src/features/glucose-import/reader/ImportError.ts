@@ -14,6 +14,8 @@ const messagesByCode = {
   longRow: 'A row in this file is far too long to be a reading. Export the file again.',
   brokenQuotes:
     'Many rows have a quotation mark that is never closed. Export the file again without editing it.',
+  convertedDates:
+    'A spreadsheet has rewritten some of the dates, and may have swapped their day and month. Export the file again without editing it.',
   splitDecimal:
     'Commas separate both the columns and the decimals in this file. Save it with semicolons or decimal points.',
 };

@@ -1,4 +1,7 @@
+import { monthsInYear } from 'date-fns/constants';
+
 import type { ExportFormat } from './formats';
+import { ImportError } from './ImportError';
 import type { DateOrder, DateOrderOption, Measurement, ParsedDate } from './types';
 
 function buildOption(dates: ParsedDate[], order: DateOrder): DateOrderOption {
@@ -12,12 +15,29 @@ function buildOption(dates: ParsedDate[], order: DateOrder): DateOrderOption {
 
 const getSpanMs = (option: DateOrderOption): number => option.lastDayMs - option.firstDayMs;
 
-/** Returns the orders that fit the whole file, or none if every order gives the same dates. */
+/** A spreadsheet set to the other order rewrites 03-12-2025 as 2025-12-03, but leaves 03-13-2025. */
+function isPartlyConverted(dates: ParsedDate[]): boolean {
+  const explicitDates = dates
+    .filter((date) => date['day-first'] === date['month-first'])
+    .map((date) => new Date(date['day-first'] ?? NaN))
+    .filter((date) => date.getUTCDate() !== date.getUTCMonth() + 1);
+  return (
+    explicitDates.length > 0 &&
+    explicitDates.every((date) => date.getUTCDate() <= monthsInYear) &&
+    dates.some((date) => date['day-first'] === null || date['month-first'] === null)
+  );
+}
+
+/**
+ * Returns the orders that fit the whole file, or none if every order gives the same dates.
+ * Throws `ImportError` if a spreadsheet has converted part of an export's dates.
+ */
 export function listDateOrderOptions(
   measurements: Measurement[],
   format: ExportFormat,
 ): DateOrderOption[] {
   const dates = [...new Set(measurements.map((measurement) => measurement.time.date))];
+  if (format.productName && isPartlyConverted(dates)) throw new ImportError('convertedDates');
   const isValidOrder = (order: DateOrder): boolean => dates.every((date) => date[order] !== null);
   const isSymmetric = dates.every((date) => date['day-first'] === date['month-first']);
   // No known product writes the month first in a dotted date, but a spreadsheet can add the dots.
