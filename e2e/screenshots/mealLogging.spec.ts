@@ -39,6 +39,10 @@ test('manual entry', async ({ page }) => {
   await fillField(page, 'Portion weight', '20');
   await fillField(page, 'Carbs per 100 g', '450');
   await captureScreen(page, 'manual-invalid');
+  await page.getByRole('button', { name: 'Enter per serving' }).last().click();
+  await fillField(page, 'Serving size', '15');
+  await fillField(page, 'Carbs per serving', '6');
+  await captureScreen(page, 'manual-per-serving');
 });
 
 test('review', async ({ page }) => {

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { findMeal } from '@/db/mealRepository';
+import { findUserProduct } from '@/db/userProductRepository';
 
 import {
   changePortion,
@@ -32,6 +33,18 @@ it('leaves an item untouched when Done follows no change', async () => {
   await pressButton('Done');
 
   expect(await findMeal(database, meal.id)).toEqual(meal);
+});
+
+it('remembers a corrected figure for its barcode', async () => {
+  const { database } = await openReview({
+    items: [buildTestItem({ source: 'product', barcode: '12345670' })],
+  });
+
+  await pressButton(/^Rice/);
+  await fillField('Carbs per 100 g', '60');
+  await pressButton('Done');
+
+  expect(await findUserProduct(database, '12345670')).toMatchObject({ carbsPer100G: 60 });
 });
 
 it('adds a food', async () => {

@@ -23,6 +23,16 @@ it('disables Continue while the form is empty', async () => {
   expect(screen.getByRole('button', { name: 'Continue' })).toBeDisabled();
 });
 
+it('converts a figure per serving', async () => {
+  await openManual();
+
+  await pressButton('Enter per serving');
+  await fillField('Serving size', '40');
+  await fillField('Carbs per serving', '22');
+
+  expect(screen.getByLabelText('Carbs per 100 g')).toHaveDisplayValue('55');
+});
+
 it('accepts a decimal comma', async () => {
   await openManual();
 

@@ -7,9 +7,10 @@ import {
   Icon,
   IconButton,
   Input,
-  NumberField,
+  MIN_TOUCH_SIZE,
   spacing,
   Text,
+  TextButton,
 } from '@/design-system';
 import { type FoodFormErrors, type FoodFormInput, getFormCarbsG } from '@/features/foods/foodForm';
 import { applyFoodOption, applyTypedName } from '@/features/foods/foodFormEdits';
@@ -17,6 +18,9 @@ import type { FoodOption } from '@/features/foods/foodOption';
 import { FoodSuggestions } from '@/features/foods/FoodSuggestions';
 import { PortionChips } from '@/features/foods/PortionChips';
 import { formatCarbs, getCarbsPer100Label, getPortionLabel } from '@/features/foods/portionLabels';
+
+import { NumberFieldRow } from './NumberFieldRow';
+import { ServingConverter } from './ServingConverter';
 
 interface FoodRowCardProps {
   food: FoodFormInput;
@@ -27,6 +31,7 @@ interface FoodRowCardProps {
 
 export function FoodRowCard({ food, errors, onChange, onRemove }: FoodRowCardProps): ReactNode {
   const [isSearching, setIsSearching] = useState(false);
+  const [isConverterOpen, setIsConverterOpen] = useState(false);
   const carbsG = getFormCarbsG(food);
   const numberFields = [
     { name: 'portionG', label: getPortionLabel(food.portionUnit), unit: food.portionUnit },
@@ -77,24 +82,21 @@ export function FoodRowCard({ food, errors, onChange, onRemove }: FoodRowCardPro
           <Text variant="bodySmall" color="textSecondary">{`Barcode ${food.barcode}`}</Text>
         </View>
       )}
-      <View style={styles.numberRow}>
-        {numberFields.map(({ name, label, unit }) => (
-          <View key={name} style={styles.numberColumn}>
-            <Text variant="bodySmall" color="textSecondary" maxFontSizeMultiplier={1.2} aria-hidden>
-              {label}
-            </Text>
-            <NumberField
-              label={label}
-              unit={unit}
-              isOnCard
-              value={food[name]}
-              error={errors[name]}
-              onFocus={() => setIsSearching(false)}
-              onChangeText={(text) => onChange({ ...food, [name]: text })}
-            />
-          </View>
-        ))}
-      </View>
+      <NumberFieldRow
+        fields={numberFields.map(({ name, ...field }) => ({
+          ...field,
+          value: food[name],
+          error: errors[name],
+          onFocus: () => setIsSearching(false),
+          onChangeText: (text) => onChange({ ...food, [name]: text }),
+        }))}
+      />
+      {isConverterOpen && (
+        <ServingConverter
+          unit={food.portionUnit}
+          onChange={(carbsPer100G) => onChange({ ...food, carbsPer100G })}
+        />
+      )}
       {!isSearching && (
         <PortionChips
           food={food}
@@ -102,17 +104,22 @@ export function FoodRowCard({ food, errors, onChange, onRemove }: FoodRowCardPro
           onSelect={(portionG) => onChange({ ...food, portionG })}
         />
       )}
-      {carbsG !== null && (
-        <Text variant="label" color="carbs" align="right" style={styles.total}>
-          {formatCarbs(carbsG)}
-        </Text>
-      )}
+      <View style={styles.footerRow}>
+        {!isConverterOpen && (
+          <TextButton label="Enter per serving" onPress={() => setIsConverterOpen(true)} />
+        )}
+        {carbsG !== null && (
+          <Text variant="label" color="carbs" align="right" style={styles.fill}>
+            {formatCarbs(carbsG)}
+          </Text>
+        )}
+      </View>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.xs, paddingTop: spacing.sm },
+  card: { gap: spacing.xs, paddingTop: spacing.sm, paddingBottom: spacing.xs },
   nameRow: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -127,7 +134,10 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     paddingBottom: spacing.xs,
   },
-  numberRow: { flexDirection: 'row', gap: spacing.md },
-  numberColumn: { flex: 1, gap: spacing.xs },
-  total: { paddingTop: spacing.xs },
+  footerRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: MIN_TOUCH_SIZE,
+    marginLeft: -spacing.xs,
+  },
 });

@@ -1,10 +1,12 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { Card, ListCard, Notice, Screen, Section, Text, TextButton } from '@/design-system';
 import { isTotalIncomplete } from '@/domain/carbs';
 import type { Meal } from '@/domain/meal';
 import { getMealTypeLabel } from '@/domain/mealType';
+import { ProductDataLink } from '@/features/foods/ProductDataLink';
 import { MealGlucoseSection } from '@/features/glucose/meal/MealGlucoseSection';
 import { EarlierMeals } from '@/features/repeat/EarlierMeals';
 import { RepeatActions } from '@/features/repeat/RepeatActions';
@@ -35,11 +37,14 @@ function MealDetail({ meal }: { meal: Meal }): ReactNode {
         <Notice key={index} tone="warning" icon="alert-outline" message={omission.message} />
       ))}
       {meal.items.length > 0 && (
-        <ListCard>
-          {meal.items.map((item) => (
-            <ItemRow key={item.id} item={item} />
-          ))}
-        </ListCard>
+        <View>
+          <ListCard>
+            {meal.items.map((item) => (
+              <ItemRow key={item.id} item={item} />
+            ))}
+          </ListCard>
+          {meal.items.some((item) => item.source === 'product') && <ProductDataLink />}
+        </View>
       )}
       {meal.notes !== '' && (
         <Section title="Notes">

@@ -1,9 +1,12 @@
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
+import type { MealItem } from '@/domain/meal';
 import { buildMealItem } from '@/domain/mealDefaults';
 import { convertItemToForm, EMPTY_FOOD_FORM, type FoodFormOutput } from '@/features/foods/foodForm';
+import { rememberBarcode } from '@/features/foods/rememberBarcode';
 import { resolveOmission } from '@/features/meals/omissions';
+import { useDiaryMutation } from '@/hooks/useDiaryMutation';
 import { useServices } from '@/providers/ServicesContext';
 
 import { ItemForm } from './ItemForm';
@@ -19,9 +22,19 @@ export function ItemSheet(): ReactNode {
   }>();
   const { createId } = useServices();
   const { meal, editMeal } = useMealEditor(mealId);
+  const productUpdate = useDiaryMutation({
+    write: ({ database }, item: MealItem) => rememberBarcode(database, item),
+    failureTitle: 'Could not remember this product',
+  });
   // The sheet keeps its content while it closes after an edit.
   const [initialMeal] = useState(meal);
   if (!initialMeal) return <Redirect href="/" />;
+
+  function applyEdit(item: MealItem, food: FoodFormOutput): void {
+    editMeal((current) => editItem(current, item.id, food));
+    if (food.barcode && food.carbsPer100G !== item.carbsPer100G)
+      productUpdate.mutate({ ...item, ...food });
+  }
 
   const item = initialMeal.items.find((candidate) => candidate.id === itemId);
   if (item) {
@@ -30,7 +43,7 @@ export function ItemSheet(): ReactNode {
         mealId={mealId}
         item={item}
         initialFood={convertItemToForm(item)}
-        onSubmit={(food) => editMeal((current) => editItem(current, item.id, food))}
+        onSubmit={(food) => applyEdit(item, food)}
         onDelete={() => editMeal((current) => removeItem(current, item.id))}
       />
     );

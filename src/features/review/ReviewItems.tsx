@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Icon, IconButton, ListCard, ListRow, Section, spacing } from '@/design-system';
 import type { Meal } from '@/domain/meal';
+import { ProductDataLink } from '@/features/foods/ProductDataLink';
 import { ItemRow } from '@/features/meals/ItemRow';
 
 import { CorrectionOffer } from './CorrectionOffer';
@@ -54,6 +55,7 @@ export function ReviewItems({ meal, editMeal }: { meal: Meal; editMeal: EditMeal
           />
         </View>
       </ListCard>
+      {meal.items.some((item) => item.source === 'product') && <ProductDataLink />}
     </Section>
   );
 }

@@ -1,4 +1,5 @@
 import { Directory, File } from 'expo-file-system';
+import { readDirectoryAsync } from 'expo-file-system/legacy';
 
 import type { FileStorage } from './types';
 
@@ -22,10 +23,9 @@ export function createFileStorage(rootDirectory: Directory): FileStorage {
     appendToFile: async (path, content) => prepareFile(path).write(content, { append: true }),
     async listFiles(directoryPath) {
       const directory = new Directory(rootDirectory, directoryPath);
-      const entries = directory.exists ? directory.list() : [];
-      return entries
-        .filter((entry) => entry instanceof File)
-        .map((file) => `${directoryPath}/${file.name}`);
+      // Directory.list is synchronous, which would block the launch on thousands of photos.
+      const names = directory.exists ? await readDirectoryAsync(directory.uri) : [];
+      return names.map((name) => `${directoryPath}/${name}`);
     },
     deleteFile: async (path) => deleteIfExists(new File(rootDirectory, path)),
     deleteDirectory: async (path) => deleteIfExists(new Directory(rootDirectory, path)),

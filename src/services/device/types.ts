@@ -17,7 +17,7 @@ export interface FileStorage {
   readFile(path: string): Promise<Uint8Array>;
   writeFile(path: string, content: Uint8Array | string): Promise<void>;
   appendToFile(path: string, content: Uint8Array): Promise<void>;
-  /** Returns the paths of the files directly in `directory`, which may be missing. */
+  /** Returns the paths of the files in `directory`, which has no subdirectories and may be missing. */
   listFiles(directory: string): Promise<string[]>;
   /** A missing file is not an error. */
   deleteFile(path: string): Promise<void>;
