@@ -4,7 +4,7 @@ import type { GlucoseReading } from '@/domain/glucose';
 import type { Meal } from '@/domain/meal';
 
 import type { Orm } from './database';
-import { insertMeal, selectMeals } from './mealRows';
+import { insertMeals, selectMeals } from './mealRows';
 import type { UserProfile } from './profileRepository';
 import { glucoseReadings, importBatches, removedReadings } from './schema/glucose';
 import { meals } from './schema/meals';
@@ -146,5 +146,5 @@ export async function mergeUnpagedRecords(orm: Orm, records: UnpagedRecords): Pr
 export async function upsertMeals(orm: Orm, newMeals: Meal[]): Promise<void> {
   const mealIds = newMeals.map((meal) => meal.id);
   await orm.delete(meals).where(inArray(meals.id, mealIds));
-  for (const meal of newMeals) await insertMeal(orm, meal);
+  await insertMeals(orm, newMeals);
 }

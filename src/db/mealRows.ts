@@ -6,6 +6,7 @@ import { getMealKey } from '@/domain/mealKey';
 import { getMealTitle } from '@/domain/mealTitle';
 import { normalizeText } from '@/domain/text';
 
+import { buildRowsQuery } from './bulkInsert';
 import type { Orm } from './database';
 import { mealItems, meals } from './schema/meals';
 
@@ -34,25 +35,34 @@ export async function selectMeals(orm: Orm, condition: SQL | undefined): Promise
   return [...mealsById.values()];
 }
 
-/** Inserts `meal` with its items and derived columns. */
-export async function insertMeal(orm: Orm, meal: Meal): Promise<void> {
+function buildMealRow(meal: Meal): typeof meals.$inferSelect {
   const { items, ...fields } = meal;
   const names = [getMealTitle(meal), ...items.map((item) => item.name)];
-  await orm.insert(meals).values({
+  return {
     ...fields,
     title: getMealTitle(meal),
     estimatedCarbsG: getEstimatedCarbsG(meal),
     searchText: names.map(normalizeText).join('\n'),
     mealKey: getMealKey(meal),
-  });
-  if (items.length === 0) return;
-  await orm.insert(mealItems).values(
-    items.map((item, index) => ({
-      ...item,
-      mealId: meal.id,
-      position: index,
-      carbsG: getItemCarbsG(item),
-      normalizedName: normalizeText(item.name),
-    })),
-  );
+  };
+}
+
+function buildItemRows(meal: Meal): (typeof mealItems.$inferSelect)[] {
+  return meal.items.map((item, index) => ({
+    ...item,
+    mealId: meal.id,
+    position: index,
+    carbsG: getItemCarbsG(item),
+    normalizedName: normalizeText(item.name),
+  }));
+}
+
+/** Inserts `newMeals` with their items and derived columns. */
+export async function insertMeals(orm: Orm, newMeals: readonly Meal[]): Promise<void> {
+  await orm.insert(meals).select(buildRowsQuery(meals, newMeals.map(buildMealRow)));
+  await orm.insert(mealItems).select(buildRowsQuery(mealItems, newMeals.flatMap(buildItemRows)));
+}
+
+export function insertMeal(orm: Orm, meal: Meal): Promise<void> {
+  return insertMeals(orm, [meal]);
 }
