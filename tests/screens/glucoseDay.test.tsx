@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { lightColors } from '@/design-system/tokens/colors';
+import { lightColors } from '@/design-system';
 
 import { advanceTime, fillField, pressButton } from '../support/actions';
 import { buildTestMeal, buildTestReading } from '../support/builders';

@@ -3,8 +3,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { Button, Screen, StatusMessage } from '@/design-system';
-import { Introduction } from '@/design-system/components/Introduction';
+import { Button, Introduction, Screen, StatusMessage } from '@/design-system';
 import { AuthFooter } from '@/features/auth/AuthFooter';
 import { PasswordField } from '@/features/auth/CredentialFields';
 import { passwordChangeFormSchema } from '@/features/auth/credentialSchemas';

@@ -2,8 +2,7 @@ import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { Keyboard } from 'react-native';
 
-import { Button, Notice, Screen, TextField } from '@/design-system';
-import { Introduction } from '@/design-system/components/Introduction';
+import { Button, Introduction, Notice, Screen, TextField } from '@/design-system';
 import { HiddenWithKeyboard } from '@/features/auth/HiddenWithKeyboard';
 import { StoredCountsCard } from '@/features/backup/DiaryCountsCard';
 

@@ -2,8 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { Button, Screen, Text } from '@/design-system';
-import { Introduction } from '@/design-system/components/Introduction';
+import { Button, Introduction, Screen, Text } from '@/design-system';
 import { useServices } from '@/providers/ServicesContext';
 
 import { AuthErrorNotice } from './AuthErrorNotice';

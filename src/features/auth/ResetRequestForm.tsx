@@ -3,8 +3,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { Screen } from '@/design-system';
-import { Introduction } from '@/design-system/components/Introduction';
+import { Introduction, Screen } from '@/design-system';
 import { useServices } from '@/providers/ServicesContext';
 import { useSession } from '@/providers/SessionProvider';
 

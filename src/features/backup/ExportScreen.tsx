@@ -3,8 +3,7 @@ import type { ReactNode } from 'react';
 import { Platform } from 'react-native';
 
 import { updateProfile } from '@/db/profileRepository';
-import { Button, Notice, Screen, StatusMessage } from '@/design-system';
-import { Introduction } from '@/design-system/components/Introduction';
+import { Button, Introduction, Notice, Screen, StatusMessage } from '@/design-system';
 import { formatCount } from '@/domain/numbers';
 import { type Fact, FactList } from '@/features/settings/FactList';
 import { useDiaryMutation } from '@/hooks/useDiaryMutation';

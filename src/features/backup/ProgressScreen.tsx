@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, Quantity, Screen, spacing, Text } from '@/design-system';
-import { ProgressBar } from '@/design-system/components/ProgressBar';
+import { Button, ProgressBar, Quantity, Screen, spacing, Text } from '@/design-system';
 
 import type { CancelableTask } from './useCancelableTask';
 

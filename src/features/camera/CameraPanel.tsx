@@ -2,8 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
-import { ColorSchemeContext, createThemedStyles, radius, spacing } from '@/design-system';
-import { Footer } from '@/design-system/components/Footer';
+import { ColorSchemeContext, createThemedStyles, Footer, radius, spacing } from '@/design-system';
 
 /** The space kept visible under a focused field, for its error. */
 const SPACE_BELOW_FIELD = 48;

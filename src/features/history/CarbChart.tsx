@@ -2,10 +2,16 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg, { Circle, Line, Rect } from 'react-native-svg';
 
-import { radius, spacing, useColors } from '@/design-system';
-import { ChartCursor, ChartTooltip } from '@/design-system/components/ChartCursor';
-import { ChartFrame } from '@/design-system/components/ChartFrame';
-import { ChartLabel, useChartFontScale } from '@/design-system/components/ChartLabel';
+import {
+  ChartCursor,
+  ChartFrame,
+  ChartLabel,
+  ChartTooltip,
+  radius,
+  spacing,
+  useChartFontScale,
+  useColors,
+} from '@/design-system';
 import type { DayTotal } from '@/domain/dailyCarbs';
 import { formatNumber } from '@/domain/numbers';
 

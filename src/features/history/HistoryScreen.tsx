@@ -2,8 +2,7 @@ import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
-import { IconButton, Screen, spacing } from '@/design-system';
-import { SearchField } from '@/design-system/components/SearchField';
+import { IconButton, Screen, SearchField, spacing } from '@/design-system';
 import { serializePeriod } from '@/features/period/period';
 import { usePeriod } from '@/features/period/usePeriod';
 

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { ListCard, Section, SegmentedControl } from '@/design-system';
-import { SwitchRow } from '@/design-system/components/SwitchRow';
+import { ListCard, Section, SegmentedControl, SwitchRow } from '@/design-system';
 import { useHaptics } from '@/hooks/useHaptics';
 import { usePreferences } from '@/providers/PreferencesProvider';
 

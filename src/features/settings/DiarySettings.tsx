@@ -2,8 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { updateProfile, type UserProfile } from '@/db/profileRepository';
-import { ListCard, Section, SegmentedControl } from '@/design-system';
-import { RadioRow } from '@/design-system/components/RadioRow';
+import { ListCard, RadioRow, Section, SegmentedControl } from '@/design-system';
 import { GLUCOSE_UNITS } from '@/domain/glucose';
 import { useDiaryMutation } from '@/hooks/useDiaryMutation';
 import { useHaptics } from '@/hooks/useHaptics';

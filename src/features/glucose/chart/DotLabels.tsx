@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { ChartLabel } from '@/design-system/components/ChartLabel';
+import { ChartLabel } from '@/design-system';
 import { formatReadingValue, type GlucoseSample, type GlucoseUnit } from '@/domain/glucose';
 import type { Meal } from '@/domain/meal';
 

@@ -2,10 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
 
-import { useColors } from '@/design-system';
-import { ChartCursor } from '@/design-system/components/ChartCursor';
-import { ChartFrame } from '@/design-system/components/ChartFrame';
-import { ChartLabel } from '@/design-system/components/ChartLabel';
+import { ChartCursor, ChartFrame, ChartLabel, useColors } from '@/design-system';
 import type { TimeRange } from '@/domain/dates';
 import type { GlucoseSample, GlucoseUnit } from '@/domain/glucose';
 import type { Meal } from '@/domain/meal';

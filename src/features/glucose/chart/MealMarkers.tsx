@@ -2,8 +2,7 @@ import { Fragment, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg, { Path, Rect } from 'react-native-svg';
 
-import { useColors } from '@/design-system';
-import { ChartLabel, useChartFontScale } from '@/design-system/components/ChartLabel';
+import { ChartLabel, useChartFontScale, useColors } from '@/design-system';
 import { getFinalCarbsG } from '@/domain/carbs';
 import type { Meal } from '@/domain/meal';
 

@@ -2,8 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg, { Circle, Line } from 'react-native-svg';
 
-import { MIN_TOUCH_SIZE, useColors } from '@/design-system';
-import { ChartTooltip } from '@/design-system/components/ChartCursor';
+import { ChartTooltip, MIN_TOUCH_SIZE, useColors } from '@/design-system';
 import type { GlucoseSample, GlucoseUnit } from '@/domain/glucose';
 import { findNearestSample } from '@/domain/glucoseSearch';
 
