@@ -15,9 +15,13 @@ const pendingDeletionSchema = z.object({
 export type PendingDeletion = z.infer<typeof pendingDeletionSchema>;
 
 export function listPendingDeletions(secureStorage: KeyValueStorage): PendingDeletion[] {
-  return z
-    .array(pendingDeletionSchema)
-    .parse(JSON.parse(secureStorage.getItem(STORAGE_KEY) ?? '[]'));
+  try {
+    const json = secureStorage.getItem(STORAGE_KEY) ?? '[]';
+    return z.array(pendingDeletionSchema).parse(JSON.parse(json));
+  } catch {
+    // Android's keystore can lose its key, which must not prevent every later launch.
+    return [];
+  }
 }
 
 function listOtherDeletions(secureStorage: KeyValueStorage, userId: string): PendingDeletion[] {
