@@ -12,6 +12,7 @@ import { DEVICE_KINDS, READING_SOURCES, SENSOR_LIMIT_FLAGS } from '@/domain/gluc
 
 export const importBatches = sqliteTable('import_batches', {
   id: text().primaryKey(),
+  /** A description of the export. Its real file name can hold the user's name. */
   fileName: text().notNull(),
   rowCount: integer().notNull(),
   skippedCount: integer().notNull(),
