@@ -11,6 +11,7 @@ const layers = [
   'db',
   'design-system',
   'domain',
+  'utils',
 ];
 const layerZones = layers.slice(1).map((layer, index) => ({
   target: `./src/${layer}`,
@@ -58,6 +59,7 @@ module.exports = defineConfig([
       '@typescript-eslint/no-non-null-assertion': 'error',
     },
   },
+  { files: ['src/**/*.test.{ts,tsx}'], rules: { 'import/no-restricted-paths': 'off' } },
   {
     files: ['src/**'],
     rules: { 'no-console': 'error', 'no-restricted-globals': ['error', '__DEV__'] },

@@ -1,4 +1,4 @@
-import { insertMeal } from '@/db/mealRows';
+import { insertMeals } from '@/db/mealRows';
 import { updateProfile } from '@/db/profileRepository';
 import { insertReadings } from '@/db/readingRows';
 import type { Diary } from '@/providers/diary';
@@ -13,7 +13,7 @@ export async function storeSampleDiary(
 ): Promise<void> {
   const meals = buildSampleMeals(userId, period);
   await database.write(async (orm) => {
-    for (const meal of meals) await insertMeal(orm, meal);
+    await insertMeals(orm, meals);
     await insertReadings(orm, buildSampleReadings(userId, meals, period));
   });
   await updateProfile(database, { glucoseUnit: 'mg/dL', isGlucoseUnitConfirmed: true });

@@ -3,6 +3,7 @@ import { and, desc, eq, ne, or, type SQL } from 'drizzle-orm';
 import type { MealItem } from '@/domain/meal';
 import { normalizeText } from '@/domain/text';
 
+import { isSaved } from './conditions';
 import type { Database } from './database';
 import { itemColumns } from './mealRows';
 import { mealItems, meals } from './schema/meals';
@@ -20,7 +21,7 @@ function listSavedItems(
       .select(itemColumns)
       .from(mealItems)
       .innerJoin(meals, eq(meals.id, mealItems.mealId))
-      .where(and(eq(meals.status, 'saved'), eq(mealItems.hasStatedCarbs, false), condition))
+      .where(and(isSaved, eq(mealItems.hasStatedCarbs, false), condition))
       .orderBy(desc(meals.eatenAt))
       .limit(limit),
   );

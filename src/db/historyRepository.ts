@@ -1,10 +1,11 @@
-import { and, desc, eq, gte, inArray, lt, type SQL, sql } from 'drizzle-orm';
+import { and, desc, inArray, type SQL, sql } from 'drizzle-orm';
 
 import { type DayTotal, listDailyCarbs } from '@/domain/dailyCarbs';
 import type { TimeRange } from '@/domain/dates';
 import type { Meal } from '@/domain/meal';
 import { normalizeText } from '@/domain/text';
 
+import { isInRange, isSaved } from './conditions';
 import type { Database } from './database';
 import { selectMeals } from './mealRows';
 import { meals } from './schema/meals';
@@ -23,15 +24,8 @@ export interface MealPage {
 }
 
 function buildCondition(filter: MealFilter): SQL | undefined {
-  const isSaved = eq(meals.status, 'saved');
-  if ('range' in filter) {
-    const { start, end } = filter.range;
-    return and(
-      isSaved,
-      gte(meals.eatenAt, start.toISOString()),
-      lt(meals.eatenAt, end.toISOString()),
-    );
-  }
+  if ('range' in filter) return and(isSaved, isInRange(meals.eatenAt, filter.range));
+
   // Unlike LIKE, instr has no wildcard characters.
   const words = normalizeText(filter.searchText).split(' ');
   return and(isSaved, ...words.map((word) => sql`instr(${meals.searchText}, ${word}) > 0`));

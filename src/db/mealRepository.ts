@@ -1,8 +1,9 @@
-import { and, eq, gte, lt } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 
 import type { TimeRange } from '@/domain/dates';
 import type { Meal } from '@/domain/meal';
 
+import { isDraft, isInRange, isSaved } from './conditions';
 import type { Database } from './database';
 import { insertMeal, selectMeals } from './mealRows';
 import { meals } from './schema/meals';
@@ -20,7 +21,7 @@ export function updateDraft(database: Database, draft: Meal): Promise<void> {
   return database.write(async (orm) => {
     const deletedRows = await orm
       .delete(meals)
-      .where(and(eq(meals.id, draft.id), eq(meals.status, 'draft')))
+      .where(and(eq(meals.id, draft.id), isDraft))
       .returning({ id: meals.id });
     if (deletedRows.length > 0) await insertMeal(orm, draft);
   });
@@ -37,14 +38,10 @@ export async function findMeal(database: Database, mealId: string): Promise<Meal
 
 /** Returns the saved meals eaten in `range`, newest first. */
 export function listSavedMeals(database: Database, range: TimeRange): Promise<Meal[]> {
-  const condition = and(
-    eq(meals.status, 'saved'),
-    gte(meals.eatenAt, range.start.toISOString()),
-    lt(meals.eatenAt, range.end.toISOString()),
-  );
+  const condition = and(isSaved, isInRange(meals.eatenAt, range));
   return database.read((orm) => selectMeals(orm, condition));
 }
 
 export function listDrafts(database: Database): Promise<Meal[]> {
-  return database.read((orm) => selectMeals(orm, eq(meals.status, 'draft')));
+  return database.read((orm) => selectMeals(orm, isDraft));
 }

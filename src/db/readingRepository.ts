@@ -3,15 +3,12 @@ import { and, asc, desc, eq, gte, lt, ne, type SQL } from 'drizzle-orm';
 import type { TimeRange } from '@/domain/dates';
 import type { GlucoseReading, GlucoseSample, GlucoseUnit } from '@/domain/glucose';
 
+import { isInRange } from './conditions';
 import type { Database, Orm } from './database';
 import { glucoseReadings, removedReadings } from './schema/glucose';
 import { userProfile } from './schema/profile';
 
 const { id, takenAt, valueMgDl, deviceKind, sensorLimitFlag } = glucoseReadings;
-
-function buildRangeCondition(range: TimeRange): SQL | undefined {
-  return and(gte(takenAt, range.start.toISOString()), lt(takenAt, range.end.toISOString()));
-}
 
 /** Returns the samples taken in `range`, oldest first. */
 export async function listSamples(database: Database, range: TimeRange): Promise<GlucoseSample[]> {
@@ -20,7 +17,7 @@ export async function listSamples(database: Database, range: TimeRange): Promise
     orm
       .select({ takenAt, valueMgDl, deviceKind, sensorLimitFlag })
       .from(glucoseReadings)
-      .where(buildRangeCondition(range))
+      .where(isInRange(takenAt, range))
       .orderBy(takenAt)
       .values(),
   );
@@ -35,7 +32,7 @@ export async function listSamples(database: Database, range: TimeRange): Promise
 /** Returns the readings taken in `range`, oldest first. */
 export function listReadings(database: Database, range: TimeRange): Promise<GlucoseReading[]> {
   return database.read((orm) =>
-    orm.select().from(glucoseReadings).where(buildRangeCondition(range)).orderBy(takenAt),
+    orm.select().from(glucoseReadings).where(isInRange(takenAt, range)).orderBy(takenAt),
   );
 }
 

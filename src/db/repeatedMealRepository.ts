@@ -3,6 +3,7 @@ import { and, desc, eq, gte, inArray, lt, ne } from 'drizzle-orm';
 import type { Meal } from '@/domain/meal';
 import { getMealKey } from '@/domain/mealKey';
 
+import { isSaved } from './conditions';
 import type { Database } from './database';
 import { selectMeals } from './mealRows';
 import { meals } from './schema/meals';
@@ -16,7 +17,6 @@ export interface MealOccasion {
 
 const MAX_EARLIER_MEAL_COUNT = 3;
 
-const isSaved = eq(meals.status, 'saved');
 const isMarkedFavorite = eq(meals.isFavorite, true);
 const occasionColumns = { id: meals.id, mealKey: meals.mealKey, eatenAt: meals.eatenAt };
 

@@ -5,7 +5,7 @@ import { userProducts } from './schema/products';
 
 export type UserProduct = typeof userProducts.$inferSelect;
 
-export async function saveUserProduct(database: Database, product: UserProduct): Promise<void> {
+export async function storeUserProduct(database: Database, product: UserProduct): Promise<void> {
   await database.write((orm) =>
     orm
       .insert(userProducts)

@@ -1,5 +1,6 @@
 import { addDays } from 'date-fns/addDays';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { formatISO } from 'date-fns/formatISO';
 import { startOfDay } from 'date-fns/startOfDay';
 
 import { createDateFormatter } from './dateFormatter';
@@ -13,6 +14,11 @@ export interface TimeRange {
 /** Returns the local day that contains `date`. */
 export function getDayRange(date: Date): TimeRange {
   return { start: startOfDay(date), end: startOfDay(addDays(date, 1)) };
+}
+
+/** "2027-01-08": the local day, in every locale. */
+export function formatIsoDate(date: Date): string {
+  return formatISO(date, { representation: 'date' });
 }
 
 /** "17:20" */

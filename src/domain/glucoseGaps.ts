@@ -1,5 +1,7 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 
+import type { GlucoseSample } from './glucose';
+
 /** No line is drawn between samples that are further apart. */
 const MAX_GAP_MS = 45 * millisecondsInMinute;
 
@@ -16,4 +18,9 @@ export function splitAtGaps<Sample extends { takenAt: string }>(
     previousTimeMs = timeMs;
   }
   return segments;
+}
+
+/** Returns the runs of sensor samples that a chart joins with a line. */
+export function listSensorSegments(samples: readonly GlucoseSample[]): GlucoseSample[][] {
+  return splitAtGaps(samples.filter((sample) => sample.deviceKind === 'sensor'));
 }

@@ -11,7 +11,6 @@ export const ITEM_SOURCES = ['ai', 'product', 'user'] as const;
 export const PORTION_UNITS = ['g', 'ml'] as const;
 
 export type MealType = (typeof MEAL_TYPES)[number];
-export type InputMethod = (typeof INPUT_METHODS)[number];
 export type Confidence = (typeof CONFIDENCE_LEVELS)[number];
 export type PortionUnit = (typeof PORTION_UNITS)[number];
 
@@ -76,3 +75,7 @@ export const mealSchema = z.object({
 
 export type MealItem = z.infer<typeof mealItemSchema>;
 export type Meal = z.infer<typeof mealSchema>;
+
+export function getMealFilePaths(meal: Pick<Meal, 'photoUri' | 'audioUri'>): string[] {
+  return [meal.photoUri, meal.audioUri].filter((path) => path !== null);
+}

@@ -13,8 +13,8 @@ import {
 import { splitAtGaps } from './glucoseGaps';
 import { findHighestSample, findNearestSample, sliceSamples } from './glucoseSearch';
 
-export const HOURS_BEFORE_MEAL = 1;
-export const HOURS_AFTER_MEAL = 3;
+const HOURS_BEFORE_MEAL = 1;
+const HOURS_AFTER_MEAL = 3;
 const TWO_HOUR_TOLERANCE_MS = 15 * millisecondsInMinute;
 
 export interface MealResponse {
@@ -60,7 +60,7 @@ export function getMealResponse(
 }
 
 /** Returns the difference of the displayed values. Null if either is missing, LOW or HIGH. */
-export function getGlucoseChange(
+function getGlucoseChange(
   sample: GlucoseSample | null,
   before: GlucoseSample | null,
   unit: GlucoseUnit,

@@ -1,12 +1,11 @@
-import { useMutation } from '@tanstack/react-query';
 import { useNavigation } from 'expo-router';
-import { useRef } from 'react';
 
 import type { Diary } from '@/providers/diary';
 import { useDiary } from '@/providers/DiaryProvider';
 import { useServices } from '@/providers/ServicesContext';
 import { STORAGE_FAILURE_MESSAGE } from '@/providers/storageFailureMessage';
 
+import { useExclusiveMutation } from './useExclusiveMutation';
 import { useRefreshDiary } from './useRefreshDiary';
 
 interface DiaryMutationOptions<Input, Result> {
@@ -32,23 +31,18 @@ export function useDiaryMutation<Input = void, Result = void>({
   const { showDialog } = useServices();
   const navigation = useNavigation();
   const refreshDiary = useRefreshDiary();
-  const isWritingRef = useRef(false);
 
-  const mutation = useMutation({
+  const mutation = useExclusiveMutation({
     mutationFn: (input: Input) => write(diary, input),
     onSuccess: refreshDiary,
     onError: () => showDialog(failureTitle, STORAGE_FAILURE_MESSAGE),
-    onSettled: () => {
-      isWritingRef.current = false;
-    },
   });
 
   return {
     isPending: mutation.isPending,
     mutate(input) {
       // A screen still receives taps during its exit transition.
-      if (isWritingRef.current || !navigation.isFocused()) return;
-      isWritingRef.current = true;
+      if (!navigation.isFocused()) return;
       mutation.mutate(input, { onSuccess: (result) => onSuccess?.(result) });
     },
   };

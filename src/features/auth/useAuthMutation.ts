@@ -1,6 +1,6 @@
-import { useMutation } from '@tanstack/react-query';
-import { useRef } from 'react';
 import { Keyboard } from 'react-native';
+
+import { useExclusiveMutation } from '@/hooks/useExclusiveMutation';
 
 export interface AuthMutation<Input> {
   mutate: (input: Input) => void;
@@ -21,12 +21,8 @@ export function useAuthMutation<Input>(
   sendRequest: (input: Input) => Promise<void>,
   { onSuccess, onError }: AuthCallbacks<Input> = {},
 ): AuthMutation<Input> {
-  const isSendingRef = useRef(false);
-  const { mutate, reset, isPending, isSuccess, error } = useMutation({
+  const { mutate, reset, isPending, isSuccess, error } = useExclusiveMutation({
     mutationFn: (input: Input) => sendRequest(input),
-    onSettled: () => {
-      isSendingRef.current = false;
-    },
   });
   return {
     reset,
@@ -34,8 +30,6 @@ export function useAuthMutation<Input>(
     isSuccess,
     error,
     mutate(input) {
-      if (isSendingRef.current) return;
-      isSendingRef.current = true;
       // An error notice is shown only while the keyboard is closed.
       Keyboard.dismiss();
       mutate(input, { onSuccess: () => onSuccess?.(input), onError });

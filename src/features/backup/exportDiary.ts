@@ -1,5 +1,3 @@
-import { formatISO } from 'date-fns/formatISO';
-
 import {
   forEachReadingPage,
   selectMealIds,
@@ -9,13 +7,14 @@ import {
 } from '@/db/backupRows';
 import type { Orm } from '@/db/database';
 import { selectDiaryCounts } from '@/db/diaryRepository';
-import type { Meal } from '@/domain/meal';
+import { formatIsoDate } from '@/domain/dates';
+import { getMealFilePaths, type Meal } from '@/domain/meal';
 import { getMediaDirectory } from '@/features/drafts/mediaFiles';
 import { type Diary, getAccountDirectory } from '@/providers/diary';
 import type { DeviceServices, FileStorage } from '@/services/device/types';
 
 import { FORMAT_NAME, FORMAT_VERSION, type Manifest, MANIFEST_ENTRY_NAME } from './archiveFormat';
-import { convertToMealRecord, getMediaEntryName, getMealFilePaths } from './mealRecords';
+import { convertToMealRecord, getMediaEntryName } from './mealRecords';
 import { type AdvanceProgress, type ProgressOptions, trackProgress } from './progress';
 import { createZipWriter, type ZipWriter } from './zip/zipWriter';
 
@@ -99,7 +98,7 @@ export async function exportDiary(
 ): Promise<ExportResult> {
   const now = new Date();
   const directory = `${getAccountDirectory(userId)}/exports`;
-  const path = `${directory}/farro-diary-${formatISO(now, { representation: 'date' })}.zip`;
+  const path = `${directory}/farro-diary-${formatIsoDate(now)}.zip`;
 
   async function writeArchive(orm: Orm): Promise<ExportResult> {
     const counts = await selectDiaryCounts(orm);

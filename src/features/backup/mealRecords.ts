@@ -1,11 +1,7 @@
 import type { Meal } from '@/domain/meal';
-import { getMediaDirectory } from '@/features/drafts/mediaFiles';
+import { getMediaPath } from '@/features/drafts/mediaFiles';
 
 import type { MealRecord } from './archiveFormat';
-
-export function getMealFilePaths(meal: Meal): string[] {
-  return [meal.photoUri, meal.audioUri].filter((path) => path !== null);
-}
 
 function getExtension(path: string): string {
   return path.slice(path.lastIndexOf('.') + 1);
@@ -29,11 +25,10 @@ export function convertToMeal(
   { photoExtension, audioExtension, ...fields }: MealRecord,
   userId: string,
 ): Meal {
-  const pathStem = `${getMediaDirectory(userId)}/${fields.id}`;
   return {
     ...fields,
     userId,
-    photoUri: photoExtension && `${pathStem}.${photoExtension}`,
-    audioUri: audioExtension && `${pathStem}.${audioExtension}`,
+    photoUri: photoExtension && getMediaPath(userId, fields.id, photoExtension),
+    audioUri: audioExtension && getMediaPath(userId, fields.id, audioExtension),
   };
 }

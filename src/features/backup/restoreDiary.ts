@@ -2,7 +2,7 @@ import { mergeUnpagedRecords, selectMealsById, upsertMeals } from '@/db/backupRo
 import type { Orm } from '@/db/database';
 import type { DiaryCounts } from '@/db/diaryRepository';
 import { insertReadings } from '@/db/readingRows';
-import type { Meal } from '@/domain/meal';
+import { getMealFilePaths, type Meal } from '@/domain/meal';
 import { getDraftExpiry } from '@/features/drafts/draftExpiry';
 import { getMediaDirectory } from '@/features/drafts/mediaFiles';
 import { deleteMealFiles } from '@/features/meals/deleteMeal';
@@ -10,7 +10,7 @@ import type { Diary } from '@/providers/diary';
 import type { FileStorage } from '@/services/device/types';
 
 import { type Archive, readMealPage, readReadingPage } from './archiveReader';
-import { getMediaEntryName, getMealFilePaths } from './mealRecords';
+import { getMediaEntryName } from './mealRecords';
 import { type AdvanceProgress, type ProgressOptions, trackProgress } from './progress';
 
 /** Counts the records that were added or updated, and the drafts that were skipped. */

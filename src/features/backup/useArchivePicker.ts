@@ -1,5 +1,6 @@
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useState } from 'react';
 
+import { useExclusiveMutation } from '@/hooks/useExclusiveMutation';
 import { useServices } from '@/providers/ServicesContext';
 import type { PickedDocument } from '@/services/device/types';
 
@@ -11,7 +12,7 @@ export interface ArchivePicker {
   /** Dismissing the system's picker keeps the previous selection. */
   selection: Selection | null;
   isPicking: boolean;
-  pickArchive: () => Promise<void>;
+  pickArchive: () => void;
 }
 
 /** Lets the user choose an export, and deletes the app's copy of it when it is no longer selected. */
@@ -19,27 +20,18 @@ export function useArchivePicker(): ArchivePicker {
   const { documents } = useServices();
   const [document, setDocument] = useState<PickedDocument | null>(null);
   const [selection, setSelection] = useState<Selection | null>(null);
-  const [isPicking, setIsPicking] = useState(false);
-  const isPickingRef = useRef(false);
   useEffect(() => () => document?.deleteCopy(), [document]);
 
-  async function pickArchive(): Promise<void> {
-    // The system rejects a second picker, which a double tap would open.
-    if (isPickingRef.current) return;
-    isPickingRef.current = true;
-    setIsPicking(true);
-    try {
+  // The system rejects a second picker while one is open.
+  const picker = useExclusiveMutation({
+    async mutationFn() {
       const pickedDocument = await documents.pickDocument();
       if (!pickedDocument) return;
       setDocument(pickedDocument);
       setSelection({ archive: await openArchive(pickedDocument) });
-    } catch (error) {
-      setSelection({ error });
-    } finally {
-      isPickingRef.current = false;
-      setIsPicking(false);
-    }
-  }
+    },
+    onError: (error) => setSelection({ error }),
+  });
 
-  return { selection, isPicking, pickArchive };
+  return { selection, isPicking: picker.isPending, pickArchive: () => picker.mutate() };
 }

@@ -8,7 +8,7 @@ export function getMediaDirectory(userId: string): string {
   return `${getAccountDirectory(userId)}/media`;
 }
 
-export function getMediaPath(userId: string, mealId: string, extension: 'jpg' | 'm4a'): string {
+export function getMediaPath(userId: string, mealId: string, extension: string): string {
   return `${getMediaDirectory(userId)}/${mealId}.${extension}`;
 }
 

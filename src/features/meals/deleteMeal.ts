@@ -1,6 +1,6 @@
 import type { Database } from '@/db/database';
 import { deleteMealRows } from '@/db/mealRepository';
-import type { Meal } from '@/domain/meal';
+import { getMealFilePaths, type Meal } from '@/domain/meal';
 import type { FileStorage } from '@/services/device/types';
 
 /** Deletes files that no row refers to any more. A failure leaves an orphan file and is ignored. */
@@ -17,5 +17,5 @@ export async function deleteMeal(
   meal: Meal,
 ): Promise<void> {
   await deleteMealRows(database, meal.id);
-  await deleteMealFiles(files, [meal.photoUri, meal.audioUri]);
+  await deleteMealFiles(files, getMealFilePaths(meal));
 }

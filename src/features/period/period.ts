@@ -1,12 +1,17 @@
 import { clamp } from 'date-fns/clamp';
-import { formatISO } from 'date-fns/formatISO';
 import { parseISO } from 'date-fns/parseISO';
 import { startOfDay } from 'date-fns/startOfDay';
 import { subDays } from 'date-fns/subDays';
 import { subYears } from 'date-fns/subYears';
 import { z } from 'zod';
 
-import { formatDate, formatShortDay, getDayRange, type TimeRange } from '@/domain/dates';
+import {
+  formatDate,
+  formatIsoDate,
+  formatShortDay,
+  getDayRange,
+  type TimeRange,
+} from '@/domain/dates';
 
 export const PRESET_DAY_COUNTS = [7, 14, 30, 90] as const;
 const MAX_YEAR_COUNT = 10;
@@ -53,8 +58,8 @@ export function formatPeriodRange(range: TimeRange): string {
 export function serializePeriod(period: Period): PeriodParams {
   if (period.kind === 'preset') return { days: String(period.dayCount) };
   return {
-    from: formatISO(period.firstDay, { representation: 'date' }),
-    to: formatISO(period.lastDay, { representation: 'date' }),
+    from: formatIsoDate(period.firstDay),
+    to: formatIsoDate(period.lastDay),
   };
 }
 

@@ -1,7 +1,8 @@
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import { findMeal } from '@/db/mealRepository';
 import { getMediaPath } from '@/features/drafts/mediaFiles';
+import { useExclusiveMutation } from '@/hooks/useExclusiveMutation';
 import { useDiary } from '@/providers/DiaryProvider';
 import { useServices } from '@/providers/ServicesContext';
 
@@ -27,8 +28,6 @@ export function usePhotoCapture(): PhotoCapture {
   const { photos, persistentFiles, deleteTemporaryFile, createId, showDialog } = useServices();
   const { database, userId } = useDiary();
   const [photo, setPhoto] = useState<CapturedPhoto | null>(null);
-  const [isCapturing, setIsCapturing] = useState(false);
-  const isCapturingRef = useRef(false);
 
   useEffect(() => {
     if (!photo) return;
@@ -51,23 +50,22 @@ export function usePhotoCapture(): PhotoCapture {
     return { mealId, path, capturedAt: new Date() };
   }
 
-  async function capturePhoto(source: PhotoSource): Promise<void> {
-    if (isCapturingRef.current) return;
-    isCapturingRef.current = true;
-    setIsCapturing(true);
-    try {
+  const capture = useExclusiveMutation({
+    async mutationFn(source: PhotoSource) {
       const originalUri = await source();
       if (originalUri !== null) setPhoto(await storePhoto(originalUri));
-    } catch {
+    },
+    onError: () =>
       showDialog(
         'Could not use this photo',
         'Check that your phone has free space, then try again or choose another photo.',
-      );
-    } finally {
-      isCapturingRef.current = false;
-      setIsCapturing(false);
-    }
-  }
+      ),
+  });
 
-  return { photo, isCapturing, capturePhoto, discardPhoto: () => setPhoto(null) };
+  return {
+    photo,
+    isCapturing: capture.isPending,
+    capturePhoto: capture.mutate,
+    discardPhoto: () => setPhoto(null),
+  };
 }

@@ -1,6 +1,6 @@
 import { millisecondsInDay, millisecondsInMinute, minutesInHour } from 'date-fns/constants';
 
-import { memoize } from './memoize';
+import { memoize } from '@/utils/memoize';
 
 interface LocalTime {
   /** "2027-01-08" */

@@ -5,10 +5,10 @@ import { convertToDisplayValue, GLUCOSE_UNITS, type GlucoseSample } from '@/doma
 import type { Meal, MealItem } from '@/domain/meal';
 import { getMealTitle } from '@/domain/mealTitle';
 import { getConfidenceMarker } from '@/features/meals/totalMarker';
+import { memoize } from '@/utils/memoize';
 
 import { getLocalTime } from './localTime';
 import { listFlags, listMealNotes } from './mealFlags';
-import { memoize } from './memoize';
 import type { Report } from './report';
 import { listCredits, REPORT_DISCLAIMER } from './reportNotes';
 

@@ -1,8 +1,8 @@
+import { formatIsoDate } from '@/domain/dates';
 import { getLastDay } from '@/features/period/period';
 import { getAccountDirectory } from '@/providers/diary';
 import type { DeviceServices } from '@/services/device/types';
 
-import { getLocalTime } from './localTime';
 import { buildReportHtml } from './pdf/reportHtml';
 import type { Report } from './report';
 import { buildReportCsv } from './reportCsv';
@@ -23,8 +23,8 @@ export const MIME_TYPES: Record<ReportFormat, string> = {
 const BYTE_ORDER_MARK = '\ufeff';
 
 function getFileName({ range }: Report, format: ReportFormat): string {
-  const firstDate = getLocalTime(range.start).date;
-  const lastDate = getLocalTime(getLastDay(range)).date;
+  const firstDate = formatIsoDate(range.start);
+  const lastDate = formatIsoDate(getLastDay(range));
   return `farro-report-${firstDate}-to-${lastDate}.${format}`;
 }
 

@@ -1,9 +1,9 @@
-import { useMutation } from '@tanstack/react-query';
 import { useNavigation } from 'expo-router';
-import { useRef } from 'react';
 
+import { useExclusiveMutation } from '@/hooks/useExclusiveMutation';
 import { useDiary } from '@/providers/DiaryProvider';
 import { useServices } from '@/providers/ServicesContext';
+import { yieldToEventLoop } from '@/utils/yieldToEventLoop';
 
 import type { Report } from './report';
 import { MIME_TYPES, REPORT_FORMATS, type ReportFormat, writeReportFile } from './reportFiles';
@@ -27,7 +27,6 @@ export function useReportSharing(onMailUnavailable: () => void): ReportSharing {
   const { documents, showDialog } = services;
   const { userId } = useDiary();
   const navigation = useNavigation();
-  const isSharingRef = useRef(false);
 
   async function emailFiles(report: Report): Promise<void> {
     if (!(await documents.isMailAvailable())) return onMailUnavailable();
@@ -45,10 +44,11 @@ export function useReportSharing(onMailUnavailable: () => void): ReportSharing {
     if (navigation.isFocused()) await documents.shareFile(uri, MIME_TYPES[format]);
   }
 
-  const mutation = useMutation({
+  // The mail composer and the share sheet reject a second call while they are open.
+  const mutation = useExclusiveMutation({
     async mutationFn({ report, action }: ShareRequest) {
       // Lets the spinner render before building the files blocks the JavaScript thread.
-      await new Promise((resolve) => setTimeout(resolve));
+      await yieldToEventLoop();
       await (action === 'email' ? emailFiles(report) : saveFile(report, action));
     },
     onError: () =>
@@ -56,18 +56,10 @@ export function useReportSharing(onMailUnavailable: () => void): ReportSharing {
         'Could not share the report',
         'Check that your phone has free space, then try again or save one file at a time.',
       ),
-    onSettled: () => {
-      isSharingRef.current = false;
-    },
   });
 
   return {
     pendingAction: mutation.isPending ? mutation.variables.action : null,
-    shareReport(request) {
-      // The mail composer and the share sheet reject a second call while they are open.
-      if (isSharingRef.current) return;
-      isSharingRef.current = true;
-      mutation.mutate(request);
-    },
+    shareReport: mutation.mutate,
   };
 }

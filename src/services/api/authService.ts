@@ -3,10 +3,10 @@ import { z } from 'zod';
 
 import { type ApiSchemas, createRequestConfig, parseResponseBody } from './apiClient';
 
-export type Credentials = ApiSchemas['SignInRequest'];
+type Credentials = ApiSchemas['SignInRequest'];
 export type AuthResponse = ApiSchemas['AuthResponse'];
 export type PasswordChange = ApiSchemas['PasswordChangeRequest'];
-export type PasswordReset = ApiSchemas['PasswordResetConfirmation'];
+type PasswordReset = ApiSchemas['PasswordResetConfirmation'];
 
 /** Short, because the app's launch waits for this request. */
 const SESSION_CHECK_TIMEOUT_MS = 4000;

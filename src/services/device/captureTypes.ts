@@ -64,7 +64,7 @@ export interface RecorderProviderProps {
   children: (recorder: Recorder) => ReactNode;
 }
 
-export interface UploadFile {
+interface UploadFile {
   uri: string;
   name: string;
   /** The MIME type. Android rejects a file part without one. */

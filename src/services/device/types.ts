@@ -50,7 +50,7 @@ export interface PickedDocument {
   deleteCopy(): void;
 }
 
-export interface MailMessage {
+interface MailMessage {
   subject: string;
   body: string;
   attachmentUris: string[];

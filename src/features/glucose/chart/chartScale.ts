@@ -2,7 +2,7 @@ import type { TimeRange } from '@/domain/dates';
 import type { GlucoseSample } from '@/domain/glucose';
 import { findHighestSample, findLowestSample } from '@/domain/glucoseSearch';
 
-export interface PlotArea {
+interface PlotArea {
   left: number;
   right: number;
   top: number;

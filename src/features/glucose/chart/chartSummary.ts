@@ -1,7 +1,7 @@
 import { getFinalCarbsG } from '@/domain/carbs';
 import { formatTime } from '@/domain/dates';
 import type { GlucoseSample, GlucoseUnit } from '@/domain/glucose';
-import { splitAtGaps } from '@/domain/glucoseGaps';
+import { listSensorSegments } from '@/domain/glucoseGaps';
 import { findHighestSample, findLowestSample } from '@/domain/glucoseSearch';
 import type { Meal } from '@/domain/meal';
 import { formatCount } from '@/domain/numbers';
@@ -15,8 +15,7 @@ function describeSamples(samples: readonly GlucoseSample[], unit: GlucoseUnit): 
   if (!lowest || !highest) return ['No readings'];
   if (samples.length === 1) return [`1 reading, ${describeReading(lowest, unit)}`];
 
-  const gapCount =
-    splitAtGaps(samples.filter((sample) => sample.deviceKind === 'sensor')).length - 1;
+  const gapCount = listSensorSegments(samples).length - 1;
   const readingCount = formatCount(samples.length, 'reading');
   return [
     gapCount > 0 ? `${readingCount} with ${formatCount(gapCount, 'gap')}` : readingCount,

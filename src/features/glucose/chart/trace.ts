@@ -1,7 +1,7 @@
 import { curveMonotoneX, line } from 'd3-shape';
 
 import type { GlucoseSample } from '@/domain/glucose';
-import { splitAtGaps } from '@/domain/glucoseGaps';
+import { listSensorSegments } from '@/domain/glucoseGaps';
 
 import type { ChartScale } from './chartScale';
 
@@ -18,9 +18,7 @@ export function buildTrace(samples: readonly GlucoseSample[], scale: ChartScale)
     .x((sample) => scale.getX(sample.takenAt))
     .y((sample) => scale.getY(sample.valueMgDl))
     .curve(curveMonotoneX);
-  const segments = splitAtGaps(samples.filter((sample) => sample.deviceKind === 'sensor')).filter(
-    (segment) => segment.length > 1,
-  );
+  const segments = listSensorSegments(samples).filter((segment) => segment.length > 1);
   const connectedSamples = new Set(segments.flat());
   return {
     path: segments.map((segment) => buildPath(segment)).join(''),

@@ -3,9 +3,9 @@ import type { GlucoseUnit } from '@/domain/glucose';
 import { findHighestSample } from '@/domain/glucoseSearch';
 import type { Meal } from '@/domain/meal';
 import { layOutMarkers } from '@/features/glucose/chart/markerLayout';
+import { memoize } from '@/utils/memoize';
 
 import { getMinuteOfDay } from '../localTime';
-import { memoize } from '../memoize';
 import {
   createFrameRenderer,
   createGlucosePlot,

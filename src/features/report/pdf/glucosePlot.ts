@@ -2,10 +2,10 @@ import { minutesInDay, minutesInHour } from 'date-fns/constants';
 
 import { formatGlucoseValue, type GlucoseSample, type GlucoseUnit } from '@/domain/glucose';
 import { TARGET_MAX_MG_DL, TARGET_MIN_MG_DL } from '@/domain/glucoseBands';
-import { splitAtGaps } from '@/domain/glucoseGaps';
+import { listSensorSegments } from '@/domain/glucoseGaps';
+import { memoize } from '@/utils/memoize';
 
 import { formatMinutes, getMinuteOfDay } from '../localTime';
-import { memoize } from '../memoize';
 import { renderLegendItem, renderLineSwatch } from './legend';
 import { type Markup, markup } from './markup';
 import { CONTENT_WIDTH } from './styles';
@@ -94,7 +94,7 @@ export function renderSamples(
 ): Markup {
   const formatPoint = ({ takenAt, valueMgDl }: GlucoseSample): string =>
     `${formatCoordinate(getX(getMinuteOfDay(takenAt)))} ${formatCoordinate(getY(valueMgDl))}`;
-  const segments = splitAtGaps(samples.filter((sample) => sample.deviceKind === 'sensor'));
+  const segments = listSensorSegments(samples);
   const tracePath = segments.map((segment) => `M${segment.map(formatPoint).join(' ')}`).join('');
 
   const points = [

@@ -5,10 +5,10 @@ import { getMealResponse } from '@/domain/mealResponse';
 import { getMealTitle } from '@/domain/mealTitle';
 import { getMealTypeLabel } from '@/domain/mealType';
 import { formatNumber } from '@/domain/numbers';
+import { memoize } from '@/utils/memoize';
 
 import { formatMinutes, getMinuteOfDay } from '../localTime';
 import { listFlags, listMealNotes } from '../mealFlags';
-import { memoize } from '../memoize';
 import type { Report } from '../report';
 import { type Markup, markup } from './markup';
 
