@@ -4,12 +4,7 @@ import { getMealPage, listDayTotals } from '@/db/historyRepository';
 import { getDayRange } from '@/domain/dates';
 
 import { buildTestItem, buildTestMeal, NOW } from '../support/builders';
-import { createTestServices } from '../support/createTestServices';
-import { openTestDiary } from '../support/openTestDiary';
-
-async function openDatabaseWith(meals) {
-  return (await openTestDiary(createTestServices(), { meals })).database;
-}
+import { openDatabaseWithMeals } from '../support/openTestDiary';
 
 describe('getMealPage', () => {
   it.each([
@@ -21,7 +16,7 @@ describe('getMealPage', () => {
     ["' or 1=1 --", []],
   ])('finds for "%s" the foods %j', async (searchText, expected) => {
     const names = ['Crème brûlée', 'Milk 2%', 'Brown rice', 'my_bar'];
-    const database = await openDatabaseWith(
+    const database = await openDatabaseWithMeals(
       names.map((name) =>
         buildTestMeal({ customTitle: 'Lunch', items: [buildTestItem({ name })] }),
       ),
@@ -33,7 +28,7 @@ describe('getMealPage', () => {
   });
 
   it('leaves drafts out', async () => {
-    const database = await openDatabaseWith([buildTestMeal({ status: 'draft' })]);
+    const database = await openDatabaseWithMeals([buildTestMeal({ status: 'draft' })]);
 
     expect((await getMealPage(database, { searchText: 'rice' })).totalCount).toBe(0);
   });
@@ -42,7 +37,7 @@ describe('getMealPage', () => {
     const meals = Array.from({ length: 70 }, (_value, index) =>
       buildTestMeal({ eatenAt: subHours(NOW, index) }),
     );
-    const database = await openDatabaseWith(meals);
+    const database = await openDatabaseWithMeals(meals);
 
     const firstPage = await getMealPage(database, { searchText: 'rice' });
     const lastPage = await getMealPage(database, { searchText: 'rice' }, firstPage.nextOffset);
@@ -54,7 +49,7 @@ describe('getMealPage', () => {
 
 describe('listDayTotals', () => {
   it('sums the final totals of saved meals and low treatments', async () => {
-    const database = await openDatabaseWith([
+    const database = await openDatabaseWithMeals([
       buildTestMeal(),
       buildTestMeal({ overrideCarbsG: 0 }),
       buildTestMeal({ items: [], overrideCarbsG: 15, isLowTreatment: true }),

@@ -4,7 +4,7 @@ import { unzipSync, zipSync } from 'fflate';
 import { findMeal, storeMeal } from '@/db/mealRepository';
 import { getProfile } from '@/db/profileRepository';
 import { storeReading } from '@/db/readingRepository';
-import { findUserProduct, saveUserProduct } from '@/db/userProductRepository';
+import { findUserProduct, storeUserProduct } from '@/db/userProductRepository';
 import { convertToMgDl } from '@/domain/glucose';
 import { deleteAllData } from '@/features/account/deleteAllData';
 import { openDiary } from '@/providers/diary';
@@ -146,7 +146,7 @@ it.each([
   [EARLIER, 57.5],
 ])('keeps the newer product when the stored one dates from %s', async (updatedAt, expected) => {
   const { database } = oldPhone.diary;
-  await saveUserProduct(database, { ...PRODUCT, carbsPer100G: 10, updatedAt });
+  await storeUserProduct(database, { ...PRODUCT, carbsPer100G: 10, updatedAt });
 
   await restoreArchive(oldPhone, archiveBytes);
 

@@ -4,12 +4,8 @@ import { getDiaryCounts } from '@/db/diaryRepository';
 
 import { launchSettings, restartApp } from '../support/accountActions';
 import { advanceTime, goBack, pressButton } from '../support/actions';
-import {
-  createArchiveDocument,
-  createFilledPhone,
-  exportArchive,
-  replaceInEntry,
-} from '../support/backup';
+import { createFilledPhone, exportArchive, replaceInEntry } from '../support/backup';
+import { createPickedDocument } from '../support/pickedDocument';
 
 /** Makes the next call of the method wait. Returns a function that lets it finish. */
 function pauseNextCall(object, methodName) {
@@ -80,7 +76,7 @@ describe('Restore', () => {
 
   async function chooseFile(bytes) {
     const app = await launchSettings();
-    const document = bytes && createArchiveDocument(bytes);
+    const document = bytes && createPickedDocument(bytes);
     app.services.documents.pickDocument.mockResolvedValue(document);
     await pressButton('Restore from an export');
     await pressButton('Choose file');

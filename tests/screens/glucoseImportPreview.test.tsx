@@ -6,12 +6,12 @@ import { fillField, pressButton, selectOption, toggleCheckbox } from '../support
 import {
   chooseDocument,
   confirmImport,
-  createDocument,
   listStoredReadings,
   openImport,
   openPreview,
 } from '../support/glucoseImportActions';
 import { loadSample } from '../support/glucoseImportReader';
+import { createPickedDocument } from '../support/pickedDocument';
 
 const ONE_READING = 'Time,Glucose (mg/dL)\n2026-07-14 12:00,101';
 
@@ -41,13 +41,13 @@ describe('choosing a file', () => {
     ['export.xlsx', 'PK\x03\x04', /save the sheet with your readings as “CSV UTF-8”/],
     ['report.pdf', '%PDF-1.7', /PDF report/],
   ])('says what to do with %s', async (name, content, expected) => {
-    await chooseDocument(await openImport(), createDocument(content, { name }));
+    await chooseDocument(await openImport(), createPickedDocument(content, { name }));
 
     expect(screen.getByText(expected)).toBeOnTheScreen();
   });
 
   it('refuses a file over 50 MB without reading it', async () => {
-    const document = createDocument(ONE_READING, { sizeBytes: 50_000_001 });
+    const document = createPickedDocument(ONE_READING, { sizeBytes: 50_000_001 });
 
     await chooseDocument(await openImport(), document);
 
@@ -58,7 +58,7 @@ describe('choosing a file', () => {
   it('names the encoding when the phone cannot decode the file', async () => {
     const readText = () => Promise.reject(new Error('The text encoding is unknown'));
 
-    await chooseDocument(await openImport(), createDocument(ONE_READING, { readText }));
+    await chooseDocument(await openImport(), createPickedDocument(ONE_READING, { readText }));
 
     expect(screen.getByText(/not UTF-8 text/)).toBeOnTheScreen();
   });
@@ -67,7 +67,7 @@ describe('choosing a file', () => {
     ['read', ONE_READING],
     ['refused', '%PDF-1.7'],
   ])('deletes the copy of a file that it has %s', async (_outcome, content) => {
-    const document = createDocument(content);
+    const document = createPickedDocument(content);
 
     await chooseDocument(await openImport(), document);
 

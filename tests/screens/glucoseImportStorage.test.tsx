@@ -10,13 +10,13 @@ import { TEST_SESSION } from '../support/fakeAuthService';
 import {
   chooseDocument,
   confirmImport,
-  createDocument,
   listStoredReadings,
   openImport,
   openPreview,
   waitForImportTask,
 } from '../support/glucoseImportActions';
 import { loadSample } from '../support/glucoseImportReader';
+import { createPickedDocument } from '../support/pickedDocument';
 
 const CLARITY_EXPORT = loadSample('dexcom_clarity_us_mg_dl.csv');
 
@@ -42,7 +42,7 @@ describe('an import', () => {
   it('stores no name or serial number from the file or its name', async () => {
     const app = await openImport();
     const name = 'SampleUser_glucose_4-14-2025.csv';
-    await chooseDocument(app, createDocument(loadSample('libreview_us_mg_dl.csv'), { name }));
+    await chooseDocument(app, createPickedDocument(loadSample('libreview_us_mg_dl.csv'), { name }));
 
     await confirmImport();
 
@@ -66,7 +66,7 @@ describe('an import', () => {
     await confirmImport();
     await pressButton('Import more or undo');
 
-    await chooseDocument(app, createDocument(loadSample('libreview_uk_mmol_l.csv')));
+    await chooseDocument(app, createPickedDocument(loadSample('libreview_uk_mmol_l.csv')));
 
     expect(screen.getByText('Nothing new')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Import' })).toBeDisabled();

@@ -13,6 +13,7 @@ import { restoreDiary } from '@/features/backup/restoreDiary';
 import { buildTestItem, buildTestMeal, buildTestReading, NOW } from './builders';
 import { createTestServices } from './createTestServices';
 import { openTestDiary } from './openTestDiary';
+import { createPickedDocument } from './pickedDocument';
 
 export const PHOTO_PATH = 'accounts/user/media/lunch.jpg';
 const AUDIO_PATH = 'accounts/user/media/draft.m4a';
@@ -117,16 +118,8 @@ export async function exportArchive({ services, diary }, options) {
   return services.cacheFiles.readFile(path);
 }
 
-export function createArchiveDocument(bytes) {
-  return {
-    sizeBytes: bytes.length,
-    readBytes: async (offset, length) => bytes.slice(offset, offset + length),
-    deleteCopy: jest.fn(),
-  };
-}
-
 export async function restoreArchive({ services, diary }, bytes, options) {
-  const archive = await openArchive(createArchiveDocument(bytes));
+  const archive = await openArchive(createPickedDocument(bytes));
   return restoreDiary(diary, services.persistentFiles, archive, { now: new Date(NOW), ...options });
 }
 

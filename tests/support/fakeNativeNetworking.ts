@@ -1,5 +1,5 @@
-// Replaces two globals with stand-ins for React Native's. Import it before axios, which looks for
-// them when it loads.
+// Replaces two globals with fakes of React Native's. Import it before axios, which looks for them
+// when it loads.
 
 /** Keeps a `{ uri }` value as an object, where the DOM's FormData would convert it to a string. */
 class FakeFormData {

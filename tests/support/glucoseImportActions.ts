@@ -3,19 +3,8 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { glucoseReadings } from '@/db/schema/glucose';
 
 import { advanceTime, pressButton } from './actions';
+import { createPickedDocument } from './pickedDocument';
 import { launchSignedIn } from './renderApp';
-
-export function createDocument(content, fields = {}) {
-  const bytes = Buffer.from(content);
-  return {
-    name: 'glucose.csv',
-    sizeBytes: bytes.length,
-    readText: jest.fn(async () => bytes.toString()),
-    readBytes: async (offset, length) => bytes.subarray(offset, offset + length),
-    deleteCopy: jest.fn(),
-    ...fields,
-  };
-}
 
 export async function openImport(options = {}) {
   const app = await launchSignedIn(options);
@@ -41,7 +30,7 @@ export async function chooseDocument({ services }, document) {
 
 export async function openPreview(content, options = {}) {
   const app = await openImport(options);
-  await chooseDocument(app, createDocument(content));
+  await chooseDocument(app, createPickedDocument(content));
   return app;
 }
 

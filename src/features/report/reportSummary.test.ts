@@ -1,8 +1,7 @@
-import { buildReportSummary } from '@/features/report/reportSummary';
-
-import { buildTestMeal } from '../support/builders';
-import { buildReadingAt, buildSensorReadings } from '../support/glucose';
-import { buildLowTreatment, buildTestReport } from '../support/reports';
+import { buildTestMeal } from '../../../tests/support/builders';
+import { buildReadingAt, buildSensorReadings } from '../../../tests/support/glucose';
+import { buildLowTreatment, buildTestReport } from '../../../tests/support/reports';
+import { buildReportSummary } from './reportSummary';
 
 function buildLines(content) {
   return buildReportSummary(buildTestReport(content)).split('\n');

@@ -1,6 +1,5 @@
-import { formatGlucoseChange, getMealResponse } from '@/domain/mealResponse';
-
-import { buildReadingAt, buildSensorReadings } from '../support/glucose';
+import { buildReadingAt, buildSensorReadings } from '../../tests/support/glucose';
+import { formatGlucoseChange, getMealResponse } from './mealResponse';
 
 const eatenAt = new Date('2027-01-08T12:00').toISOString();
 

@@ -1,8 +1,7 @@
-import { buildReportHtml } from '@/features/report/pdf/reportHtml';
-
-import { buildTestItem, buildTestMeal } from '../support/builders';
-import { buildReadingAt, buildSensorReadings } from '../support/glucose';
-import { buildLowTreatment, buildTestReport } from '../support/reports';
+import { buildTestItem, buildTestMeal } from '../../../../tests/support/builders';
+import { buildReadingAt, buildSensorReadings } from '../../../../tests/support/glucose';
+import { buildLowTreatment, buildTestReport } from '../../../../tests/support/reports';
+import { buildReportHtml } from './reportHtml';
 
 function buildHtml(content) {
   return buildReportHtml(buildTestReport(content));

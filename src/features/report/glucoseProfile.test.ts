@@ -1,6 +1,5 @@
-import { getGlucoseProfile } from '@/features/report/glucoseProfile';
-
-import { buildReadingAt, buildSensorReadings } from '../support/glucose';
+import { buildReadingAt, buildSensorReadings } from '../../../tests/support/glucose';
+import { getGlucoseProfile } from './glucoseProfile';
 
 /** Five days with one reading in each half hour. */
 function buildReadings(getValueMgDl) {

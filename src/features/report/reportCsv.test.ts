@@ -1,9 +1,8 @@
 import fc from 'fast-check';
 
-import { buildReportCsv } from '@/features/report/reportCsv';
-
-import { buildTestItem, buildTestMeal, buildTestReading } from '../support/builders';
-import { buildLowTreatment, buildTestReport, parseCsvRows } from '../support/reports';
+import { buildTestItem, buildTestMeal, buildTestReading } from '../../../tests/support/builders';
+import { buildLowTreatment, buildTestReport, parseCsvRows } from '../../../tests/support/reports';
+import { buildReportCsv } from './reportCsv';
 
 function buildRows(content, recordType) {
   return parseCsvRows(buildReportCsv(buildTestReport(content))).filter(

@@ -1,11 +1,11 @@
 import { FULL_DISCLAIMER } from '@/domain/disclaimer';
-import { buildReportHtml } from '@/features/report/pdf/reportHtml';
-import { selectSections } from '@/features/report/report';
-import { buildReportCsv } from '@/features/report/reportCsv';
-import { buildReportSummary } from '@/features/report/reportSummary';
 
-import { buildTestItem, buildTestMeal, buildTestReading } from '../support/builders';
-import { buildTestReport } from '../support/reports';
+import { buildTestItem, buildTestMeal, buildTestReading } from '../../../tests/support/builders';
+import { buildTestReport } from '../../../tests/support/reports';
+import { buildReportHtml } from './pdf/reportHtml';
+import { selectSections } from './report';
+import { buildReportCsv } from './reportCsv';
+import { buildReportSummary } from './reportSummary';
 
 describe.each([
   ['PDF', buildReportHtml],

@@ -1,8 +1,7 @@
 import { addDays } from 'date-fns/addDays';
 
-import { formatPercent, getGlucoseStatistics } from '@/domain/glucoseStatistics';
-
-import { buildReadingAt, buildSensorReadings } from '../support/glucose';
+import { buildReadingAt, buildSensorReadings } from '../../tests/support/glucose';
+import { formatPercent, getGlucoseStatistics } from './glucoseStatistics';
 
 const START = '2027-01-08T00:00';
 
