@@ -6,6 +6,7 @@ from functools import cached_property
 
 from farro.analysis.names import NEGATION_PREFIX
 from farro.analysis.vocabulary.categories import DRINKS
+from farro.analysis.vocabulary.senses import COOKED_TERMS
 from farro.analysis.vocabulary.variants import DIET_TERMS, DRY_TERMS, RELATED_TERMS
 from farro.catalog.models import Food
 
@@ -50,7 +51,9 @@ class FoodQuery:
         }
 
     def is_contradicted_by(self, food: Food, food_terms: frozenset[str]) -> bool:
-        """Tells whether `food` is the regular or cooked form of something called diet or dry."""
+        """Tells whether `food` is the other form of something called diet, dry or cooked."""
+        if food.is_dry and self.terms.isdisjoint(DRY_TERMS):
+            return not self.terms.isdisjoint(COOKED_TERMS)
         if food.carbs_per_100_g <= _NEGLIGIBLE_CARBS_PER_100_G:
             return False
         decisive_terms = self.terms & DIET_TERMS

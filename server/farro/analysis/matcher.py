@@ -2,6 +2,7 @@
 
 import math
 from collections.abc import Collection, Iterable, Iterator, Sequence
+from itertools import chain
 
 from farro.analysis.estimates import DOUBTFUL_QUALITY, FoodMatch
 from farro.analysis.food_query import FoodQuery, get_related_terms
@@ -34,6 +35,11 @@ class FoodMatcher:
             **dict.fromkeys(OPTIONAL_TERMS, _OPTIONAL_TERM_WEIGHT),
             **dict.fromkeys(DIET_TERMS | DRY_TERMS, _DECISIVE_TERM_WEIGHT),
         }
+        self._names_by_rarest_term: dict[str, list[FoodName]] = {}
+        for name in chain.from_iterable(self.index.names_by_food_id.values()):
+            if required_terms := sorted(name.terms - OPTIONAL_TERMS):
+                term = max(required_terms, key=self.index.term_rarities.__getitem__)
+                self._names_by_rarest_term.setdefault(term, []).append(name)
 
     def match_query(self, query: FoodQuery) -> FoodMatch | None:
         """Returns `query.named_food`, or a variant of it that explains more of the context."""
@@ -61,7 +67,7 @@ class FoodMatcher:
             weight = self._sum_weights(name.terms & known_terms)
             return -weight, -name.food.popularity, name.food.id, sorted(name.terms)
 
-        names = self.index.find_names(known_terms - OPTIONAL_TERMS)
+        names = (name for term in known_terms for name in self._names_by_rarest_term.get(term, ()))
         return sorted((name for name in names if name.terms <= allowed_terms), key=get_rank)
 
     def _list_candidates(self, query: FoodQuery) -> Iterator[FoodName]:

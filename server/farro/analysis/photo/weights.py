@@ -6,7 +6,7 @@ from farro.analysis.estimates import FoodEstimate, Portion, PortionBasis
 from farro.analysis.schemas import MAX_PORTION_G
 
 _MIN_USABLE_WEIGHT_G = 1
-_MIN_SERVING_FRACTION = 0.7
+_MIN_SERVING_FRACTION = 0.85
 _MAX_SERVING_COUNT = 2
 _ALWAYS_PLAUSIBLE_CARBS_G = 40
 """Exempts a large helping of salad or melon from `_MAX_SERVING_COUNT`."""

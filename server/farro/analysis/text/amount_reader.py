@@ -122,8 +122,20 @@ def _find_sizes(spans: Sequence[Span], measure: str | None) -> tuple[str, ...]:
     return tuple(span.term for span in spans if span.role is Role.SIZE)
 
 
+def _is_sold_in_cup(phrase: Phrase) -> bool:
+    """A "pudding cup" holds half of a cup of pudding."""
+    has_cup = any(span.term == "cup" for span in phrase.trailing[:1])
+    return (
+        has_cup
+        and phrase.food is not None
+        and phrase.food.category in ("desserts", "fruit", "yogurt")
+    )
+
+
 def _find_measure(phrase: Phrase) -> str | None:
     """Prefers any other measure to "serving", and falls back on the name's own: "cereal bar"."""
+    if _is_sold_in_cup(phrase):
+        return "container"
     terms: list[str] = []
     for span in phrase.spans:
         # In "a pack of 2 biscuits", the number counts biscuits.

@@ -7,6 +7,7 @@ from farro.analysis.vocabulary.compounds import (
     BAKED_IN_HEADS,
     BREAD_TYPES,
     CASING_HEADS_BY_CATEGORY,
+    RAW_MATERIAL_HEADS,
 )
 from farro.analysis.vocabulary.links import INGREDIENT_LINKS, LIST_LINKS, Link
 from farro.analysis.vocabulary.senses import DRY_FORM_IDS
@@ -23,19 +24,11 @@ def is_ingredient(phrase: Phrase, link: Link, host: Food) -> bool:
     if food is None or phrase.has_amount:
         return False
     head_term = phrase.name[-1].head_term
-    if (
-        head_term in ("dough", "flour", "semolina", "water")
-        and phrase.link is link
-        and link is not Link.WITH
-    ):
+    if head_term in RAW_MATERIAL_HEADS and phrase.link is link and link is not Link.WITH:
         return True
     if host.category == "fruit" and phrase.link is Link.ON and head_term in ("juice", "syrup"):
         return True
-    if (
-        host.category in ("coffee_and_tea", "milk", "soups")
-        and head_term == "milk"
-        and phrase.link is link
-    ):
+    if host.category in ("coffee_and_tea", "milk") and head_term == "milk" and phrase.link is link:
         return host.carbs_per_100_g >= _MIN_MILKY_DRINK_CARBS_PER_100_G
     if host.category == "frozen_desserts" and phrase.link is Link.ON:
         return head_term in ("chocolate", "cone")

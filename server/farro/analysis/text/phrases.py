@@ -75,7 +75,8 @@ def split_phrases(clause: Clause, *, is_prose: bool) -> list[Phrase]:
     phrases = list(_group_compounds(clause, is_prose=is_prose))
     if not phrases:
         return [Phrase(clause.link, leading=clause.spans)]
-    phrases[0].leading = _drop_preamble(phrases[0].leading)
+    if clause.link is not Link.WITHOUT:
+        phrases[0].leading = _drop_preamble(phrases[0].leading)
     ends_with_amount = any(span.quantity for span in phrases[-1].trailing)
     for phrase, next_phrase in pairwise(phrases):
         gap = next_phrase.leading

@@ -15,6 +15,8 @@ from farro.analysis.vocabulary.numerals import (
     OTHER_NUTRIENTS,
 )
 
+_MAX_ADVERTISED_NUTRIENT_G = 30
+
 
 class Dimension(Enum):
     COUNT = auto()
@@ -94,7 +96,7 @@ class QuantityReader(NumberReader):
         if number.value < 1:
             index = self._skip_words(index, "of", *ARTICLES)
         unit, value = self.get_term(index), number.value
-        if unit == "g" and self.get_term(self._skip_words(index + 1, "of")) in OTHER_NUTRIENTS:
+        if unit == "g" and self._is_other_nutrient(value, self._skip_words(index + 1, "of")):
             dimension = Dimension.UNRELATED
         elif unit == "oz":
             dimension = Dimension.OUNCES
@@ -114,6 +116,14 @@ class QuantityReader(NumberReader):
         else:
             return None
         return Quantity(value, dimension, index + 1, number.is_approximate)
+
+    def _is_other_nutrient(self, weight_g: float, index: int) -> bool:
+        """True for "40 g protein" and "a 20 g protein bar", but not for "a 60 g protein bar"."""
+        is_food_name = self.get_term(index + 1) in ("powder", "one")  # Protein powder, Fiber One.
+        if is_food_name or self.get_term(index) not in OTHER_NUTRIENTS:
+            return False
+        is_last_word = self.is_clause_end(index + 1) or self.read_number(index + 1) is not None
+        return is_last_word or weight_g <= _MAX_ADVERTISED_NUTRIENT_G
 
     def _read_carbs(self, number: Number) -> Quantity | None:
         """Reads "22 g of carbs"."""

@@ -69,13 +69,12 @@ def _is_measured_casing(dish: Dish) -> bool:
 
 
 def _is_already_counted(part: Dish, dish: Dish, names: NameIndex) -> bool:
-    """Tells whether `part` repeats what the name says: "a jam sandwich with strawberry jam"."""
+    """Tells whether `part` repeats a name of `dish`: "a jam sandwich with strawberry jam"."""
     head = part.phrase.head
     if not (head and head.food and dish.food and part.host):
         return False
-    if any(
-        head.head_term in name.ingredient_terms for name in names.names_by_food_id[dish.food.id]
-    ):
+    terms = set(get_span_terms([head]))
+    if any(terms <= name.ingredient_terms for name in names.names_by_food_id[dish.food.id]):
         return True
     if dish.food.category == head.food.category:
         return False
@@ -122,7 +121,8 @@ def _is_named_in(part: Dish, name: FoodName, dish: Dish) -> bool:
     modifiers = set(get_span_terms([head])) - OPTIONAL_TERMS - {head.head_term}
     if head.food.category == "frozen_desserts" and not name.has_link:
         return False
-    if (modifiers & terms or head.food.category in SAVORY_DISHES) and not modifiers <= name.terms:
+    may_be_side = head.food.category in (*SAVORY_DISHES, "potatoes")
+    if (modifiers & terms or may_be_side) and not modifiers <= name.terms:
         return False
     return head.head_term in terms or CLASS_TERMS.get(head.food.category) in terms
 
@@ -141,7 +141,8 @@ def _is_recipe_for(dish: Dish, name: FoodName, link: Link) -> bool:
         return False
     is_same_category = category == head.food.category
     # "2 sausages and mash" counts sausages, not plates.
-    if dish.phrase.has_quantity and head.tokens[-1].is_plural and name.head_term != head.head_term:
+    is_counted = dish.phrase.has_quantity and head.tokens[-1].is_plural
+    if is_counted and (name.is_list or name.head_term != head.head_term):
         return False
     if link is Link.CONTAINS:
         return is_same_category or category in SAVORY_DISHES

@@ -26,7 +26,10 @@ def remove_restatements(dishes: Sequence[Dish], names: NameIndex, *, is_prose: b
             or (may_be_comment and _is_comment(dish.phrase, kept[-1].phrase, names))
         ):
             _merge_apposition(dish, kept[-1])
-        elif dish in hosts or not any(_refers_to(dish, earlier.phrase) for earlier in kept):
+            continue
+        # Only prose sums up: in a note, "a cola and then 1 cola" is two colas.
+        is_new = dish in hosts or (dish.phrase.has_amount and not is_prose)
+        if is_new or not any(_refers_to(dish, earlier.phrase) for earlier in kept):
             kept.append(dish)
     return [dish for dish in kept if not _is_itemized(dish, kept)]
 
@@ -48,15 +51,10 @@ def _is_apposition(phrase: Phrase, previous: Phrase) -> bool:
 
 def _gives_item_figure(phrase: Phrase, previous: Phrase) -> bool:
     """True for the end of "2 cookies, each cookie is 11 g carbs"."""
-    has_figure = phrase.has_weight or any(
-        span.has_dimension(Dimension.CARB_GRAMS) for span in phrase.spans
-    )
+    has_carbs = any(span.has_dimension(Dimension.CARB_GRAMS) for span in phrase.spans)
+    is_per_item = any(span.term in ITEM_FIGURE_TERMS for span in phrase.leading)
     is_same_food = phrase.name[-1].head_term == previous.name[-1].head_term
-    return (
-        has_figure
-        and is_same_food
-        and any(span.term in ITEM_FIGURE_TERMS for span in phrase.leading)
-    )
+    return is_same_food and is_per_item and (has_carbs or phrase.has_weight)
 
 
 def _is_comment(phrase: Phrase, previous: Phrase, names: NameIndex) -> bool:
@@ -70,6 +68,8 @@ def _is_comment(phrase: Phrase, previous: Phrase, names: NameIndex) -> bool:
         is_described = bool(phrase.leading) and phrase.leading[-1].role is Role.WORD
         if is_described and (_is_class_of(phrase, previous) or _is_class_of(previous, phrase)):
             return True
+    if not previous.has_amount:
+        return False
     is_known = names.terms_by_food_id[previous.food.id].issuperset(get_span_terms(phrase.name))
     return is_known and not phrase.has_article and phrase.food.category == previous.food.category
 
@@ -108,9 +108,8 @@ def _refers_to(dish: Dish, earlier: Phrase) -> bool:
     if phrase.has_amount:
         counts = [span for span in phrase.spans if span.has_dimension(Dimension.COUNT)]
         is_summary = phrase.link is not Link.COMMA or len(phrase.leading) > 1
-        return (
-            bool(words & {"1", "one"}) and len(counts) == 1 and earlier.has_article and is_summary
-        )
+        is_one = len(counts) == 1 and not words.isdisjoint({"1", "one"})
+        return is_one and earlier.has_article and is_summary
     is_remark = bool(phrase.leading) and phrase.link is not Link.AND
     return not phrase.has_article and (is_remark or bool(words & {"the", "my"}))
 
@@ -131,8 +130,7 @@ def _is_itemized(dish: Dish, dishes: Sequence[Dish]) -> bool:
     categories = {part.food.category for part in parts if part.food}
     if dish.food.category in ENCASED_DISHES:
         return "bread" in categories and len(get_span_terms(dish.phrase.name)) == 1
-    if not parts or not (
-        parts[0].phrase.link is Link.CONTAINS or is_blend_of(dish.food, parts[0].food)
-    ):
+    if not parts:
         return False
-    return len(parts) > 1 or dish.food.category in categories
+    is_recipe = parts[0].phrase.link is Link.CONTAINS or is_blend_of(dish.food, parts[0].food)
+    return is_recipe and (len(parts) > 1 or dish.food.category in categories)

@@ -15,13 +15,13 @@ def _stem_words(words: str) -> frozenset[str]:
 
 
 FILLED_HEADS = _stem_words("""
-    baguette bake burrito casserole crisps curry flavored omelet panini pasty pie pizza quesadilla
-    quiche risotto sandwich soup stew sub taco toastie turnover wrap
+    baguette bake burrito casserole crisps curry dumpling empanada enchilada flavored lasagna
+    lasagne omelet panini pasty pie pizza quesadilla quiche ravioli risotto sandwich soup stew sub
+    taco tamale toastie tortellini turnover wrap
 """)
 
 _SAVORY_HEADS = FILLED_HEADS | _stem_words("""
-    biryani broth burger cheeseburger dip dressing dumpling empanada enchilada fajita kebab
-    lasagna lasagne meatball nugget paratha patty ravioli tamale tortellini
+    biryani broth burger cheeseburger dip dressing fajita kebab meatball nugget paratha patty
 """)
 
 _BAKED_HEADS = _stem_words("""
@@ -45,6 +45,8 @@ MODIFIER_CATEGORIES_BY_HEADS = (
         {"confectionery", "condiments", "nuts"},
     ),
     (_stem_words("juice sauce smoothie"), {"vegetables"}),
+    (_stem_words("sandwich"), {"bread"}),
+    (_stem_words("flour pasta porridge"), {"grains", "pulses"}),
 )
 
 SODA_FLAVORS = _stem_words("berry blackcurrant cherry grape lemon lime raspberry strawberry")
@@ -102,6 +104,8 @@ BREAD_TYPES = _stem_words("""
     brioche brown burger corn dog flour granary hamburger hot multigrain rye seeded sourdough taco
     wheat white wholegrain wholewheat
 """)
+
+RAW_MATERIAL_HEADS = _stem_words("dough flour semolina water")
 
 BAKED_IN_HEADS = _stem_words("caramel cereal cinnamon creme fruit icing oats raisins")
 

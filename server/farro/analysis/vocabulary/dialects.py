@@ -44,7 +44,7 @@ _COMMONWEALTH_SLICE_WEIGHTS_G = {
 _BRITISH = Dialect(
     {
         **_COMMONWEALTH_ALIASES,
-        **dict.fromkeys(("7up", "fanta", "sprite"), "reduced-sugar-fizzy-drink"),
+        **dict.fromkeys(("7up", "dr pepper", "fanta", "sprite"), "reduced-sugar-fizzy-drink"),
         "beans": "baked-beans-in-tomato-sauce",
         "chips": "chips-thick-cut",
         "squash": "fruit-squash-diluted",

@@ -48,7 +48,7 @@ LINK_PHRASES = {
     Link.ON: (
         "on", "in", "over", "into", "atop", "on top of", "served on", "served in", "served over",
         "spread on", "wrapped in", "nestled in", "covered in", "dipped in", "encased in",
-        "enveloped in", "tossed in", "cooked in", "simmered in", "between",
+        "enveloped in", "tossed in", "cooked in", "boiled in", "simmered in", "between",
     ),
     Link.CONTAINS: (
         "made with", "made from", "made of", "made using", "using", "prepared with",
@@ -59,7 +59,7 @@ LINK_PHRASES = {
         "studded with", "enriched with", "layered with", "bursting with", "brimming with",
         "full of", "coated in", "coated with", "made up of", "combining", "blending",
         "that combined", "that blended", "blended with", "adorned with", "rich with", "rich in",
-        "complete with",
+        "complete with", "cooked with", "boiled with",
     ),
     Link.WITHOUT: (
         "without", "with no", "with out", "w / o", "no", "not", "minus", "except", "hold the",
@@ -99,14 +99,15 @@ REPETITION_TERMS = frozenset({"again", "another", "extra", "later", "more", "sec
 
 HEDGE_TERMS = frozenset({
     "about", "all", "finish", "just", "know", "many", "maybe", "much", "only", "quite", "really",
-    "sure", "think", "too", "very", "wait",
+    "sure", "think", "too", "very", "wait", "so", "hungry", "insulin", *MEAL_TERMS,
+    *NON_FOOD_EVENTS,
 })  # fmt: skip
-"""One of these cancels a negation: "not much rice"."""
+"""One of these cancels a negation: "not much rice", "skipped lunch had toast"."""
 
 ITEM_FIGURE_TERMS = frozenset({"each", "whole"})
 """A weight or a carbohydrate figure after one of these is for one item."""
 
-PARTIAL_TERMS = frozenset({"shared", "split", "unfinished"})
+PARTIAL_TERMS = frozenset({"partly", "shared", "split", "swapped"})
 """These say that an unknown share of a food was eaten."""
 
 EATING_TERMS = frozenset({"ate", "drank", "eaten", "finished", "had", "left", "only", "shared"})

@@ -199,7 +199,11 @@ SYNONYMS = {
         "sugars are",
         "sugars were",
     ),
-    "unfinished": (
+    "partly": (
+        "just the filling",
+        "just the topping",
+        "only the filling",
+        "only the topping",
         "could not finish",
         "couldnt finish",
         "did not finish",

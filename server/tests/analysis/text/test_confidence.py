@@ -34,8 +34,10 @@ def test_ambiguous_name_is_not_high_confidence(analyze, text):
         "150g rice and zorblax",
         "100g sugar-free cheesecake",
         "100g pizza without the crust",
+        "sushi no rice",
+        "apple 15g",
         "hello",
     ],
 )
-def test_unexplained_text_is_low_confidence(analyze, text):
+def test_doubtful_text_is_low_confidence(analyze, text):
     assert analyze(text).confidence == "low"

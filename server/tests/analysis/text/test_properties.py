@@ -10,7 +10,7 @@ FRAGMENTS = [
     *("0", "2", "1.5", "1,000", "1/0", "-3", "9999", "½", "50%", "half", "hundred", "a", "x"),
     *("g", "kg", "oz", "ml", "cup", "slice", "bar", "inch", "large", "whole", "carbs", "per"),
     *("and", "with", "no", "or", "of", "on", "from", "made with", "which is", "each", "total"),
-    *(",", ".", "(", "dry", "diet", "flavored"),
+    *(",", ".", "(", "dry", "diet", "flavored", "serving", "can", "shared", "smoothie", "1."),
 ]
 meal_like_texts = st.lists(st.sampled_from(FRAGMENTS), max_size=14).map(" ".join)
 food_names = st.sampled_from(["rice", "dry pasta", "banana", "coke", "chicken curry", "porridge"])

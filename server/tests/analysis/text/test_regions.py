@@ -1,5 +1,7 @@
 import pytest
 
+from farro.analysis.vocabulary.dialects import get_dialect
+
 
 @pytest.mark.parametrize(
     ("text", "region", "expected_id"),
@@ -39,6 +41,15 @@ def test_region_selects_the_meaning_of_a_word(analyze, text, region, expected_id
 )
 def test_region_selects_the_size_of_a_measure(analyze, text, region, expected_g):
     assert analyze(text, region).items[0].portion_g == pytest.approx(expected_g, abs=1)
+
+
+@pytest.mark.parametrize("region", ["AU", "GB", "US"])
+def test_each_regional_alias_selects_its_food(analyze, region):
+    expected_ids = get_dialect(region).food_ids_by_alias
+
+    food_ids = {alias: analyze(alias, region).items[0].food_id for alias in expected_ids}
+
+    assert food_ids == expected_ids
 
 
 def test_other_meaning_is_the_first_alternative(analyze):
