@@ -2,7 +2,7 @@ import fc from 'fast-check';
 
 import { createWallClockConverter } from '@/features/glucose-import/reader/timeZones';
 
-import { loadSample, readField } from '../support/glucoseImportReader';
+import { loadSample, readField, readText } from '../support/glucoseImportReader';
 
 const HEADER = 'Time,Glucose (mg/dL)';
 const BERLIN = { timeZone: 'Europe/Berlin' };
@@ -63,6 +63,55 @@ describe('when the clocks go forward', () => {
 
   it('reads a time in the skipped hour with the old offset', async () => {
     expect(await readUtcTimes(buildRows('2025-03-30', ['02:30']))).toEqual(['01:30']);
+  });
+});
+
+describe('a time zone column', () => {
+  const buildLines = (label, zone) => [`Time,BG,${label}`, `2025-07-14 09:00,101,${zone}`];
+
+  it.each([
+    ['Timezone', 'America/New_York'],
+    ['Fuseau horaire', 'America/Toronto'],
+    ['TZ', '-0400'],
+    ['UTC offset', '-4'],
+  ])('is applied when %s holds %s', async (label, zone) => {
+    expect(await readText(buildLines(label, zone).join('\n'), BERLIN)).toMatchObject({
+      samples: [{ takenAt: '2025-07-14T13:00:00.000Z' }],
+      usesTimeZone: false,
+    });
+  });
+
+  it('gives each row the offset of its own zone and date', async () => {
+    const lines = [
+      'Time,BG,Time zone',
+      '2025-01-14 09:00,101,America/New_York',
+      '2025-07-14 09:00,101,America/New_York',
+      '2025-07-16 09:00,101,Asia/Kolkata',
+      '2025-07-18 09:00,101,3',
+      '2025-07-20 09:00,101,',
+    ];
+
+    expect(await readField('takenAt', lines, BERLIN)).toEqual([
+      '2025-01-14T14:00:00.000Z',
+      '2025-07-14T13:00:00.000Z',
+      '2025-07-16T03:30:00.000Z',
+      '2025-07-18T06:00:00.000Z',
+      '2025-07-20T07:00:00.000Z',
+    ]);
+  });
+
+  it.each(['America/Atlantis', 'IST', '-300'])('skips a row with %s and shows it', async (zone) => {
+    expect((await readText(buildLines('Time zone', zone).join('\n'))).skippedRows).toEqual({
+      invalidTime: { count: 1, exampleCell: `2025-07-14 09:00 ${zone}` },
+    });
+  });
+
+  it('is not applied once the user deselects it', async () => {
+    const choices = { ...BERLIN, timeColumns: [0] };
+
+    expect(await readField('takenAt', buildLines('Time zone', 'CEST'), choices)).toEqual([
+      '2025-07-14T07:00:00.000Z',
+    ]);
   });
 });
 

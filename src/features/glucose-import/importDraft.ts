@@ -8,6 +8,7 @@ import { readTable } from './reader/readTable';
 import { addDuplicates, countSkippedRows } from './reader/skippedRows';
 import type { Table } from './reader/table';
 import type { Checkpoint, ImportChoices, ReadResult, SkippedRows } from './reader/types';
+import { restoreRoundedSamples } from './roundedSamples';
 
 const READING_PROGRESS_SHARE = 0.85;
 
@@ -44,6 +45,11 @@ export async function createImportDraft(
     new Date(),
     scaleCheckpoint(checkpoint, 0, READING_PROGRESS_SHARE),
   );
+  if (source.table.format.hasRoundedReadings) {
+    result.samples = await restoreRoundedSamples(database, result.samples, () =>
+      checkpoint(READING_PROGRESS_SHARE),
+    );
+  }
   const duplicateCount = await countDuplicateSamples(
     database,
     result.samples,

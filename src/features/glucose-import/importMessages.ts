@@ -10,7 +10,7 @@ export const REQUIRED_CHOICE_MESSAGES: Record<RequiredChoice, string> = {
     'Each reading needs a date and a time of day, such as 2026-03-14 07:30. Farro cannot tell which columns hold them.',
   valueColumns: 'Farro cannot tell which column holds the glucose values.',
   unit: 'The unit is missing or does not fit the values, which could be mg/dL or mmol/L.',
-  dateOrder: 'The order of day and month in these dates is ambiguous.',
+  dateOrder: 'The order of year, day and month in these dates is ambiguous.',
 };
 
 const SKIP_REASON_LABELS: Record<SkipReason, string> = {

@@ -17,7 +17,7 @@ const messagesByCode = {
   convertedDates:
     'A spreadsheet has rewritten some of the dates, and may have swapped their day and month. Export the file again without editing it.',
   splitDecimal:
-    'Commas separate both the columns and the decimals in this file. Save it with semicolons or decimal points.',
+    'A comma in this file could separate columns or decimals. Save it with semicolons, or give every glucose value a decimal point.',
 };
 
 export type ImportErrorCode = keyof typeof messagesByCode;

@@ -1,4 +1,4 @@
-import { monthsInYear } from 'date-fns/constants';
+import { millisecondsInDay, monthsInYear } from 'date-fns/constants';
 
 import type { ExportFormat } from './formats';
 import { ImportError } from './ImportError';
@@ -49,13 +49,17 @@ export function listDateOrderOptions(
 
   let orders: DateOrder[] = ['day-first', 'month-first'];
   if (orders.some(isValidOrder)) orders = orders.filter(isValidOrder);
-  if (isSymmetric || (isDottedExport && isValidOrder('day-first'))) orders = ['day-first'];
+  if (isDottedExport && isValidOrder('day-first')) orders = ['day-first'];
   const options = orders.map((order) => buildOption(dates, order));
 
-  // 25-03-14 and 25-03-15 are valid day first too, but are then a year apart.
+  // 14-03-25 and 15-03-25 are valid year first too, but are then a year apart. Spans that differ
+  // by no more than a leap day rule out neither order.
   const yearFirst = buildOption(dates, 'year-first');
-  const isYearFirstShortest = options.every((option) => getSpanMs(yearFirst) < getSpanMs(option));
-  if (isValidOrder('year-first') && isYearFirstShortest) return [...options, yearFirst];
+  const isYearFirstPlausible =
+    isValidOrder('year-first') &&
+    dates.some((date) => date['year-first'] !== date['day-first']) &&
+    options.every((option) => getSpanMs(yearFirst) <= getSpanMs(option) + millisecondsInDay);
+  if (isYearFirstPlausible) return [...options, yearFirst];
   return isSymmetric ? [] : options;
 }
 

@@ -14,7 +14,7 @@ export interface ExportFormat {
   /** For a format without a header: a pattern for its first row, joined by "|", and its labels. */
   implicitHeader?: { firstRow: RegExp; labels: string[] };
   /** Columns by name or index. Without this list they are found by their names. */
-  valueColumns?: [column: RegExp | number, deviceKind: DeviceKind][];
+  valueColumns?: [column: RegExp | number, deviceKind?: DeviceKind][];
   deviceKind?: DeviceKind;
   unit?: FileUnit;
   rowRules?: RowRule[];
@@ -27,6 +27,8 @@ export interface ExportFormat {
   hasUntimedSettings?: boolean;
   /** Quotation marks are plain text, and never enclose a cell. */
   hasUnescapedQuotes?: boolean;
+  /** The rows are the diary's own readings, in whole seconds and whole mg/dL. */
+  hasRoundedReadings?: boolean;
   /** The column of `RowTime.counterSeconds`. */
   counterColumn?: RegExp;
 }
@@ -37,6 +39,16 @@ const LIBREVIEW = { productName: 'LibreView', highLimitMgDl: 500 };
 
 /** The first format whose signature matches is used. */
 export const EXPORT_FORMATS: ExportFormat[] = [
+  {
+    productName: 'Farro',
+    signature: [/^utc offset$/, /^glucose mg dl$/, /^flags$/],
+    valueColumns: [[/^glucose mg dl$/]],
+    rowRules: [
+      { column: /^flags$/, cell: /^low$/, effect: 'low' },
+      { column: /^flags$/, cell: /^high$/, effect: 'high' },
+    ],
+    hasRoundedReadings: true,
+  },
   {
     productName: 'Dexcom Clarity',
     signature: [/t(hh|tt|uu) mm ss$|^transmitter time long/],

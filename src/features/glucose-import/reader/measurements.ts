@@ -2,12 +2,12 @@ import { parseChunks } from './csvChunks';
 import { ImportError } from './ImportError';
 import { createEffectParser, createTimeParser, createValueParser, getCell } from './rowParsers';
 import { recordSkippedRow } from './skippedRows';
+import { createSplitDecimalDetector } from './splitDecimals';
 import type { Table } from './table';
 import { listTimeColumns, type TimeLayout } from './timeColumns';
 import type { Checkpoint, Column, DeviceKind, Measurement, SkippedRows } from './types';
-import { MAX_MMOL_L } from './units';
 import { getColumnDeviceKind, isGlucoseName } from './valueColumns';
-import { normalizeLabel, NOTE_NAME } from './vocabulary';
+import { normalizeLabel } from './vocabulary';
 
 const LATER_HEADER_NAME = /date ?time$|^(date|timestamp)$/;
 const SECTION_LINE = /^-{5}/;
@@ -24,6 +24,8 @@ export interface TableContent {
   /** The measurements of each value column, in file order. */
   seriesList: Measurement[][];
   skippedRows: SkippedRows;
+  /** Text such as "11,8" that could be one glucose value or two cells. */
+  ambiguousDecimalText: string | undefined;
 }
 
 function createSeries(table: Table, column: Column): Series {
@@ -58,19 +60,6 @@ function parseLaterHeader(
   });
 }
 
-/** Throws if an unquoted "11,8" has become two cells, either of which would be read as the value. */
-function assertUnsplitValue(table: Table, row: string[], { index }: Column): void {
-  if (table.delimiter !== ',' || !/^ ?\d\d?$/.test(row[index] ?? '')) return;
-  const hasExtraCell = row.length > table.headerCellCount;
-  const isMmolBeforeNote =
-    Number(row[index]) < MAX_MMOL_L && NOTE_NAME.test(table.columns[index + 1]?.name ?? '');
-  const splitText = [
-    hasExtraCell || isMmolBeforeNote ? `${row[index]},${row[index + 1]}` : '',
-    hasExtraCell ? `${row[index - 1]},${row[index]}` : '',
-  ].find((text) => /^ ?\d+,\d\d?$/.test(text));
-  if (splitText) throw new ImportError('splitDecimal', splitText.trim());
-}
-
 /** Parses every row below the header. Each data row gives measurements or is counted as skipped. */
 export async function collectMeasurements(
   table: Table,
@@ -79,7 +68,8 @@ export async function collectMeasurements(
   checkpoint: Checkpoint,
 ): Promise<TableContent> {
   const parseRowTime = createTimeParser(table, timeLayout);
-  const parseRowEffect = createEffectParser(table);
+  const parseRowEffects = createEffectParser(table);
+  const splitDecimalDetector = createSplitDecimalDetector(table);
   const skippedRows: SkippedRows = {};
   let activeSeries = valueColumns.map((column) => createSeries(table, column));
   const allSeries = [...activeSeries];
@@ -102,7 +92,7 @@ export async function collectMeasurements(
     const timeText = timeCells.join(' ').trim();
     const isSetting = table.format.hasUntimedSettings && timeText === '';
     const hasValue = activeSeries.some((series) => series.parseRowValue(row) !== 'absent');
-    if (hasValue && !isSetting && parseRowEffect(row) !== 'ignore') {
+    if (hasValue && !isSetting && !parseRowEffects(row).isIgnored) {
       skipInvalidRow('invalidTime', timeText);
     } else {
       recordSkippedRow(skippedRows, 'notGlucose');
@@ -112,24 +102,30 @@ export async function collectMeasurements(
   function readRow(row: string[]): void {
     const time = parseRowTime(row);
     if (!time) return readUntimedRow(row);
-    const effect = parseRowEffect(row);
-    if (effect === 'ignore') return recordSkippedRow(skippedRows, 'notGlucose');
+    const { isIgnored, flag, deviceKind: rowKind = table.format.deviceKind } = parseRowEffects(row);
+    if (isIgnored) return recordSkippedRow(skippedRows, 'notGlucose');
 
-    const rowKind = effect === 'sensor' || effect === 'meter' ? effect : table.format.deviceKind;
     let hasValue = false;
     for (const { column, deviceKind, parseRowValue, measurements } of activeSeries) {
       const value = parseRowValue(row);
       if (value === 'absent') continue;
       hasValue = true;
-      assertUnsplitValue(table, row, column);
-      if (value === 'invalid') skipInvalidRow('invalidValue', getCell(row, column));
-      else measurements.push({ time, value, deviceKind: deviceKind ?? rowKind ?? null });
+      splitDecimalDetector.checkRow(row, column);
+      if (value === 'invalid') {
+        skipInvalidRow('invalidValue', getCell(row, column));
+        continue;
+      }
+      measurements.push({
+        time,
+        value: flag ? { ...value, flag } : value,
+        deviceKind: deviceKind ?? rowKind ?? null,
+      });
     }
     if (hasValue) return;
 
     const sensorSeries = activeSeries.find((series) => series.deviceKind === 'sensor');
-    if (sensorSeries && (effect === 'low' || effect === 'high')) {
-      const value = { amount: null, unit: null, flag: effect };
+    if (sensorSeries && flag) {
+      const value = { amount: null, unit: null, flag };
       sensorSeries.measurements.push({ time, value, deviceKind: 'sensor' });
     } else {
       recordSkippedRow(skippedRows, 'notGlucose');
@@ -142,5 +138,9 @@ export async function collectMeasurements(
     remainingPreambleCount = Math.max(0, remainingPreambleCount - rows.length);
     await checkpoint(endIndex / table.text.length);
   }
-  return { seriesList: allSeries.map((series) => series.measurements), skippedRows };
+  return {
+    seriesList: allSeries.map((series) => series.measurements),
+    skippedRows,
+    ambiguousDecimalText: splitDecimalDetector.getAmbiguousText(),
+  };
 }

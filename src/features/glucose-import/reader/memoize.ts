@@ -1,7 +1,7 @@
 const MAX_CACHE_SIZE = 20_000;
 
 /** Caches `parse` by its text. An export repeats a few hundred dates and values many times over. */
-export function memoizeParser<Result extends object | string | null>(
+export function memoizeParser<Result extends object | string | number | null>(
   parse: (text: string) => Result,
 ): (text: string) => Result {
   const resultsByText = new Map<string, Result>();

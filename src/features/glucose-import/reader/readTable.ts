@@ -1,5 +1,6 @@
 import { scaleCheckpoint } from './checkpoints';
 import { listDateOrderOptions, selectDateOrder } from './dateOrder';
+import { ImportError } from './ImportError';
 import { collectMeasurements } from './measurements';
 import { buildSamples } from './samples';
 import type { Table } from './table';
@@ -43,7 +44,7 @@ export async function readTable(
   const parsingCheckpoint = scaleCheckpoint(checkpoint, 0, PARSING_PROGRESS_SHARE);
   const content = await collectMeasurements(table, timeLayout, valueColumns, parsingCheckpoint);
   const measurements = content.seriesList.flat();
-  result.usesTimeZone = measurements.some(({ time }) => time.utcOffsetMs === null);
+  result.usesTimeZone = measurements.some(({ time }) => time.zone === null);
   result.dateOrderOptions = listDateOrderOptions(measurements, table.format);
   await checkpoint(PARSING_PROGRESS_SHARE);
 
@@ -51,6 +52,10 @@ export async function readTable(
   const units = resolveUnits(measurements, choices.unit ?? table.format.unit);
   result.dateOrder = dateOrder;
   result.units = [...new Set(units?.values())];
+  // Values in mg/dL are whole numbers, so the cell after one is not its fraction.
+  if (content.ambiguousDecimalText && result.units.some((unit) => unit !== 'mg/dL')) {
+    throw new ImportError('splitDecimal', content.ambiguousDecimalText);
+  }
   if (!units) result.requiredChoices.push('unit');
   if (!dateOrder) result.requiredChoices.push('dateOrder');
   if (!units || !dateOrder) return result;

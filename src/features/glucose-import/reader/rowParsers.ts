@@ -1,10 +1,11 @@
 import { parseDate, splitDateTime } from './dateCells';
 import { memoizeParser } from './memoize';
-import { COMMON_ROW_RULES, type RowEffect } from './rowRules';
+import { COMMON_ROW_RULES } from './rowRules';
 import type { Table } from './table';
 import { parseTime } from './timeCells';
 import type { TimeLayout } from './timeColumns';
-import type { Column, ParsedDate, ParsedValue, RowTime } from './types';
+import { parseZone } from './timeZones';
+import type { Column, DeviceKind, LimitFlag, ParsedDate, ParsedValue, RowTime } from './types';
 import { parseValue } from './valueCells';
 import { findUnitColumn, getColumnUnit } from './valueColumns';
 import { GLUCOSE_NAME, normalizeLabel, parseUnit } from './vocabulary';
@@ -13,6 +14,12 @@ const MISSING_VALUE = /^([-–—]+|n\/?a|null)$/i;
 
 type RowParser<Result> = (row: string[]) => Result;
 
+interface RowEffects {
+  isIgnored: boolean;
+  deviceKind?: DeviceKind;
+  flag?: LimitFlag;
+}
+
 export function getCell(row: string[], column: Column | undefined): string {
   return column ? (row[column.index]?.trim() ?? '') : '';
 }
@@ -20,6 +27,7 @@ export function getCell(row: string[], column: Column | undefined): string {
 export function createTimeParser(table: Table, layout: TimeLayout): RowParser<RowTime | null> {
   const parseCachedDate = memoizeParser(parseDate);
   const parseCachedTime = memoizeParser(parseTime);
+  const parseCachedZone = memoizeParser(parseZone);
   const counterColumn = table.columns.find(({ name }) => table.format.counterColumn?.test(name));
   let date: ParsedDate | null = null;
   let previousTimeMs = 0;
@@ -27,7 +35,7 @@ export function createTimeParser(table: Table, layout: TimeLayout): RowParser<Ro
   return (row) => {
     const dateTime = splitDateTime(getCell(row, layout.dateColumn));
     let timeText = layout.timeColumn ? getCell(row, layout.timeColumn) : dateTime.timeText;
-    for (const column of layout.suffixColumns) timeText += ` ${getCell(row, column)}`;
+    if (layout.meridiemColumn) timeText += ` ${getCell(row, layout.meridiemColumn)}`;
     const time = parseCachedTime(timeText);
     const isSameDay = layout.hasDatePerDay && dateTime.dateText === '';
     if (!isSameDay) {
@@ -38,10 +46,14 @@ export function createTimeParser(table: Table, layout: TimeLayout): RowParser<Ro
     if (time && time.timeOfDayMs < previousTimeMs) date = null;
     if (!date || !time) return null;
     previousTimeMs = time.timeOfDayMs;
+
+    const zoneCell = getCell(row, layout.zoneColumn);
+    const zone = zoneCell ? parseCachedZone(zoneCell) : layout.utcOffsetMs;
+    if (zoneCell && zone === null) return null;
     return {
       date,
       timeOfDayMs: time.timeOfDayMs,
-      utcOffsetMs: time.utcOffsetMs ?? layout.utcOffsetMs,
+      zone: time.utcOffsetMs ?? zone,
       counterSeconds: counterColumn ? parseCounter(getCell(row, counterColumn)) : null,
     };
   };
@@ -80,8 +92,8 @@ export function createValueParser(
   };
 }
 
-/** The parser returns the effect of the first matching rule. A rule that ignores the row wins. */
-export function createEffectParser({ columns, format }: Table): RowParser<RowEffect | null> {
+/** Applies each column's first matching rule. If columns disagree, the leftmost one wins. */
+export function createEffectParser({ columns, format }: Table): RowParser<RowEffects> {
   const rules = [...(format.rowRules ?? []), ...COMMON_ROW_RULES];
   const ruledColumns = columns.flatMap((column) => {
     const columnRules = rules.filter(
@@ -101,12 +113,13 @@ export function createEffectParser({ columns, format }: Table): RowParser<RowEff
   });
 
   return (row) => {
-    let rowEffect: RowEffect | null = null;
+    const effects: RowEffects = { isIgnored: false };
     for (const { column, findEffect } of ruledColumns) {
       const effect = findEffect(getCell(row, column));
-      if (effect === 'ignore') return effect;
-      rowEffect ??= effect;
+      if (effect === 'ignore') effects.isIgnored = true;
+      else if (effect === 'low' || effect === 'high') effects.flag ??= effect;
+      else if (effect) effects.deviceKind ??= effect;
     }
-    return rowEffect;
+    return effects;
   };
 }

@@ -6,6 +6,7 @@ import { sumValues } from '@/domain/numbers';
 import { scaleCheckpoint, visitInSlices } from './checkpoints';
 import type { ExportFormat } from './formats';
 import type { TableContent } from './measurements';
+import { memoizeParser } from './memoize';
 import { findSecondPasses, type TimedMeasurement } from './repeatedHour';
 import { recordSkippedRow } from './skippedRows';
 import { createWallClockConverter, type WallClockConverter } from './timeZones';
@@ -42,7 +43,7 @@ type UnsortedSample = Omit<GlucoseSample, 'takenAt'> & { instantMs: number };
 /** The state that all series of one file share. */
 interface Conversion {
   settings: SampleSettings;
-  convertWallClock: WallClockConverter;
+  getWallClockConverter: (timeZone: string) => WallClockConverter;
   samplesByDay: Map<number, UnsortedSample[]>;
   skippedRows: SkippedRows;
 }
@@ -97,19 +98,21 @@ async function sortDistinctSamples(
 
 async function resolveInstants(
   measurements: Measurement[],
-  { settings, convertWallClock, skippedRows }: Conversion,
+  { settings, getWallClockConverter, skippedRows }: Conversion,
   checkpoint: Checkpoint,
 ): Promise<TimedMeasurement[]> {
   const latestDayMs = settings.now.getTime() + millisecondsInDay;
   const series: TimedMeasurement[] = [];
   await visitInSlices(measurements, checkpoint, (measurement) => {
-    const { date, timeOfDayMs, utcOffsetMs } = measurement.time;
+    const { date, timeOfDayMs, zone } = measurement.time;
     const dayMs = date[settings.dateOrder] ?? -Infinity;
     if (dayMs < EARLIEST_DAY_MS) return recordSkippedRow(skippedRows, 'invalidTime');
     if (dayMs > latestDayMs) return recordSkippedRow(skippedRows, 'future');
-    const timeMs = dayMs + timeOfDayMs - (utcOffsetMs ?? 0);
+    const wallClockMs = dayMs + timeOfDayMs;
     const { earlierMs, laterMs } =
-      utcOffsetMs === null ? convertWallClock(timeMs) : { earlierMs: timeMs, laterMs: timeMs };
+      typeof zone === 'number'
+        ? { earlierMs: wallClockMs - zone, laterMs: wallClockMs - zone }
+        : getWallClockConverter(zone ?? settings.timeZone)(wallClockMs);
     series.push({ measurement, earlierMs, laterMs });
   });
   return series;
@@ -153,8 +156,8 @@ export async function buildSamples(
   settings: SampleSettings,
   checkpoint: Checkpoint,
 ): Promise<GlucoseSample[]> {
-  const convertWallClock = createWallClockConverter(settings.timeZone);
-  const conversion = { settings, convertWallClock, samplesByDay: new Map(), skippedRows };
+  const getWallClockConverter = memoizeParser(createWallClockConverter);
+  const conversion = { settings, getWallClockConverter, samplesByDay: new Map(), skippedRows };
   const measurementCount = sumValues(seriesList.map((series) => series.length));
   let progress = 0;
   for (const series of seriesList) {

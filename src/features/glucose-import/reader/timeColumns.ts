@@ -1,3 +1,5 @@
+import { getTimezone } from 'countries-and-timezones';
+
 import { isDateCell, splitDateTime, UNIX_TIME } from './dateCells';
 import { parseTime, parseUtcOffsetMs } from './timeCells';
 import type { Column } from './types';
@@ -5,15 +7,19 @@ import { isNumberCell } from './valueCells';
 import { OTHER_TIME_NAME, PLAIN_TIME_NAME, TIME_NAME } from './vocabulary';
 
 const UTC_LABEL = /(?:^|[^a-z])(?:utc|gmt|zulu)(?![a-z])\s*([-+−][\d:]+)?/i;
-const ZONE_NAME = /zone$|offset$/;
+const ZONE_NAME = /^(time ?zone|tz|(utc|gmt) offset)\b/;
+/** Also matches other columns, such as "Target zone". */
+const POSSIBLE_ZONE_NAME = /zone$|offset$/;
 const MERIDIEM = /^[ap]\.?m\.?$/i;
 
 export interface TimeLayout {
   dateColumn: Column;
   /** Undefined if the date column also holds the time of day. */
   timeColumn?: Column;
-  /** Columns that complete the time of day: AM or PM, then a UTC offset. */
-  suffixColumns: Column[];
+  /** Holds AM or PM. */
+  meridiemColumn?: Column;
+  /** Holds a UTC offset or an IANA name. */
+  zoneColumn?: Column;
   /** The date is written only in the first row of each day. */
   hasDatePerDay: boolean;
   /** The offset that a label such as "Zulu Time" states for every row. */
@@ -93,16 +99,14 @@ function hasDatePerDay({ leadingCells: dateCells }: Column, timeColumn: Column):
   );
 }
 
-function findSuffixColumns(columns: Column[]): Column[] {
-  return [
-    columns.find((column) => hasMostlyCells(column, (cell) => MERIDIEM.test(cell))),
-    columns.find(
-      (column) =>
-        ZONE_NAME.test(column.name) &&
-        // A bare number could be hours or minutes.
-        hasMostlyCells(column, (cell) => isNaN(Number(cell)) && parseUtcOffsetMs(cell) !== null),
-    ),
-  ].filter((column) => column !== undefined);
+function isZoneColumn(column: Column): boolean {
+  const isZoneCell = (cell: string): boolean =>
+    cell.includes('/')
+      ? getTimezone(cell) !== null
+      : POSSIBLE_ZONE_NAME.test(column.name) &&
+        isNaN(Number(cell)) &&
+        parseUtcOffsetMs(cell) !== null;
+  return ZONE_NAME.test(column.name) || hasMostlyCells(column, isZoneCell);
 }
 
 /**
@@ -152,12 +156,16 @@ export function findTimeLayout(allColumns: Column[], chosenIndexes?: number[]): 
   return {
     dateColumn,
     timeColumn,
-    suffixColumns: isZoned ? [] : findSuffixColumns(columns),
+    meridiemColumn: columns.find((column) => hasMostlyCells(column, (cell) => MERIDIEM.test(cell))),
+    zoneColumn: isZoned ? undefined : columns.find(isZoneColumn),
     hasDatePerDay: timeColumn !== undefined && hasDatePerDay(dateColumn, timeColumn),
     utcOffsetMs: getLabelOffsetMs(timeColumn) ?? getLabelOffsetMs(dateColumn),
   };
 }
 
-export function listTimeColumns({ dateColumn, timeColumn, suffixColumns }: TimeLayout): Column[] {
-  return [dateColumn, ...(timeColumn ? [timeColumn] : []), ...suffixColumns];
+export function listTimeColumns(layout: TimeLayout): Column[] {
+  const { dateColumn, timeColumn, meridiemColumn, zoneColumn } = layout;
+  return [dateColumn, timeColumn, meridiemColumn, zoneColumn].filter(
+    (column) => column !== undefined,
+  );
 }

@@ -1,7 +1,8 @@
 import { millisecondsInDay, millisecondsInMinute, millisecondsInWeek } from 'date-fns/constants';
 
 import { parseDate, splitDateTime } from './dateCells';
-import { parseTime } from './timeCells';
+import { parseTime, parseUtcOffsetMs } from './timeCells';
+import type { Zone } from './types';
 
 /** The instants at which a clock shows one time. They differ in the hour that is repeated. */
 export interface InstantPair {
@@ -20,6 +21,24 @@ interface WeekOffsets {
 
 export function getDeviceTimeZone(): string {
   return new Intl.DateTimeFormat().resolvedOptions().timeZone;
+}
+
+/** The phone's zone database can lack a valid IANA name. */
+export function isSupportedTimeZone(timeZone: string): boolean {
+  try {
+    new Intl.DateTimeFormat('en-US', { timeZone }).format(0);
+    return true;
+  } catch {
+    return false;
+  }
+}
+
+/** Parses "Europe/Paris", "GMT+02:00" or whole hours. Returns null for other text, such as "IST". */
+export function parseZone(cell: string): Zone | null {
+  if (cell.includes('/')) return isSupportedTimeZone(cell) ? cell : null;
+  // "-300" could be -03:00, or minutes in either direction.
+  if (/^\D\d{3}$/.test(cell)) return null;
+  return parseUtcOffsetMs(cell.replace(/^\d\d?$/, '+$&'));
 }
 
 /**

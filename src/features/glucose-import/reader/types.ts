@@ -44,11 +44,14 @@ export interface ParsedValue {
   flag: LimitFlag | null;
 }
 
+/** A fixed UTC offset in milliseconds, or an IANA name. */
+export type Zone = number | string;
+
 export interface RowTime {
   date: ParsedDate;
   timeOfDayMs: number;
-  /** Null for a wall-clock time. */
-  utcOffsetMs: number | null;
+  /** Null if the file does not state it. */
+  zone: Zone | null;
   /** The device's own elapsed time, which clock changes do not affect. */
   counterSeconds: number | null;
 }
@@ -63,7 +66,7 @@ export interface Measurement {
 
 /** The user's settings for one file. The reader detects whatever is undefined. */
 export interface ImportChoices {
-  /** The IANA zone for times that have no offset. */
+  /** The IANA zone for times that have no zone of their own. */
   timeZone: string;
   timeColumns?: number[];
   valueColumns?: number[];

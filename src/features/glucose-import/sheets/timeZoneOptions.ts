@@ -3,19 +3,10 @@ import { type Country, getAllCountries, getTimezone } from 'countries-and-timezo
 import { normalizeText } from '@/domain/text';
 
 import { formatTimeZoneCity } from '../choiceLabels';
+import { isSupportedTimeZone } from '../reader/timeZones';
 import type { ChoiceOption } from './choiceOptions';
 
 const MAX_RESULT_COUNT = 50;
-
-/** The phone's zone database can be older than the list. */
-function isSupportedTimeZone(timeZone: string): boolean {
-  try {
-    new Intl.DateTimeFormat('en-US', { timeZone }).format(0);
-    return true;
-  } catch {
-    return false;
-  }
-}
 
 /** Uses aliases only for a country without a zone of its own: Oslo is an alias of Berlin. */
 function listCountryTimeZones(country: Country): string[] {
