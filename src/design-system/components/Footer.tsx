@@ -7,17 +7,18 @@ import { createThemedStyles } from '../theme/createThemedStyles';
 import { spacing } from '../tokens/layout';
 
 interface FooterProps {
-  followsKeyboard: boolean;
+  /** How far the system itself moves the footer up when the keyboard opens. */
+  systemShift?: number;
   onHeightChange: (height: number) => void;
   children: ReactNode;
 }
 
 /** The action area at the bottom of a `Screen` or `Sheet`. */
-export function Footer({ followsKeyboard, onHeightChange, children }: FooterProps): ReactNode {
+export function Footer({ systemShift = 0, onHeightChange, children }: FooterProps): ReactNode {
   const styles = useStyles();
   const { bottom: bottomInset } = useSafeAreaInsets();
   return (
-    <KeyboardStickyView enabled={followsKeyboard} offset={{ opened: bottomInset }}>
+    <KeyboardStickyView offset={{ opened: bottomInset + systemShift }}>
       <View
         onLayout={(event) => onHeightChange(event.nativeEvent.layout.height)}
         style={[styles.footer, { paddingBottom: Math.max(bottomInset + spacing.sm, spacing.lg) }]}
@@ -34,5 +35,7 @@ const useStyles = createThemedStyles((colors) => ({
     paddingHorizontal: spacing.lg,
     paddingTop: spacing.md,
     backgroundColor: colors.background,
+    // Fades the content that scrolls under the footer.
+    boxShadow: `0 -4px 8px 2px ${colors.background}`,
   },
 }));

@@ -66,11 +66,7 @@ export function Screen({
       ) : (
         <View style={styles.screen}>{children}</View>
       )}
-      {footer ? (
-        <Footer followsKeyboard onHeightChange={setFooterHeight}>
-          {footer}
-        </Footer>
-      ) : null}
+      {footer ? <Footer onHeightChange={setFooterHeight}>{footer}</Footer> : null}
     </View>
   );
 }

@@ -1,6 +1,8 @@
 import { type NativeStackNavigationOptions, router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
-import { Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { radius, spacing } from '../tokens/layout';
@@ -8,14 +10,27 @@ import { Footer } from './Footer';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
+const HEIGHT_RATIO = 0.85;
+
 /** There is one detent because Android lays a sheet out at its tallest, hiding the footer at others. */
 export const sheetRouteOptions: NativeStackNavigationOptions = {
   presentation: 'formSheet',
   headerShown: false,
-  sheetAllowedDetents: [0.85],
+  sheetAllowedDetents: [HEIGHT_RATIO],
   sheetGrabberVisible: true,
   sheetCornerRadius: radius.sheet,
 };
+
+/**
+ * Returns how far react-native-screens moves a sheet up for the keyboard. On Android that is the
+ * space above the sheet less the navigation bar, which leaves the footer behind the keyboard.
+ */
+function useSystemShift(): number {
+  const { height } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  if (Platform.OS !== 'android') return 0;
+  return Math.max(0, (height - insets.top) * (1 - HEIGHT_RATIO) - insets.bottom);
+}
 
 interface SheetProps {
   title: string;
@@ -33,14 +48,17 @@ interface SheetProps {
  */
 export function Sheet({ title, headerAction, footer, children }: SheetProps): ReactNode {
   const styles = useStyles();
+  const systemShift = useSystemShift();
   const [headerHeight, setHeaderHeight] = useState(0);
   const [footerHeight, setFooterHeight] = useState(0);
 
   return (
     <>
-      <ScrollView
+      <KeyboardAwareScrollView
         testID="sheet"
-        automaticallyAdjustKeyboardInsets
+        // The default mode wraps the scroll view, which must be a direct child of the sheet.
+        mode="layout"
+        bottomOffset={footerHeight}
         keyboardShouldPersistTaps="handled"
         nestedScrollEnabled
         style={[StyleSheet.absoluteFill, styles.scrollView]}
@@ -50,7 +68,7 @@ export function Sheet({ title, headerAction, footer, children }: SheetProps): Re
         ]}
       >
         {children}
-      </ScrollView>
+      </KeyboardAwareScrollView>
       <View
         collapsable={false}
         pointerEvents="box-none"
@@ -66,8 +84,7 @@ export function Sheet({ title, headerAction, footer, children }: SheetProps): Re
           {headerAction}
           <IconButton icon="close" label="Close" onPress={router.back} />
         </View>
-        {/* Android moves the whole sheet above the keyboard. */}
-        <Footer followsKeyboard={Platform.OS === 'ios'} onHeightChange={setFooterHeight}>
+        <Footer systemShift={systemShift} onHeightChange={setFooterHeight}>
           {footer}
         </Footer>
       </View>

@@ -32,9 +32,7 @@ export function CameraPanel({ overlay, footer, children }: CameraPanelProps): Re
         </ColorSchemeContext>
         <View style={styles.panel}>{children}</View>
       </KeyboardAwareScrollView>
-      <Footer followsKeyboard onHeightChange={setFooterHeight}>
-        {footer}
-      </Footer>
+      <Footer onHeightChange={setFooterHeight}>{footer}</Footer>
     </>
   );
 }
@@ -45,7 +43,7 @@ const useStyles = createThemedStyles((colors) => ({
     gap: spacing.md,
     paddingHorizontal: spacing.lg,
     paddingTop: spacing.xl,
-    paddingBottom: spacing.xs,
+    paddingBottom: spacing.md,
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
     backgroundColor: colors.background,

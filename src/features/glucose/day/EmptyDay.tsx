@@ -45,5 +45,5 @@ export function EmptyDay({ day, now, onSelectDay }: EmptyDayProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, gap: spacing.sm, paddingHorizontal: spacing.lg },
+  content: { flexGrow: 1, gap: spacing.sm, padding: spacing.lg },
 });
