@@ -23,8 +23,7 @@ export function ChartFrame({ summary, height, children }: ChartFrameProps): Reac
       role="img"
       aria-label={summary}
       onLayout={(event) => setMeasuredWidth(event.nativeEvent.layout.width)}
-      // SVG coordinates are not mirrored in a right-to-left locale, so the labels must not be.
-      style={{ height, direction: 'ltr' }}
+      style={{ height }}
     >
       {children(measuredWidth || windowWidth - HORIZONTAL_PADDING)}
     </View>
