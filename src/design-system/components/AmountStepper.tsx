@@ -1,8 +1,9 @@
-import type { ReactNode } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { formatDecimalInput, parseDecimal } from '@/domain/numbers';
 
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { spacing } from '../tokens/layout';
 import { IconButton } from './IconButton';
 import { NumberField, type NumberFieldProps } from './NumberField';
@@ -18,11 +19,13 @@ export function AmountStepper({ step, max, ...fieldProps }: AmountStepperProps):
   const previousAmount = Math.min((Math.ceil(amount / step) - 1) * step, max);
   const nextAmount = (Math.floor(amount / step) + 1) * step;
   const name = fieldProps.label.toLowerCase();
+  const [announcement, setAnnouncement] = useState<string>();
+  useAnnouncement(announcement);
 
   function setAmount(newAmount: number): void {
     const text = formatDecimalInput(newAmount);
     fieldProps.onChangeText(text);
-    AccessibilityInfo.announceForAccessibility(`${text} ${fieldProps.unit}`);
+    setAnnouncement(`${text} ${fieldProps.unit}`);
   }
 
   return (

@@ -17,6 +17,7 @@ const palettes = {
   primary: { fill: 'primary', pressedFill: 'primaryPressed', label: 'onPrimary' },
   secondary: { fill: 'secondary', pressedFill: 'secondaryPressed', label: 'text' },
   text: { pressedFill: 'surfacePressed', label: 'link' },
+  destructiveFilled: { fill: 'danger', pressedFill: 'onDangerTint', label: 'onPrimary' },
   destructive: { pressedFill: 'dangerTint', label: 'danger' },
 } satisfies Record<string, ButtonPalette>;
 

@@ -1,5 +1,5 @@
 import { type ComponentProps, type ReactNode, use } from 'react';
-import { TextInput } from 'react-native';
+import { Platform, TextInput } from 'react-native';
 
 import { ColorSchemeContext, useColors } from '../theme/ColorSchemeContext';
 import { MIN_TOUCH_SIZE } from '../tokens/layout';
@@ -24,6 +24,9 @@ export function Input({ label, variant = 'body', style, ...props }: InputProps):
       keyboardAppearance={use(ColorSchemeContext)}
       placeholderTextColor={colors.textSecondary}
       cursorColor={colors.link}
+      selectionHandleColor={colors.link}
+      // iOS takes its cursor from this color, and Android paints it opaque behind the text.
+      selectionColor={Platform.OS === 'ios' ? colors.link : colors.primaryDisabled}
       style={[
         {
           fontSize,

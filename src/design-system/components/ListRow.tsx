@@ -1,11 +1,15 @@
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 
 import { createThemedStyles } from '../theme/createThemedStyles';
 import type { ColorName } from '../tokens/colors';
 import { spacing } from '../tokens/layout';
 import { Icon } from './Icon';
 import { Text } from './Text';
+
+const MAX_TITLE_FONT_SCALE = 1.6;
+/** `leading` is hidden when the window is narrower than this times the font scale. */
+const MIN_WIDTH_WITH_LEADING = 190;
 
 interface ListRowProps {
   title: string;
@@ -15,6 +19,7 @@ interface ListRowProps {
   subtitle?: string;
   /** Shown after the subtitle. */
   badges?: ReactNode;
+  /** A decorative icon or tile. */
   leading?: ReactNode;
   /** The row's current choice, shown at the right. */
   value?: string;
@@ -40,12 +45,19 @@ export function ListRow({
   accessibilityLabel,
 }: ListRowProps): ReactNode {
   const styles = useStyles();
+  const { width, fontScale } = useWindowDimensions();
   const content = (
     <>
-      {leading}
+      {width >= MIN_WIDTH_WITH_LEADING * fontScale && leading}
       <View style={styles.textColumn}>
         <View style={styles.textRow}>
-          <Text variant={titleVariant} color={titleColor} numberOfLines={3} style={styles.text}>
+          <Text
+            variant={titleVariant}
+            color={titleColor}
+            numberOfLines={3}
+            maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+            style={styles.text}
+          >
             {title}
           </Text>
           {titleBadge}

@@ -1,12 +1,23 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useColors } from '../theme/ColorSchemeContext';
-import { MIN_TOUCH_SIZE, radius, spacing } from '../tokens/layout';
+import { radius, spacing } from '../tokens/layout';
 import { type Tone, tones } from '../tokens/tones';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { TextButton } from './TextButton';
+
+/** A notice in one of these tones is also announced. */
+const ICONS_BY_STATUS_TONE: Partial<Record<Tone, IconName>> = {
+  success: 'check',
+  warning: 'alert-outline',
+  danger: 'alert-circle-outline',
+};
+
+/** The actions wrap under the message when they would leave it less than this width. */
+const MIN_MESSAGE_WIDTH = 160;
 
 interface NoticeProps {
   message: string;
@@ -15,46 +26,51 @@ interface NoticeProps {
   actions?: { label: string; accessibilityLabel?: string; onPress: () => void }[];
 }
 
-export function Notice({
-  message,
-  tone = 'plain',
-  icon = 'information-outline',
-  actions = [],
-}: NoticeProps): ReactNode {
+export function Notice({ message, tone = 'plain', icon, actions }: NoticeProps): ReactNode {
   const colors = useColors();
+  const { fontScale } = useWindowDimensions();
   const { background, foreground } = tones[tone];
+  const statusIcon = ICONS_BY_STATUS_TONE[tone];
+  useAnnouncement(statusIcon ? message : undefined);
+
   return (
     <View style={[styles.notice, { backgroundColor: colors[background] }]}>
-      <Icon name={icon} size={20} color={foreground} />
-      <Text
-        role="alert"
-        aria-live="polite"
-        variant="bodySmall"
-        color={foreground}
-        style={styles.message}
-      >
-        {message}
-      </Text>
-      {actions.map((action) => (
-        <TextButton key={action.label} {...action} color={foreground} />
-      ))}
+      <View style={[styles.content, { flexBasis: MIN_MESSAGE_WIDTH * fontScale }]}>
+        <Icon name={icon ?? statusIcon ?? 'information-outline'} size={20} color={foreground} />
+        <Text role="alert" variant="bodySmall" color={foreground} style={styles.message}>
+          {message}
+        </Text>
+      </View>
+      {actions && (
+        <View style={styles.actions}>
+          {actions.map((action) => (
+            <TextButton key={action.label} {...action} color={foreground} />
+          ))}
+        </View>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   notice: {
-    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: spacing.sm,
+    padding: spacing.md,
+    paddingLeft: spacing.lg,
+    borderRadius: radius.control,
+  },
+  content: {
+    flexGrow: 1,
+    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
-    paddingLeft: spacing.lg,
-    paddingRight: spacing.sm,
-    borderRadius: radius.field,
+    gap: spacing.md,
   },
-  message: {
-    flex: 1,
-    paddingLeft: spacing.md,
-    paddingRight: spacing.sm,
-    paddingVertical: spacing.md,
-  },
+  message: { flex: 1 },
+  // The touch areas are taller than their labels, so they extend into the padding.
+  actions: { flexDirection: 'row', gap: spacing.xs, marginVertical: -spacing.md },
 });

@@ -1,4 +1,4 @@
-import { type ComponentRef, type ReactNode, useRef, useState } from 'react';
+import { type ComponentRef, type ReactNode, useEffect, useRef, useState } from 'react';
 import { Pressable, StyleSheet, type TextInput, View } from 'react-native';
 
 import { createThemedStyles } from '../theme/createThemedStyles';
@@ -18,12 +18,14 @@ export interface NumberFieldProps {
   size?: 'small' | 'large';
   /** Gives the field the page color, so that it is visible on a card. */
   isOnCard?: boolean;
+  /** Focuses the field once its screen or sheet has finished opening. */
   autoFocus?: boolean;
   leading?: ReactNode;
   trailing?: ReactNode;
 }
 
 const PLACEHOLDER = '–';
+const AUTO_FOCUS_DELAY_MS = 400;
 
 /** A decimal input with its unit directly after the digits. The value is the unparsed text. */
 export function NumberField({
@@ -43,6 +45,12 @@ export function NumberField({
   const inputRef = useRef<ComponentRef<typeof TextInput>>(null);
   const [isFocused, setIsFocused] = useState(false);
   const variant = size === 'large' ? 'numberLarge' : 'numberSmall';
+
+  useEffect(() => {
+    if (!autoFocus) return;
+    const timer = setTimeout(() => inputRef.current?.focus(), AUTO_FOCUS_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [autoFocus]);
 
   return (
     <View style={styles.field}>
@@ -74,7 +82,7 @@ export function NumberField({
               inputMode="decimal"
               returnKeyType="done"
               selectTextOnFocus
-              autoFocus={autoFocus}
+              accessibilityHint={error ?? unit}
               onChangeText={onChangeText}
               onFocus={() => {
                 setIsFocused(true);
@@ -111,7 +119,7 @@ const useStyles = createThemedStyles((colors) => ({
     paddingVertical: spacing.xxs,
     borderRadius: radius.field,
     borderWidth: 1,
-    borderColor: 'transparent',
+    borderColor: colors.divider,
     backgroundColor: colors.surface,
   },
   largeFrame: { borderRadius: radius.control, paddingVertical: spacing.sm },

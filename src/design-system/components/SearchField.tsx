@@ -44,6 +44,8 @@ const useStyles = createThemedStyles((colors) => ({
     alignItems: 'center',
     paddingLeft: spacing.md,
     borderRadius: radius.field,
+    borderWidth: 1,
+    borderColor: colors.divider,
     backgroundColor: colors.surface,
   },
   input: { flex: 1, paddingHorizontal: spacing.md },

@@ -2,16 +2,19 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../tokens/layout';
+import { Badge } from './Badge';
 import { Text } from './Text';
 
 interface SectionProps {
   title: string;
   /** Shown at the right of the title. */
   detail?: string;
+  /** Marks the content as needing a check. */
+  warning?: string;
   children?: ReactNode;
 }
 
-export function Section({ title, detail, children }: SectionProps): ReactNode {
+export function Section({ title, detail, warning, children }: SectionProps): ReactNode {
   return (
     <View style={styles.section}>
       <View style={styles.header}>
@@ -23,6 +26,7 @@ export function Section({ title, detail, children }: SectionProps): ReactNode {
             {detail}
           </Text>
         )}
+        {warning !== undefined && <Badge tone="warning" label={warning} />}
       </View>
       {children}
     </View>
@@ -31,6 +35,12 @@ export function Section({ title, detail, children }: SectionProps): ReactNode {
 
 const styles = StyleSheet.create({
   section: { gap: spacing.sm },
-  header: { flexDirection: 'row', gap: spacing.sm, paddingHorizontal: spacing.xs },
-  title: { flex: 1 },
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    paddingHorizontal: spacing.xs,
+  },
+  title: { flexGrow: 1, flexShrink: 1 },
 });

@@ -57,7 +57,7 @@ export function SegmentedControl<Value extends string>({
 const useStyles = createThemedStyles((colors) => ({
   track: { flexDirection: 'row', borderRadius: radius.pill, backgroundColor: colors.surfaceInset },
   indicator: { position: 'absolute', top: 0, bottom: 0, padding: 3 },
-  indicatorFill: { flex: 1, borderRadius: radius.pill, backgroundColor: colors.surface },
+  indicatorFill: { flex: 1, borderRadius: radius.pill, backgroundColor: colors.surfaceRaised },
   segment: { flex: 1, minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', padding: spacing.xs },
   pressed: { opacity: PRESSED_OPACITY },
 }));

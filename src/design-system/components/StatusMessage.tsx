@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
+import { useAnnouncement } from '../hooks/useAnnouncement';
+import { useIsCompactWindow } from '../hooks/useIsCompactWindow';
 import { useColors } from '../theme/ColorSchemeContext';
 import { radius, spacing } from '../tokens/layout';
 import { type Tone, tones } from '../tokens/tones';
@@ -22,14 +24,22 @@ export function StatusMessage({
   tone = 'brand',
 }: StatusMessageProps): ReactNode {
   const colors = useColors();
+  const isCompact = useIsCompactWindow();
   const { background, foreground } = tones[tone];
+  useAnnouncement([title, message].filter(Boolean).join('. '));
   return (
-    <View style={styles.container} aria-live="polite">
-      <View style={[styles.circle, { backgroundColor: colors[background] }]}>
+    <View style={styles.container}>
+      <View
+        style={[
+          styles.circle,
+          isCompact && styles.compactCircle,
+          { backgroundColor: colors[background] },
+        ]}
+      >
         {icon === 'spinner' ? (
           <ActivityIndicator size="large" color={colors[foreground]} />
         ) : (
-          <Icon name={icon} size={42} color={foreground} />
+          <Icon name={icon} size={isCompact ? 30 : 42} color={foreground} />
         )}
       </View>
       <Text role="heading" variant="titleSmall" align="center">
@@ -50,7 +60,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.sm,
-    padding: spacing.md,
+    paddingHorizontal: spacing.md,
   },
   circle: {
     width: 104,
@@ -60,4 +70,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     marginBottom: spacing.md,
   },
+  compactCircle: { width: 64, height: 64, marginBottom: 0 },
 });

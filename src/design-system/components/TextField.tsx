@@ -1,11 +1,13 @@
 import { type ReactNode, useState } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { radius, spacing } from '../tokens/layout';
 import { FieldError } from './FieldError';
 import { Input, type InputProps } from './Input';
 import { Text } from './Text';
+
+const MULTILINE_HEIGHT = { min: 96, max: 200 };
 
 export interface TextFieldProps extends InputProps {
   error?: string;
@@ -23,15 +25,23 @@ export function TextField({
 }: TextFieldProps): ReactNode {
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
+  const { fontScale } = useWindowDimensions();
+  const minHeight = Math.min(MULTILINE_HEIGHT.min * fontScale, MULTILINE_HEIGHT.max);
   return (
     <View style={styles.field}>
       <Text variant="labelSmall" color="textSecondary" style={styles.caption} aria-hidden>
         {inputProps.label}
       </Text>
       <View
-        style={[styles.frame, isFocused && styles.focused, error !== undefined && styles.invalid]}
+        style={[
+          styles.frame,
+          inputProps.readOnly && styles.readOnly,
+          isFocused && styles.focused,
+          error !== undefined && styles.invalid,
+        ]}
       >
         <Input
+          accessibilityHint={error ?? hint}
           {...inputProps}
           onFocus={(event) => {
             setIsFocused(true);
@@ -41,7 +51,7 @@ export function TextField({
             setIsFocused(false);
             onBlur?.(event);
           }}
-          style={[styles.input, inputProps.multiline && styles.multiline]}
+          style={[styles.input, inputProps.multiline && [styles.multiline, { minHeight }]]}
         />
         {trailing}
       </View>
@@ -63,15 +73,15 @@ const useStyles = createThemedStyles((colors) => ({
     alignItems: 'center',
     borderRadius: radius.field,
     borderWidth: 1,
-    borderColor: colors.surface,
+    borderColor: colors.divider,
     backgroundColor: colors.surface,
   },
+  readOnly: { backgroundColor: colors.background },
   focused: { borderColor: colors.link },
   invalid: { borderColor: colors.danger },
   input: { flex: 1, minHeight: 48, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   multiline: {
-    minHeight: 96,
-    maxHeight: 200,
+    maxHeight: MULTILINE_HEIGHT.max,
     paddingTop: spacing.md,
     lineHeight: 22,
     textAlignVertical: 'top',

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { spacing } from '../tokens/layout';
 import { Text } from './Text';
@@ -15,10 +16,11 @@ interface TotalBarProps {
 /** Footer content: a live total beside the primary button. */
 export function TotalBar({ caption, total, children }: TotalBarProps): ReactNode {
   const styles = useStyles();
+  useAnnouncement(total, { skipsInitialMessage: true });
   return (
     <View style={styles.bar}>
       <View style={styles.divider} />
-      <View accessible aria-live="polite" style={styles.column}>
+      <View accessible style={styles.column}>
         <Text variant="bodySmall" color="textSecondary" maxFontSizeMultiplier={1.4}>
           {caption}
         </Text>

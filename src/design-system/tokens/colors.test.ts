@@ -26,7 +26,10 @@ const textPairs = [
   ...Object.values(tones).map((tone) => [tone.foreground, tone.background]),
   ['onPrimary', 'primary'],
   ['onPrimary', 'primaryPressed'],
+  ['onPrimary', 'danger'],
+  ['link', 'surfaceRaised'],
   ['text', 'secondary'],
+  ['textSecondary', 'selected'],
   ['textSecondary', 'surfaceInset'],
 ];
 const graphicPairs = [

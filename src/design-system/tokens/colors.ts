@@ -1,6 +1,7 @@
 export const lightColors = {
   background: '#F6F3EC',
   surface: '#FFFDF7',
+  surfaceRaised: '#FFFDF7',
   surfaceInset: '#E5E0D7',
   surfacePressed: '#EFE9DD',
   divider: '#E2DCCF',
@@ -44,6 +45,7 @@ export type Colors = Record<ColorName, string>;
 export const darkColors: Colors = {
   background: '#1D1913',
   surface: '#2A251D',
+  surfaceRaised: '#3E382D',
   surfaceInset: '#110E0A',
   surfacePressed: '#3A342A',
   divider: '#3A342A',

@@ -28,10 +28,11 @@ function defineNumber(fontSize: number, lineHeight: number, letterSpacing: numbe
 export const typography = {
   titleLarge: defineTitle(28, 36),
   title: defineTitle(24, 32),
-  titleSmall: defineTitle(20, 28),
+  // At these limits a title stays larger than its sentence, and a label larger than its caption.
+  titleSmall: { ...defineTitle(20, 28), maxFontScale: 1.6 },
   bodyLarge: defineBody(17, 24),
   body: defineBody(15, 22),
-  bodySmall: defineBody(13, 20),
+  bodySmall: { ...defineBody(13, 20), maxFontScale: 1.6 },
   labelLarge: defineLabel(17, 24),
   label: defineLabel(15, 22),
   labelSmall: defineLabel(13, 20),

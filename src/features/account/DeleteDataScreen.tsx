@@ -27,6 +27,7 @@ export function DeleteDataScreen(): ReactNode {
       <Screen title={TITLE} footer={<Button label="Done" onPress={() => router.dismissTo('/')} />}>
         <StatusMessage
           icon="check"
+          tone="success"
           title="All data deleted"
           message="Your diary is empty. Your account and settings have not changed."
         />
@@ -42,7 +43,6 @@ export function DeleteDataScreen(): ReactNode {
         deletion.isError && (
           <Notice
             tone="danger"
-            icon="alert-circle-outline"
             message="Not everything could be deleted. Check that your phone has free space, then try again."
           />
         )

@@ -33,7 +33,7 @@ export function DeletionForm({
         <>
           <HiddenWithKeyboard>{errorNotice}</HiddenWithKeyboard>
           <Button
-            variant="destructive"
+            variant="destructiveFilled"
             icon="trash-can-outline"
             label={title}
             isDisabled={confirmation.trim().toUpperCase() !== CONFIRMATION_WORD}
@@ -50,7 +50,6 @@ export function DeletionForm({
       <StoredCountsCard />
       <Notice
         tone="warning"
-        icon="alert-outline"
         message="This cannot be undone."
         actions={[{ label: 'Export first', onPress: () => router.navigate('/settings/export') }]}
       />

@@ -27,7 +27,7 @@ export function AuthErrorNotice({ error }: { error: Error | null }): ReactNode {
   return (
     <Notice
       tone="danger"
-      icon={getErrorCode(error) === 'unreachable' ? 'cloud-off-outline' : 'alert-circle-outline'}
+      icon={getErrorCode(error) === 'unreachable' ? 'cloud-off-outline' : undefined}
       message={getErrorMessage(error)}
     />
   );

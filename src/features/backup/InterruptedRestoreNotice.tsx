@@ -1,30 +1,23 @@
 import type { ReactNode } from 'react';
 
 import { Notice } from '@/design-system';
-import { useDiaryMutation } from '@/hooks/useDiaryMutation';
 import { useDiaryQuery } from '@/hooks/useDiaryQuery';
+import { useRefreshDiary } from '@/hooks/useRefreshDiary';
 import { useDiary } from '@/providers/DiaryProvider';
+import { getOperationMarker } from '@/providers/operationMarkers';
 import { useServices } from '@/providers/ServicesContext';
-
-import { getPendingRestoreKey } from './pendingRestore';
 
 /** Renders nothing unless the app was killed during the last restore. */
 export function InterruptedRestoreNotice(): ReactNode {
-  const { preferenceStorage } = useServices();
-  const key = getPendingRestoreKey(useDiary().userId);
-  const marker = useDiaryQuery([key], async () => preferenceStorage.getItem(key));
-  const dismissal = useDiaryMutation({
-    write: () => preferenceStorage.removeItem(key),
-    failureTitle: 'Could not dismiss this notice',
-  });
-  if (!marker) return null;
+  const marker = getOperationMarker(useServices().preferenceStorage, useDiary().userId, 'restore');
+  const refreshDiary = useRefreshDiary();
+  if (!useDiaryQuery(['interruptedRestore'], async () => marker.getValue())) return null;
 
   return (
     <Notice
       tone="warning"
-      icon="alert-outline"
       message="Your last restore was interrupted. Start it again in Settings. Nothing is added twice."
-      actions={[{ label: 'Dismiss', onPress: dismissal.mutate }]}
+      actions={[{ label: 'Dismiss', onPress: () => void marker.clear().then(refreshDiary) }]}
     />
   );
 }

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
-import { Button, ProgressBar, Quantity, Screen, spacing, Text } from '@/design-system';
+import { ProgressMessage, Screen } from '@/design-system';
 
 import type { CancelableTask } from './useCancelableTask';
 
@@ -13,27 +12,13 @@ interface ProgressScreenProps {
 
 export function ProgressScreen({ title, label, task }: ProgressScreenProps): ReactNode {
   return (
-    <Screen
-      title={title}
-      footer={<Button variant="secondary" label="Cancel" onPress={task.cancel} />}
-    >
-      <View style={styles.content}>
-        <View style={styles.heading}>
-          <Text role="heading" variant="titleSmall" align="center">
-            {label}
-          </Text>
-          <Quantity size="hero" value={String(task.percent)} unit="%" />
-        </View>
-        <ProgressBar label={label} percent={task.percent} />
-        <Text color="textSecondary" align="center">
-          Keep Farro open until this finishes.
-        </Text>
-      </View>
+    <Screen title={title}>
+      <ProgressMessage
+        title={label}
+        message="Keep Farro open until this finishes."
+        percent={task.percent}
+        onCancel={task.cancel}
+      />
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { flexGrow: 1, justifyContent: 'center', gap: spacing.lg, padding: spacing.xxl },
-  heading: { alignItems: 'center', gap: spacing.sm },
-});

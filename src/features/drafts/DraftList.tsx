@@ -6,10 +6,10 @@ import type { Meal } from '@/domain/meal';
 import { formatCount } from '@/domain/numbers';
 import { getDraftRoute } from '@/features/meals/draftRoute';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
+import { useIsOnline } from '@/hooks/useIsOnline';
 
 import { DraftRow } from './DraftRow';
 import { useDrafts } from './useDrafts';
-import { useIsOnline } from './useIsOnline';
 
 /** Offers to analyze the oldest of the drafts that need the server. */
 function PendingDraftsNotice({ drafts }: { drafts: Meal[] }): ReactNode {

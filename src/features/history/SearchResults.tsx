@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { spacing, StatusMessage, Text } from '@/design-system';
+import { Footnote, StatusMessage, useAnnouncement } from '@/design-system';
 import { formatCount } from '@/domain/numbers';
 
 import { MealsByDayList } from './MealsByDayList';
@@ -9,21 +9,16 @@ import { useMealPages } from './useMealPages';
 /** The matching meals of the whole diary. Days have no totals, as only some of their meals show. */
 export function SearchResults({ searchText, now }: { searchText: string; now: Date }): ReactNode {
   const pages = useMealPages({ searchText });
+  const countText = pages.totalCount
+    ? `${formatCount(pages.totalCount, 'meal')} in your whole diary`
+    : '';
+  useAnnouncement(countText);
   return (
     <MealsByDayList
       pages={pages}
       now={now}
       scrollResetKey={searchText}
-      header={
-        <Text
-          aria-live="polite"
-          variant="bodySmall"
-          color="textSecondary"
-          style={{ paddingHorizontal: spacing.xs }}
-        >
-          {pages.totalCount ? `${formatCount(pages.totalCount, 'meal')} in your whole diary` : ''}
-        </Text>
-      }
+      header={<Footnote>{countText}</Footnote>}
       emptyState={
         <StatusMessage
           icon="magnify"

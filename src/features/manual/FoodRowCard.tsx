@@ -52,7 +52,7 @@ export function FoodRowCard({ food, errors, onChange, onRemove }: FoodRowCardPro
     <Card style={styles.card}>
       <View style={styles.nameRow}>
         {food.emoji !== null && (
-          <Text variant="bodyLarge" aria-hidden>
+          <Text variant="bodyLarge" allowFontScaling={false} aria-hidden>
             {food.emoji}
           </Text>
         )}

@@ -34,7 +34,7 @@ function MealDetail({ meal }: { meal: Meal }): ReactNode {
       <MealSummary meal={meal} />
       <OverrideNotice meal={meal} />
       {omissions.map((omission, index) => (
-        <Notice key={index} tone="warning" icon="alert-outline" message={omission.message} />
+        <Notice key={index} tone="warning" message={omission.message} />
       ))}
       {meal.items.length > 0 && (
         <View>

@@ -1,8 +1,8 @@
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useId } from 'react';
 
 import { findMeal } from '@/db/mealRepository';
-import { Screen, StatusMessage } from '@/design-system';
+import { Button, Screen, StatusMessage } from '@/design-system';
 import type { Meal } from '@/domain/meal';
 import { useDiaryQuery } from '@/hooks/useDiaryQuery';
 
@@ -20,16 +20,18 @@ export function MealLoader({ title, children }: MealLoaderProps): ReactNode {
   const meal = useDiaryQuery(['meal', mealId, screenId], (database) => findMeal(database, mealId));
 
   if (meal) return children(meal);
+  if (meal === undefined) return <Screen title={title} />;
   return (
-    <Screen title={title}>
-      {meal === null && (
-        <StatusMessage
-          icon="silverware-fork-knife"
-          tone="neutral"
-          title="Meal not found"
-          message="It was deleted, or it was a draft that expired."
-        />
-      )}
+    <Screen
+      title={title}
+      footer={<Button label="Back to Today" onPress={() => router.dismissTo('/')} />}
+    >
+      <StatusMessage
+        icon="silverware-fork-knife"
+        tone="neutral"
+        title="Meal not found"
+        message="It was deleted, or it was a draft that expired."
+      />
     </Screen>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Quantity, spacing, Text } from '@/design-system';
+import { Quantity, spacing, Text, useIsCompactWindow } from '@/design-system';
 import { getFinalCarbsG } from '@/domain/carbs';
 import { formatDayAndTime } from '@/domain/dates';
 import { ESTIMATE_DISCLAIMER } from '@/domain/disclaimer';
@@ -15,10 +15,11 @@ import { TotalBadges } from './TotalBadges';
 
 export function MealSummary({ meal }: { meal: Meal }): ReactNode {
   const now = useCurrentTime();
+  const isCompact = useIsCompactWindow();
   return (
     <View style={styles.summary}>
       <View style={styles.mainRow}>
-        <MealTile meal={meal} size={96} isOnCard={false} />
+        <MealTile meal={meal} size={isCompact ? 72 : 96} isOnCard={false} />
         <View style={styles.textColumn}>
           <Text role="heading" variant="labelLarge">
             {getMealTitle(meal)}

@@ -15,7 +15,7 @@ function ErrorContent({ onRetry }: { onRetry: () => void }): ReactNode {
           icon="alert-circle-outline"
           tone="danger"
           title="Something went wrong"
-          message="Farro could not show this screen. Your saved meals and readings have not been changed."
+          message="Farro could not show this screen. Your saved meals and readings have not been changed. Check that your phone has free space."
         />
       </ScrollView>
       <Button label="Try again" onPress={onRetry} />

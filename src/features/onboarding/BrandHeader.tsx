@@ -1,13 +1,10 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { Logo, spacing, Text } from '@/design-system';
-
-const COMPACT_WINDOW_HEIGHT = 700;
+import { Logo, spacing, Text, useIsCompactWindow } from '@/design-system';
 
 export function BrandHeader({ title, subtitle }: { title: string; subtitle: string }): ReactNode {
-  // On a small phone the logo would push the disclaimer and the form off the screen.
-  const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
+  const isCompact = useIsCompactWindow();
   return (
     <View style={styles.header}>
       {!isCompact && (

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
-import { createThemedStyles, Quantity, radius, spacing } from '@/design-system';
+import { createThemedStyles, Icon, Quantity, radius, spacing } from '@/design-system';
 import { formatGrams, formatNumber } from '@/domain/numbers';
 
 const PRESETS_G = [5, 10, 15, 20, 25, 30];
@@ -30,6 +30,11 @@ export function CarbPresetGrid({ selectedG, onSelect }: CarbPresetGridProps): Re
           ]}
         >
           <Quantity size="medium" value={formatNumber(presetG)} unit="g" />
+          {presetG === selectedG && (
+            <View style={styles.tick}>
+              <Icon name="check-circle" size={16} color="onSelected" />
+            </View>
+          )}
         </Pressable>
       ))}
     </View>
@@ -48,6 +53,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: 'transparent',
     backgroundColor: colors.surface,
   },
+  tick: { position: 'absolute', top: 6, right: spacing.sm },
   pressed: { backgroundColor: colors.surfacePressed },
   selected: { borderColor: colors.onSelected, backgroundColor: colors.selected },
 }));

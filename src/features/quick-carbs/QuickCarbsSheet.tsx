@@ -1,7 +1,15 @@
 import { type ReactNode, useState } from 'react';
 
 import { storeMeal } from '@/db/mealRepository';
-import { AmountStepper, Button, Checkbox, Section, Sheet, Text, TotalBar } from '@/design-system';
+import {
+  AmountStepper,
+  Button,
+  Checkbox,
+  Footnote,
+  Section,
+  Sheet,
+  TotalBar,
+} from '@/design-system';
 import { getFieldError, overrideFieldSchema } from '@/domain/fieldSchemas';
 import { MAX_OVERRIDE_G } from '@/domain/limits';
 import { buildMeal } from '@/domain/mealDefaults';
@@ -71,11 +79,7 @@ export function QuickCarbsSheet(): ReactNode {
           onChangeText={setText}
         />
       </Section>
-      {isLowTreatment && (
-        <Text variant="bodySmall" color="textSecondary">
-          Your report counts low treatments apart from meals.
-        </Text>
-      )}
+      {isLowTreatment && <Footnote>Your report counts low treatments apart from meals.</Footnote>}
     </Sheet>
   );
 }

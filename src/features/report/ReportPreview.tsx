@@ -3,11 +3,13 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import {
   Card,
+  Footnote,
   Section,
   spacing,
   type Statistic,
   StatisticRow,
   Text,
+  useAnnouncement,
   useColors,
 } from '@/design-system';
 import { formatGlucoseValue } from '@/domain/glucose';
@@ -37,6 +39,7 @@ function getEmptyMessage({ carbs, glucose }: Report): string {
 
 function PreviewCard({ report }: { report: Report | undefined }): ReactNode {
   const colors = useColors();
+  useAnnouncement(report && isReportEmpty(report) ? getEmptyMessage(report) : undefined);
   if (!report) {
     return (
       <Card style={styles.statusCard}>
@@ -46,7 +49,7 @@ function PreviewCard({ report }: { report: Report | undefined }): ReactNode {
   }
   if (isReportEmpty(report)) {
     return (
-      <Card aria-live="polite" style={styles.statusCard}>
+      <Card style={styles.statusCard}>
         <Text variant="label" align="center">
           Nothing to report
         </Text>
@@ -70,15 +73,14 @@ export function ReportPreview({ report }: { report: Report | undefined }): React
   return (
     <Section title="Preview">
       <PreviewCard report={report} />
-      <Text variant="bodySmall" color="textSecondary" style={styles.explanation}>
+      <Footnote>
         Attaches a PDF, a text summary and a CSV file. None holds your account details.
         {report?.carbs && ' Meal notes are included.'}
-      </Text>
+      </Footnote>
     </Section>
   );
 }
 
 const styles = StyleSheet.create({
   statusCard: { minHeight: 154, justifyContent: 'center', gap: spacing.xs },
-  explanation: { padding: spacing.xs },
 });

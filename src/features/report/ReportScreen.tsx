@@ -43,7 +43,6 @@ export function ReportScreen(): ReactNode {
       {fullReport === null ? (
         <Notice
           tone="warning"
-          icon="alert-outline"
           message={`A report covers at most ${MAX_REPORT_DAY_COUNT} days. Choose a shorter period.`}
         />
       ) : (

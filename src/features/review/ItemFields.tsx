@@ -75,7 +75,9 @@ export function ItemFields({ mealId, item, food, errors, onChange }: ItemFieldsP
       )}
       <Section
         title={portionLabel}
-        detail={food.isPortionAssumed && !food.hasStatedCarbs ? 'Assumed, please check' : undefined}
+        warning={
+          food.isPortionAssumed && !food.hasStatedCarbs ? 'Assumed, please check' : undefined
+        }
       >
         <PortionChips food={food} mealId={mealId} onSelect={changePortion} />
         <AmountStepper

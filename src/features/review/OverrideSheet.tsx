@@ -1,7 +1,7 @@
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
-import { AmountStepper, Button, Section, Sheet, Text } from '@/design-system';
+import { AmountStepper, Button, Footnote, Section, Sheet } from '@/design-system';
 import { getEstimatedCarbsG, getFinalCarbsG, hasCarbTotal, isAdjusted } from '@/domain/carbs';
 import { getFieldError, overrideFieldSchema } from '@/domain/fieldSchemas';
 import { MAX_OVERRIDE_G } from '@/domain/limits';
@@ -45,7 +45,7 @@ function OverrideForm({ meal, editMeal }: { meal: Meal; editMeal: EditMeal }): R
         />
       </Section>
       {meal.items.length > 0 && (
-        <Text color="textSecondary">{`The foods add up to ${formatGrams(getEstimatedCarbsG(meal))}. Your total replaces that, and the meal is marked as adjusted.`}</Text>
+        <Footnote>{`The foods add up to ${formatGrams(getEstimatedCarbsG(meal))}. Your total replaces that, and the meal is marked as adjusted.`}</Footnote>
       )}
       {isAdjusted(meal) && (
         <Button variant="secondary" label="Use the estimate" onPress={() => applyOverride(null)} />

@@ -2,12 +2,21 @@ import { endOfDay } from 'date-fns/endOfDay';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { Chip, ChipGroup, FieldError, ListCard, ListRow, TextField } from '@/design-system';
+import {
+  Chip,
+  ChipGroup,
+  FieldError,
+  ListCard,
+  ListRow,
+  Section,
+  TextField,
+} from '@/design-system';
 import { type Meal, MEAL_TYPES } from '@/domain/meal';
 import { getDefaultMealTitle } from '@/domain/mealTitle';
 import { LOW_TREATMENT_FIELDS, LOW_TREATMENT_LABEL, MEAL_TYPE_LABELS } from '@/domain/mealType';
 import { formatCarbs } from '@/features/foods/portionLabels';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
+import { useHaptics } from '@/hooks/useHaptics';
 import { useServices } from '@/providers/ServicesContext';
 
 import type { EditMeal } from './mealEditor';
@@ -17,9 +26,15 @@ import { getEatenAtError, getNotesError, getTitleError } from './mealErrors';
 export function ReviewDetails({ meal, editMeal }: { meal: Meal; editMeal: EditMeal }): ReactNode {
   const { DateTimeField } = useServices();
   const now = useCurrentTime();
+  const playHaptic = useHaptics();
 
   function setFields(fields: Partial<Meal>): void {
     editMeal((current) => ({ ...current, ...fields }));
+  }
+
+  function selectMealType(fields: Pick<Meal, 'mealType' | 'isLowTreatment'>): void {
+    playHaptic('selection');
+    setFields(fields);
   }
 
   return (
@@ -47,21 +62,23 @@ export function ReviewDetails({ meal, editMeal }: { meal: Meal; editMeal: EditMe
         />
       </ListCard>
       <FieldError message={getEatenAtError(meal, now)} />
-      <ChipGroup>
-        {MEAL_TYPES.map((mealType) => (
+      <Section title="Meal type">
+        <ChipGroup>
+          {MEAL_TYPES.map((mealType) => (
+            <Chip
+              key={mealType}
+              label={MEAL_TYPE_LABELS[mealType]}
+              isSelected={meal.mealType === mealType && !meal.isLowTreatment}
+              onPress={() => selectMealType({ mealType, isLowTreatment: false })}
+            />
+          ))}
           <Chip
-            key={mealType}
-            label={MEAL_TYPE_LABELS[mealType]}
-            isSelected={meal.mealType === mealType && !meal.isLowTreatment}
-            onPress={() => setFields({ mealType, isLowTreatment: false })}
+            label={LOW_TREATMENT_LABEL}
+            isSelected={meal.isLowTreatment}
+            onPress={() => selectMealType(LOW_TREATMENT_FIELDS)}
           />
-        ))}
-        <Chip
-          label={LOW_TREATMENT_LABEL}
-          isSelected={meal.isLowTreatment}
-          onPress={() => setFields(LOW_TREATMENT_FIELDS)}
-        />
-      </ChipGroup>
+        </ChipGroup>
+      </Section>
       <TextField
         label="Title"
         placeholder={getDefaultMealTitle(meal)}

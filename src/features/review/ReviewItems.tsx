@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon, IconButton, ListCard, ListRow, Section, spacing } from '@/design-system';
+import { AnimatedListCard, Icon, IconButton, ListRow, Section, spacing } from '@/design-system';
 import type { Meal } from '@/domain/meal';
 import { ProductDataLink } from '@/features/foods/ProductDataLink';
 import { ItemRow } from '@/features/meals/ItemRow';
@@ -15,7 +15,7 @@ export function ReviewItems({ meal, editMeal }: { meal: Meal; editMeal: EditMeal
   const params = { mealId: meal.id };
   return (
     <Section title="Foods">
-      <ListCard>
+      <AnimatedListCard>
         {meal.items.map((item) => (
           <View key={item.id}>
             <ItemRow
@@ -54,7 +54,7 @@ export function ReviewItems({ meal, editMeal }: { meal: Meal; editMeal: EditMeal
             onPress={() => router.navigate({ pathname: '/scan', params })}
           />
         </View>
-      </ListCard>
+      </AnimatedListCard>
       {meal.items.some((item) => item.source === 'product') && <ProductDataLink />}
     </Section>
   );

@@ -31,7 +31,6 @@ export function ReviewNotices({ meal, editMeal }: { meal: Meal; editMeal: EditMe
         <Notice
           key={index}
           tone="warning"
-          icon="alert-outline"
           message={message}
           actions={[
             {
@@ -59,11 +58,7 @@ export function ReviewNotices({ meal, editMeal }: { meal: Meal; editMeal: EditMe
         />
       )}
       {getFinalCarbsG(meal) > LARGE_TOTAL_G && (
-        <Notice
-          tone="warning"
-          icon="scale"
-          message={`Over ${LARGE_TOTAL_G} g of carbs. Check the portions.`}
-        />
+        <Notice tone="warning" message={`Over ${LARGE_TOTAL_G} g of carbs. Check the portions.`} />
       )}
       {!hasCarbTotal(meal) && <Notice message="Add a food or set the total to save this meal." />}
     </>

@@ -13,7 +13,6 @@ export function LabelFields(props: ProductFieldsProps): ReactNode {
       {product.carbsPer100G === null && (
         <Notice
           tone="warning"
-          icon="alert-outline"
           message="There is no reliable carb figure for this product. Enter the one on the label."
         />
       )}

@@ -97,7 +97,6 @@ export function ProductPanel({ product, mealId, onEditedChange }: ProductPanelPr
       {product.isPrepared && (
         <Notice
           tone="warning"
-          icon="scale"
           message="This figure is for the prepared food. Measure it ready to eat, not as sold."
         />
       )}

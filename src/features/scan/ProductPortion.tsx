@@ -17,7 +17,7 @@ export function ProductPortion({ product, food, errors, onChange }: ProductField
   const setPortion = (portionG: string): void => onChange({ portionG, isPortionAssumed: false });
 
   return (
-    <Section title={label} detail={food.isPortionAssumed ? 'Assumed' : undefined}>
+    <Section title={label} warning={food.isPortionAssumed ? 'Assumed' : undefined}>
       {presets.length > 0 && (
         <ChipScroller>
           {presets.map((preset) => {

@@ -1,7 +1,15 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
-import { type IconName, IconTile, MIN_TOUCH_SIZE, spacing, Text, useColors } from '@/design-system';
+import {
+  type IconName,
+  IconTile,
+  MIN_TOUCH_SIZE,
+  spacing,
+  Text,
+  useAnnouncement,
+  useColors,
+} from '@/design-system';
 import { CameraPanel } from '@/features/camera/CameraPanel';
 
 interface StatusPanelProps {
@@ -21,9 +29,10 @@ export function StatusPanel({
   children,
 }: StatusPanelProps): ReactNode {
   const colors = useColors();
+  useAnnouncement(`${title}. ${message}`);
   return (
     <CameraPanel overlay={overlay} footer={children}>
-      <View style={styles.status} aria-live="polite">
+      <View style={styles.status}>
         {icon === 'spinner' ? (
           <ActivityIndicator color={colors.link} style={styles.spinner} />
         ) : (

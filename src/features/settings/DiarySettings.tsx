@@ -2,13 +2,11 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { updateProfile, type UserProfile } from '@/db/profileRepository';
-import { ListCard, RadioRow, Section, SegmentedControl } from '@/design-system';
+import { Footnote, ListCard, RadioRow, Section, SegmentedControl } from '@/design-system';
 import { GLUCOSE_UNITS } from '@/domain/glucose';
 import { useDiaryMutation } from '@/hooks/useDiaryMutation';
 import { useHaptics } from '@/hooks/useHaptics';
 import { useProfile } from '@/hooks/useProfile';
-
-import { Footnote } from './Footnote';
 
 const UNIT_OPTIONS = GLUCOSE_UNITS.map((unit) => ({ value: unit, label: unit }));
 

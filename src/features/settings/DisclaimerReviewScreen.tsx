@@ -1,11 +1,9 @@
 import type { ReactNode } from 'react';
 
-import { Screen } from '@/design-system';
+import { Footnote, Screen } from '@/design-system';
 import { formatDate } from '@/domain/dates';
 import { DisclaimerCard } from '@/features/onboarding/DisclaimerCard';
 import { useProfile } from '@/hooks/useProfile';
-
-import { Footnote } from './Footnote';
 
 export function DisclaimerReviewScreen(): ReactNode {
   const { disclaimerAcceptedAt } = useProfile();

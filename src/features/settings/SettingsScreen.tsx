@@ -3,14 +3,22 @@ import { type Href, router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon, type IconName, ListCard, ListRow, Screen, Section, spacing } from '@/design-system';
+import {
+  Footnote,
+  Icon,
+  type IconName,
+  ListCard,
+  ListRow,
+  Screen,
+  Section,
+  spacing,
+} from '@/design-system';
 import { useConfirmSignOut } from '@/features/account/useConfirmSignOut';
 import { useLastExportLabel } from '@/features/backup/useLastExportLabel';
 import { useSession } from '@/providers/SessionProvider';
 
 import { DeviceSettings } from './DeviceSettings';
 import { DiarySettings } from './DiarySettings';
-import { Footnote } from './Footnote';
 
 interface LinkRowProps {
   icon: IconName;

@@ -2,7 +2,14 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { listSavedMeals } from '@/db/mealRepository';
-import { Chip, ChipScroller, ListCard, Screen, Section, StatusMessage } from '@/design-system';
+import {
+  AnimatedListCard,
+  Chip,
+  ChipScroller,
+  Screen,
+  Section,
+  StatusMessage,
+} from '@/design-system';
 import { sumFinalCarbsG } from '@/domain/carbs';
 import { getDayRange } from '@/domain/dates';
 import type { Meal } from '@/domain/meal';
@@ -31,11 +38,11 @@ function MealList({ meals }: { meals: Meal[] }): ReactNode {
   }
   return (
     <Section title="Meals">
-      <ListCard>
+      <AnimatedListCard>
         {meals.map((meal) => (
           <MealRow key={meal.id} meal={meal} />
         ))}
-      </ListCard>
+      </AnimatedListCard>
     </Section>
   );
 }

@@ -15,5 +15,5 @@ const WARNINGS_BY_STOP_REASON: Record<StopReason, string | null> = {
 export function StopReasonNotice(): ReactNode {
   const { stopReason = 'user' } = useLocalSearchParams<{ stopReason?: StopReason }>();
   const warning = WARNINGS_BY_STOP_REASON[stopReason];
-  return warning && <Notice tone="warning" icon="alert-outline" message={warning} />;
+  return warning && <Notice tone="warning" message={warning} />;
 }

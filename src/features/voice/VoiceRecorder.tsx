@@ -3,9 +3,9 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { storeMeal } from '@/db/mealRepository';
-import { Notice, Quantity, Screen, spacing, Text } from '@/design-system';
+import { Notice, Quantity, Screen, spacing, Text, useIsCompactWindow } from '@/design-system';
 import { buildMeal } from '@/domain/mealDefaults';
-import { getMediaPath } from '@/features/drafts/mediaFiles';
+import { getMediaPath } from '@/features/meals/mediaFiles';
 import { useDiaryMutation } from '@/hooks/useDiaryMutation';
 import { useServices } from '@/providers/ServicesContext';
 import type { Recorder } from '@/services/device/captureTypes';
@@ -29,6 +29,7 @@ interface VoiceRecorderProps {
 /** Stores the recording as a draft, then sets the route's `mealId` to have it transcribed. */
 export function VoiceRecorder({ recorder, hasPermission }: VoiceRecorderProps): ReactNode {
   const { persistentFiles, createId } = useServices();
+  const isCompact = useIsCompactWindow();
   const draftCreation = useDiaryMutation({
     failureTitle: 'Could not save this recording',
     async write({ database, userId }, { uri, stopReason }: Recording) {
@@ -58,8 +59,8 @@ export function VoiceRecorder({ recorder, hasPermission }: VoiceRecorderProps): 
         />
       }
     >
-      <View style={styles.prompt}>
-        <Text role="heading" variant="titleLarge" align="center">
+      <View style={[styles.prompt, isCompact && styles.compactPrompt]}>
+        <Text role="heading" variant={isCompact ? 'title' : 'titleLarge'} align="center">
           What are you eating?
         </Text>
         <Text color="textSecondary" align="center">
@@ -68,7 +69,7 @@ export function VoiceRecorder({ recorder, hasPermission }: VoiceRecorderProps): 
       </View>
       <View style={styles.status}>
         {errorMessage ? (
-          <Notice tone="warning" icon="alert-outline" message={errorMessage} />
+          <Notice tone="warning" message={errorMessage} />
         ) : (
           <View style={styles.meter}>
             <Waveform statuses={statuses ?? []} />
@@ -87,6 +88,7 @@ export function VoiceRecorder({ recorder, hasPermission }: VoiceRecorderProps): 
 
 const styles = StyleSheet.create({
   prompt: { gap: spacing.sm, paddingTop: spacing.xl },
+  compactPrompt: { paddingTop: 0 },
   status: { flexGrow: 1, justifyContent: 'center' },
   meter: { alignItems: 'center', gap: spacing.lg },
 });

@@ -13,6 +13,7 @@ import {
   PRESSED_OPACITY,
   spacing,
   Text,
+  useAnnouncement,
 } from '@/design-system';
 import { formatDayHeading } from '@/domain/timeLabels';
 import { useServices } from '@/providers/ServicesContext';
@@ -29,6 +30,7 @@ export function DayNavigator({ day, now, onChange }: DayNavigatorProps): ReactNo
   const [isExpanded, setIsExpanded] = useState(false);
   const heading = formatDayHeading(day, now);
   const isToday = isSameDay(day, now);
+  useAnnouncement(heading, { skipsInitialMessage: true });
 
   function showToday(): void {
     setIsExpanded(false);
@@ -50,7 +52,7 @@ export function DayNavigator({ day, now, onChange }: DayNavigatorProps): ReactNo
           onPress={() => setIsExpanded(!isExpanded)}
           style={({ pressed }) => [styles.heading, pressed && styles.pressed]}
         >
-          <Text aria-live="polite" variant="label" align="center" style={styles.headingText}>
+          <Text variant="label" align="center" style={styles.headingText}>
             {heading}
           </Text>
           <Icon name={isExpanded ? 'menu-up' : 'menu-down'} size={20} />

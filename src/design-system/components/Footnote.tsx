@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { spacing, Text } from '@/design-system';
+import { spacing } from '../tokens/layout';
+import { Text } from './Text';
 
-/** The explanation under a card. */
-export function Footnote({ children }: { children: string }): ReactNode {
+/** The explanation under a card or field. */
+export function Footnote({ children }: { children: ReactNode }): ReactNode {
   return (
     <Text variant="bodySmall" color="textSecondary" style={styles.footnote}>
       {children}
