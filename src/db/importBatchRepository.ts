@@ -13,8 +13,8 @@ const ID_SUFFIX_LENGTH = 7;
 /** Awaited after each chunk with the completed share. If it rejects, the operation does too. */
 type ProgressListener = (progress: number) => Promise<void>;
 
-/** `fileName` describes the file. `rowCount` includes the imported and the skipped rows. */
-export type ImportBatch = typeof importBatches.$inferSelect;
+/** `rowCount` includes the imported and the skipped rows. */
+type ImportBatch = typeof importBatches.$inferSelect;
 
 export interface NewImport {
   batch: Omit<ImportBatch, 'skippedCount'>;

@@ -1,6 +1,7 @@
 import { sql } from 'drizzle-orm';
 
 import type { GlucoseReading } from '@/domain/glucose';
+import { splitIntoChunks } from '@/utils/splitIntoChunks';
 
 import { buildRowsQuery } from './bulkInsert';
 import type { Orm } from './database';
@@ -14,10 +15,10 @@ export async function insertReadings(
   readings: readonly GlucoseReading[],
 ): Promise<number> {
   let insertedCount = 0;
-  for (let start = 0; start < readings.length; start += CHUNK_SIZE) {
+  for (const chunk of splitIntoChunks(readings, CHUNK_SIZE)) {
     await orm
       .insert(glucoseReadings)
-      .select(buildRowsQuery(glucoseReadings, readings.slice(start, start + CHUNK_SIZE)))
+      .select(buildRowsQuery(glucoseReadings, chunk))
       .onConflictDoNothing();
     const [changeCount] = await orm.get<[number]>(sql`select changes()`);
     insertedCount += changeCount;

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { listPendingDeletions } from '@/features/account/pendingDeletions';
+import { getOperationMarker } from '@/providers/operationMarkers';
 import { ServiceError } from '@/services/ServiceError';
 
 import { confirmDeletion, launchSettings, restartApp } from '../support/accountActions';
@@ -47,6 +48,16 @@ it('deletes the server record, the database and both directories', async () => {
 
   expect(services.auth.deleteAccount).toHaveBeenCalledWith('token-1');
   await expectAccountDeleted();
+});
+
+it('deletes the marker of an interrupted restore', async () => {
+  const marker = getOperationMarker(services.preferenceStorage, 'user', 'restore');
+  void marker.trackOperation(() => new Promise(() => undefined));
+
+  await confirmDeletion('Delete account');
+
+  await expectAccountDeleted();
+  expect(marker.getValue()).toBeNull();
 });
 
 it.each([

@@ -83,6 +83,13 @@ describe('Restore', () => {
     return { ...app, document };
   }
 
+  async function interruptRestore() {
+    const app = await chooseFile(archiveBytes);
+    pauseNextCall(app.services.persistentFiles, 'listFiles');
+    await pressButton('Restore');
+    await restartApp(app);
+  }
+
   it('adds nothing before the user confirms', async () => {
     const { database } = await chooseFile(archiveBytes);
 
@@ -141,13 +148,17 @@ describe('Restore', () => {
   });
 
   it('says at the next launch that it was interrupted', async () => {
-    const app = await chooseFile(archiveBytes);
-    pauseNextCall(app.services.persistentFiles, 'listFiles');
-    await pressButton('Restore');
-
-    await restartApp(app);
+    await interruptRestore();
 
     expect(await screen.findByText(/Your last restore was interrupted/)).toBeOnTheScreen();
+  });
+
+  it('stops reporting an interruption on Dismiss', async () => {
+    await interruptRestore();
+
+    await pressButton('Dismiss');
+
+    expect(screen.queryByText(/was interrupted/)).not.toBeOnTheScreen();
   });
 
   it('reports no interruption once it has finished', async () => {

@@ -1,19 +1,16 @@
 import { screen } from '@testing-library/react-native';
 
 import { importBatches } from '@/db/schema/glucose';
-import { getPendingImport } from '@/features/glucose-import/pendingImport';
 
+import { restartApp } from '../support/accountActions';
 import { advanceTime, goBack, pressButton, pressDialogButton } from '../support/actions';
 import { buildTestReading } from '../support/builders';
-import { createTestServices } from '../support/createTestServices';
-import { TEST_SESSION } from '../support/fakeAuthService';
 import {
   chooseDocument,
   confirmImport,
   listStoredReadings,
   openImport,
   openPreview,
-  waitForImportTask,
 } from '../support/glucoseImportActions';
 import { loadSample } from '../support/glucoseImportReader';
 import { createPickedDocument } from '../support/pickedDocument';
@@ -139,29 +136,40 @@ describe('an interrupted import', () => {
     expect(await screen.findByText('Import cancelled')).toBeOnTheScreen();
     expect(await listStoredReadings(app)).toEqual([]);
   });
+});
 
-  it('leaves a record while it runs, for the case that the app is killed', async () => {
-    const { services } = await openPreview(CLARITY_EXPORT);
-    const getRecord = () =>
-      services.preferenceStorage.getItem(`pendingImport.${TEST_SESSION.user.id}`);
-    const resumeStatements = services.databaseFiles.pauseStatements();
+describe('after the app is killed', () => {
+  const NOTICE = /import was interrupted/;
 
+  async function restartDuringImport() {
+    const app = await openPreview(CLARITY_EXPORT);
+    app.services.databaseFiles.freezeOpenConnections();
     await pressButton('Import');
-    expect(getRecord()).not.toBeNull();
-    resumeStatements();
-    await waitForImportTask();
+    await restartApp(app);
+  }
 
-    expect(getRecord()).toBeNull();
+  it('reports an import that had not committed', async () => {
+    await restartDuringImport();
+
+    expect(await screen.findByText(NOTICE)).toBeOnTheScreen();
   });
 
-  it('is reported at the next launch, until dismissed', async () => {
-    const services = createTestServices();
-    await getPendingImport(services.preferenceStorage, TEST_SESSION.user.id).record('batch');
-    await openImport({ services });
-    expect(screen.getByText(/import was interrupted/)).toBeOnTheScreen();
+  it('stops reporting it on Dismiss', async () => {
+    await restartDuringImport();
 
     await pressButton('Dismiss');
 
-    expect(screen.queryByText(/import was interrupted/)).not.toBeOnTheScreen();
+    expect(screen.queryByText(NOTICE)).not.toBeOnTheScreen();
+  });
+
+  it('reports nothing if the import had committed', async () => {
+    const app = await openPreview(CLARITY_EXPORT);
+    jest.spyOn(app.services.preferenceStorage, 'removeItem').mockResolvedValueOnce();
+    await confirmImport();
+
+    await restartApp(app);
+
+    await screen.findByText('Carbs today');
+    expect(screen.queryByText(NOTICE)).not.toBeOnTheScreen();
   });
 });

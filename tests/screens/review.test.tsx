@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { findMeal } from '@/db/mealRepository';
 
+import { restartApp } from '../support/accountActions';
 import {
   advanceTime,
   changePortion,
@@ -151,6 +152,18 @@ describe('Save', () => {
     expect(
       statements.filter((statement) => statement.startsWith('insert into "meals"')),
     ).toHaveLength(1);
+  });
+
+  it('leaves the edited draft on Today if the app is killed first', async () => {
+    const app = await openReview();
+    await changePortion('Rice', '100');
+    app.services.databaseFiles.freezeOpenConnections();
+
+    await pressButton('Save');
+    await restartApp(app);
+
+    await pressButton(/^Rice, Expires/);
+    expect(await screen.findByLabelText('Meal total: 28 g carbs')).toBeOnTheScreen();
   });
 
   it('reports a failure and keeps the edits for another attempt', async () => {

@@ -1,8 +1,13 @@
-import initSqlJs, { type Database } from 'sql.js';
+import initSqlJs, { type Database, type SqlJsStatic } from 'sql.js';
 
 import type { DatabaseFiles, SqlValue } from '@/db/connection';
 
-const sqlModule = initSqlJs();
+let sqlModule: SqlJsStatic;
+
+// Compiling takes real time, for which a query under fake timers would not wait.
+beforeAll(async () => {
+  sqlModule = await initSqlJs();
+});
 
 export interface MemoryDatabaseFiles extends DatabaseFiles {
   listFileNames(): string[];
@@ -10,6 +15,8 @@ export interface MemoryDatabaseFiles extends DatabaseFiles {
   failStatements(pattern: RegExp | null): void;
   /** Delays all statements until the returned function is called. */
   pauseStatements(): () => void;
+  /** The connections that are open never answer again, as in a killed process. Later ones work. */
+  freezeOpenConnections(): void;
   /** Every statement that has run, oldest first. */
   statementLog: string[];
 }
@@ -18,6 +25,7 @@ export interface MemoryDatabaseFiles extends DatabaseFiles {
 export function createMemoryDatabaseFiles(): MemoryDatabaseFiles {
   const databasesByName = new Map<string, Database>();
   const statementLog: string[] = [];
+  const connectionStates: { isFrozen: boolean; isClosed: boolean }[] = [];
   let failurePattern: RegExp | null = null;
   let resumeSignal: Promise<void> | undefined;
 
@@ -28,24 +36,29 @@ export function createMemoryDatabaseFiles(): MemoryDatabaseFiles {
       resumeSignal = new Promise((resolve) => (resumeStatements = resolve));
       return resumeStatements;
     },
+    freezeOpenConnections() {
+      for (const state of connectionStates) state.isFrozen = true;
+    },
     listFileNames: () => [...databasesByName.keys()],
     failStatements(pattern) {
       failurePattern = pattern;
     },
     async openConnection(fileName) {
-      const database = databasesByName.get(fileName) ?? new (await sqlModule).Database();
+      const database = databasesByName.get(fileName) ?? new sqlModule.Database();
       databasesByName.set(fileName, database);
-      let isClosed = false;
+      const state = { isFrozen: false, isClosed: false };
+      connectionStates.push(state);
       return {
         async execute(statement, parameters = []) {
+          if (state.isFrozen) return new Promise(() => undefined);
           await resumeSignal;
           statementLog.push(statement);
-          if (isClosed) throw new Error(`Connection to ${fileName} is closed`);
+          if (state.isClosed) throw new Error(`Connection to ${fileName} is closed`);
           if (failurePattern?.test(statement)) throw new Error('database or disk is full');
           return (database.exec(statement, parameters)[0]?.values ?? []) as SqlValue[][];
         },
         async close() {
-          isClosed = true;
+          state.isClosed = true;
         },
       };
     },

@@ -1,5 +1,6 @@
 import { getDatabaseFileName } from '@/db/database';
 import { getAccountDirectory } from '@/providers/diary';
+import { clearOperationMarkers } from '@/providers/operationMarkers';
 import { loadSession, type Session, storeSession } from '@/providers/session';
 import { getErrorCode } from '@/services/ServiceError';
 import type { Services } from '@/services/Services';
@@ -32,6 +33,7 @@ export async function deleteLocalAccount(services: Services, userId: string): Pr
   await services.databaseFiles.deleteFile(getDatabaseFileName(userId));
   await services.persistentFiles.deleteDirectory(getAccountDirectory(userId));
   await services.cacheFiles.deleteDirectory(getAccountDirectory(userId));
+  await clearOperationMarkers(services.preferenceStorage, userId);
   await removePendingDeletion(services.secureStorage, userId);
 }
 

@@ -6,12 +6,12 @@ import { type Fact, FactList } from '@/features/settings/FactList';
 import { useHaptics } from '@/hooks/useHaptics';
 import { useRefreshDiary } from '@/hooks/useRefreshDiary';
 import { useDiary } from '@/providers/DiaryProvider';
+import { getOperationMarker } from '@/providers/operationMarkers';
 import { useServices } from '@/providers/ServicesContext';
 
 import { ArchiveError } from './ArchiveError';
 import type { Archive } from './archiveReader';
 import { DiaryCountsCard } from './DiaryCountsCard';
-import { trackPendingRestore } from './pendingRestore';
 import { ProgressScreen } from './ProgressScreen';
 import { restoreDiary } from './restoreDiary';
 import { RestoreFailure } from './RestoreFailure';
@@ -45,9 +45,9 @@ function ArchiveRestore({ archive, onChooseFile }: ArchiveRestoreProps): ReactNo
   const refreshDiary = useRefreshDiary();
   const playHaptic = useHaptics();
   const task = useCancelableTask(async (options) => {
-    const result = await trackPendingRestore(preferenceStorage, diary.userId, () =>
-      restoreDiary(diary, persistentFiles, archive, options),
-    ).finally(refreshDiary);
+    const result = await getOperationMarker(preferenceStorage, diary.userId, 'restore')
+      .trackOperation(() => restoreDiary(diary, persistentFiles, archive, options))
+      .finally(refreshDiary);
     playHaptic('success');
     return result;
   });

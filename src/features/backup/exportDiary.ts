@@ -9,9 +9,10 @@ import type { Orm } from '@/db/database';
 import { selectDiaryCounts } from '@/db/diaryRepository';
 import { formatIsoDate } from '@/domain/dates';
 import { getMealFilePaths, type Meal } from '@/domain/meal';
-import { getMediaDirectory } from '@/features/drafts/mediaFiles';
+import { getMediaDirectory } from '@/features/meals/mediaFiles';
 import { type Diary, getAccountDirectory } from '@/providers/diary';
 import type { DeviceServices, FileStorage } from '@/services/device/types';
+import { splitIntoChunks } from '@/utils/splitIntoChunks';
 
 import { FORMAT_NAME, FORMAT_VERSION, type Manifest, MANIFEST_ENTRY_NAME } from './archiveFormat';
 import { convertToMealRecord, getMediaEntryName } from './mealRecords';
@@ -63,8 +64,8 @@ async function writeMeals(
   const mealIds = await selectMealIds(orm);
   const mealPages: string[] = [];
   let photoCount = 0;
-  for (let start = 0; start < mealIds.length; start += MEAL_PAGE_SIZE) {
-    const storedMeals = await selectMealsById(orm, mealIds.slice(start, start + MEAL_PAGE_SIZE));
+  for (const pageIds of splitIntoChunks(mealIds, MEAL_PAGE_SIZE)) {
+    const storedMeals = await selectMealsById(orm, pageIds);
     const meals = storedMeals.map((meal) => omitMissingMedia(meal, existingPaths));
     await writePage(zip, 'meals', mealPages, meals.map(convertToMealRecord));
     advanceProgress({ mealCount: meals.length });

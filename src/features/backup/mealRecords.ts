@@ -1,5 +1,5 @@
 import type { Meal } from '@/domain/meal';
-import { getMediaPath } from '@/features/drafts/mediaFiles';
+import { getMediaPath } from '@/features/meals/mediaFiles';
 
 import type { MealRecord } from './archiveFormat';
 

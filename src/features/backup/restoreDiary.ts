@@ -4,8 +4,7 @@ import type { DiaryCounts } from '@/db/diaryRepository';
 import { insertReadings } from '@/db/readingRows';
 import { getMealFilePaths, type Meal } from '@/domain/meal';
 import { getDraftExpiry } from '@/features/drafts/draftExpiry';
-import { getMediaDirectory } from '@/features/drafts/mediaFiles';
-import { deleteMealFiles } from '@/features/meals/deleteMeal';
+import { deleteMealFiles, getMediaDirectory } from '@/features/meals/mediaFiles';
 import type { Diary } from '@/providers/diary';
 import type { FileStorage } from '@/services/device/types';
 

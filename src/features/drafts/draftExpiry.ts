@@ -5,7 +5,7 @@ import { deleteDraftsUpTo } from '@/db/mealCleanupRepository';
 import { formatRelativeDay, formatTime } from '@/domain/dates';
 import { DRAFT_LIFETIME_HOURS } from '@/domain/limits';
 import type { Meal } from '@/domain/meal';
-import { deleteMealFiles } from '@/features/meals/deleteMeal';
+import { deleteMealFiles } from '@/features/meals/mediaFiles';
 import type { FileStorage } from '@/services/device/types';
 
 export function getDraftExpiry(draft: Meal): Date {

@@ -1,9 +1,8 @@
 import { useEffect } from 'react';
 
+import { deleteOrphanFiles, getMediaDirectory } from '@/features/meals/mediaFiles';
 import { useDiary } from '@/providers/DiaryProvider';
 import { useServices } from '@/providers/ServicesContext';
-
-import { deleteOrphanFiles, getMediaDirectory } from './mediaFiles';
 
 /** The database runs one query at a time, and Today's queries must not wait for this one. */
 const CLEANUP_DELAY_MS = 2000;

@@ -3,6 +3,7 @@ import { addSeconds } from 'date-fns/addSeconds';
 import type { Database } from '@/db/database';
 import { listSamples } from '@/db/readingRepository';
 import type { GlucoseSample } from '@/domain/glucose';
+import { splitIntoChunks } from '@/utils/splitIntoChunks';
 
 import type { Checkpoint } from './reader/types';
 
@@ -22,8 +23,7 @@ export async function restoreRoundedSamples(
   checkpoint: Checkpoint,
 ): Promise<GlucoseSample[]> {
   const restoredSamples: GlucoseSample[] = [];
-  for (let startIndex = 0; startIndex < samples.length; startIndex += CHUNK_SIZE) {
-    const chunk = samples.slice(startIndex, startIndex + CHUNK_SIZE);
+  for (const chunk of splitIntoChunks(samples, CHUNK_SIZE)) {
     const storedSamples = await listSamples(database, {
       start: new Date(chunk[0]?.takenAt ?? 0),
       end: addSeconds(chunk.at(-1)?.takenAt ?? 0, 1),

@@ -1,16 +1,15 @@
-import { useRef } from 'react';
-
+import { useExclusiveMutation } from '@/hooks/useExclusiveMutation';
 import { useHaptics } from '@/hooks/useHaptics';
 import { useProfile } from '@/hooks/useProfile';
 import { useRefreshDiary } from '@/hooks/useRefreshDiary';
 import { useDiary } from '@/providers/DiaryProvider';
+import { getOperationMarker } from '@/providers/operationMarkers';
 import { useServices } from '@/providers/ServicesContext';
 import { STORAGE_FAILURE_MESSAGE } from '@/providers/storageFailureMessage';
 import type { PickedDocument } from '@/services/device/types';
 
 import { createImportDraft, type ImportSource, storeImportDraft } from './importDraft';
 import { type ImportStep, runImportTask, useImportStore } from './importStore';
-import { getPendingImport } from './pendingImport';
 import { readDocumentText } from './reader/documentText';
 import { ImportError } from './reader/ImportError';
 import { detectTable } from './reader/table';
@@ -35,7 +34,6 @@ export function useImportActions(): ImportActions {
   const { documents, preferenceStorage, createId, showDialog } = useServices();
   const playHaptic = useHaptics();
   const refreshDiary = useRefreshDiary();
-  const isPickingRef = useRef(false);
 
   function readSource(step: ImportStep, loadSource: () => Promise<ImportSource>): Promise<void> {
     return runImportTask(step, async (checkpoint, signal) => {
@@ -56,19 +54,14 @@ export function useImportActions(): ImportActions {
     }));
   }
 
-  async function pickAndReadDocument(): Promise<void> {
-    // The native picker rejects a second call while it is open.
-    if (isPickingRef.current) return;
-    isPickingRef.current = true;
-    try {
+  // The system rejects a second picker while one is open.
+  const picker = useExclusiveMutation({
+    async mutationFn() {
       const document = await documents.pickDocument();
       if (document) await readDocument(document);
-    } catch (error) {
-      useImportStore.setState({ step: buildRefusedStep(error) });
-    } finally {
-      isPickingRef.current = false;
-    }
-  }
+    },
+    onError: (error) => useImportStore.setState({ step: buildRefusedStep(error) }),
+  });
 
   function changeChoices(changes: Partial<ImportChoices>): void {
     const { step } = useImportStore.getState();
@@ -81,12 +74,14 @@ export function useImportActions(): ImportActions {
     const { step } = useImportStore.getState();
     if (step.name !== 'preview') return;
     const { draft } = step;
-    const pendingImport = getPendingImport(preferenceStorage, diary.userId);
+    const marker = getOperationMarker(preferenceStorage, diary.userId, 'import');
     void runImportTask({ name: 'storing', draft }, async (checkpoint, signal) => {
       try {
         const batchId = createId();
-        await pendingImport.record(batchId);
-        const counts = await storeImportDraft(diary, draft, batchId, checkpoint);
+        const counts = await marker.trackOperation(
+          () => storeImportDraft(diary, draft, batchId, checkpoint),
+          batchId,
+        );
         playHaptic('success');
         return { name: 'summary', draft, counts };
       } catch {
@@ -94,11 +89,10 @@ export function useImportActions(): ImportActions {
         else showDialog('Could not import the readings', STORAGE_FAILURE_MESSAGE);
         return step;
       } finally {
-        await pendingImport.clear();
         refreshDiary();
       }
     });
   }
 
-  return { chooseFile: () => void pickAndReadDocument(), changeChoices, confirmImport };
+  return { chooseFile: () => picker.mutate(), changeChoices, confirmImport };
 }

@@ -3,7 +3,7 @@ import type { Meal } from '@/domain/meal';
 import { buildMeal, buildMealItem } from '@/domain/mealDefaults';
 import { findFoodEmoji } from '@/features/foods/catalog';
 import { rememberBarcode } from '@/features/foods/rememberBarcode';
-import { deleteMealFiles } from '@/features/meals/deleteMeal';
+import { deleteMealFiles } from '@/features/meals/mediaFiles';
 import { type DiaryMutation, useDiaryMutation } from '@/hooks/useDiaryMutation';
 import { useServices } from '@/providers/ServicesContext';
 

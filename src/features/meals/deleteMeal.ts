@@ -3,12 +3,7 @@ import { deleteMealRows } from '@/db/mealRepository';
 import { getMealFilePaths, type Meal } from '@/domain/meal';
 import type { FileStorage } from '@/services/device/types';
 
-/** Deletes files that no row refers to any more. A failure leaves an orphan file and is ignored. */
-export async function deleteMealFiles(files: FileStorage, paths: (string | null)[]): Promise<void> {
-  await Promise.allSettled(
-    paths.filter((path) => path !== null).map((path) => files.deleteFile(path)),
-  );
-}
+import { deleteMealFiles } from './mediaFiles';
 
 /** Deletes the rows before the files, so that an interruption never leaves a meal without its photo. */
 export async function deleteMeal(

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 
 import { findMeal } from '@/db/mealRepository';
-import { getMediaPath } from '@/features/drafts/mediaFiles';
+import { getMediaPath } from '@/features/meals/mediaFiles';
 import { useExclusiveMutation } from '@/hooks/useExclusiveMutation';
 import { useDiary } from '@/providers/DiaryProvider';
 import { useServices } from '@/providers/ServicesContext';

@@ -2,9 +2,9 @@ import { type ReactNode, useRef, useState } from 'react';
 
 import { CameraButton } from '@/features/camera/CameraButton';
 import { CameraScreen } from '@/features/camera/CameraScreen';
-import { useDiscardConfirmation } from '@/features/drafts/useDiscardConfirmation';
 import { PermissionRefusedScreen } from '@/features/permissions/PermissionRefusedScreen';
 import { usePermission } from '@/features/permissions/usePermission';
+import { useDiscardConfirmation } from '@/hooks/useDiscardConfirmation';
 import { useHaptics } from '@/hooks/useHaptics';
 import { useServices } from '@/providers/ServicesContext';
 import type { CameraState, ScannedBarcode } from '@/services/device/captureTypes';

@@ -6,9 +6,9 @@ import { Button, Screen, Text, TextField } from '@/design-system';
 import { descriptionFieldSchema, getFieldError } from '@/domain/fieldSchemas';
 import type { Meal } from '@/domain/meal';
 import { useDeleteDraft } from '@/features/drafts/useDeleteDraft';
-import { useDiscardConfirmation } from '@/features/drafts/useDiscardConfirmation';
 import { getDraftRoute } from '@/features/meals/draftRoute';
 import { useDiaryMutation } from '@/hooks/useDiaryMutation';
+import { useDiscardConfirmation } from '@/hooks/useDiscardConfirmation';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 
 import { StopReasonNotice } from './StopReasonNotice';

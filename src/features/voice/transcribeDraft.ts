@@ -1,6 +1,6 @@
 import { findMeal, updateDraft } from '@/db/mealRepository';
 import type { DraftRequestContext } from '@/features/analysis/useDraftRequest';
-import { deleteMealFiles } from '@/features/meals/deleteMeal';
+import { deleteMealFiles } from '@/features/meals/mediaFiles';
 import { ServiceError } from '@/services/ServiceError';
 
 /**

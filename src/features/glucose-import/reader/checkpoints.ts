@@ -1,3 +1,5 @@
+import { yieldToEventLoop } from '@/utils/yieldToEventLoop';
+
 import type { Checkpoint } from './types';
 
 const SLICE_LENGTH = 1000;
@@ -12,7 +14,7 @@ export function createYieldingCheckpoint(
   return async (progress) => {
     if (!signal?.aborted && performance.now() - lastYieldMs >= MAX_BLOCKING_MS) {
       onProgress(progress);
-      await new Promise((resolve) => setTimeout(resolve, 0));
+      await yieldToEventLoop();
       lastYieldMs = performance.now();
     }
     if (signal?.aborted) throw new Error('The operation was aborted');

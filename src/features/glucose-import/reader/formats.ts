@@ -33,7 +33,7 @@ export interface ExportFormat {
   counterColumn?: RegExp;
 }
 
-export const GENERIC_FORMAT: ExportFormat = { productName: null, signature: [] };
+const GENERIC_FORMAT: ExportFormat = { productName: null, signature: [] };
 
 const LIBREVIEW = { productName: 'LibreView', highLimitMgDl: 500 };
 

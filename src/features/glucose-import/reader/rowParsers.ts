@@ -1,5 +1,6 @@
+import { memoize } from '@/utils/memoize';
+
 import { parseDate, splitDateTime } from './dateCells';
-import { memoizeParser } from './memoize';
 import { COMMON_ROW_RULES } from './rowRules';
 import type { Table } from './table';
 import { parseTime } from './timeCells';
@@ -25,9 +26,9 @@ export function getCell(row: string[], column: Column | undefined): string {
 }
 
 export function createTimeParser(table: Table, layout: TimeLayout): RowParser<RowTime | null> {
-  const parseCachedDate = memoizeParser(parseDate);
-  const parseCachedTime = memoizeParser(parseTime);
-  const parseCachedZone = memoizeParser(parseZone);
+  const parseCachedDate = memoize(parseDate);
+  const parseCachedTime = memoize(parseTime);
+  const parseCachedZone = memoize(parseZone);
   const counterColumn = table.columns.find(({ name }) => table.format.counterColumn?.test(name));
   let date: ParsedDate | null = null;
   let previousTimeMs = 0;
@@ -71,8 +72,8 @@ export function createValueParser(
 ): RowParser<ParsedValue | 'absent' | 'invalid'> {
   const columnUnit = getColumnUnit(column) ?? format.unit ?? null;
   const unitColumn = columnUnit ? undefined : findUnitColumn(columns, column);
-  const parseCachedUnit = memoizeParser(parseUnit);
-  const parseCachedValue = memoizeParser((cell): ParsedValue | null => {
+  const parseCachedUnit = memoize(parseUnit);
+  const parseCachedValue = memoize((cell: string): ParsedValue | null => {
     const value = parseValue(cell);
     const flag = format.flagsByAmount?.[value?.amount ?? NaN];
     if (flag) return { amount: null, unit: columnUnit, flag };
@@ -102,7 +103,7 @@ export function createEffectParser({ columns, format }: Table): RowParser<RowEff
         (!requiredCell ||
           column.leadingCells.some((cell) => requiredCell.test(normalizeLabel(cell)))),
     );
-    const findEffect = memoizeParser((cell) => {
+    const findEffect = memoize((cell: string) => {
       const text = normalizeLabel(cell);
       const rule = columnRules.find(
         (candidate) => candidate.cell.test(text) && !candidate.exceptCell?.test(text),

@@ -7,7 +7,7 @@ import {
   SENSOR_NAME,
 } from './vocabulary';
 
-export type RowEffect = 'ignore' | DeviceKind | LimitFlag;
+type RowEffect = 'ignore' | DeviceKind | LimitFlag;
 
 /** Applies `effect` to a row when a column that matches `column` holds text that matches `cell`. */
 export interface RowRule {

@@ -2,11 +2,11 @@ import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 
 import { type GlucoseSample, MAX_GLUCOSE_MG_DL, MIN_GLUCOSE_MG_DL } from '@/domain/glucose';
 import { sumValues } from '@/domain/numbers';
+import { memoize } from '@/utils/memoize';
 
 import { scaleCheckpoint, visitInSlices } from './checkpoints';
 import type { ExportFormat } from './formats';
 import type { TableContent } from './measurements';
-import { memoizeParser } from './memoize';
 import { findSecondPasses, type TimedMeasurement } from './repeatedHour';
 import { recordSkippedRow } from './skippedRows';
 import { createWallClockConverter, type WallClockConverter } from './timeZones';
@@ -156,7 +156,7 @@ export async function buildSamples(
   settings: SampleSettings,
   checkpoint: Checkpoint,
 ): Promise<GlucoseSample[]> {
-  const getWallClockConverter = memoizeParser(createWallClockConverter);
+  const getWallClockConverter = memoize(createWallClockConverter);
   const conversion = { settings, getWallClockConverter, samplesByDay: new Map(), skippedRows };
   const measurementCount = sumValues(seriesList.map((series) => series.length));
   let progress = 0;

@@ -1,6 +1,5 @@
 import type { Database } from '@/db/database';
 import { listMediaPaths } from '@/db/mealCleanupRepository';
-import { deleteMealFiles } from '@/features/meals/deleteMeal';
 import { getAccountDirectory } from '@/providers/diary';
 import type { FileStorage } from '@/services/device/types';
 
@@ -10,6 +9,13 @@ export function getMediaDirectory(userId: string): string {
 
 export function getMediaPath(userId: string, mealId: string, extension: string): string {
   return `${getMediaDirectory(userId)}/${mealId}.${extension}`;
+}
+
+/** Deletes files that no row refers to any more. A failure leaves an orphan file and is ignored. */
+export async function deleteMealFiles(files: FileStorage, paths: (string | null)[]): Promise<void> {
+  await Promise.allSettled(
+    paths.filter((path) => path !== null).map((path) => files.deleteFile(path)),
+  );
 }
 
 /** Deletes the `storedPaths` that no meal refers to, such as files left by a crash. */

@@ -1,0 +1,7 @@
+export function splitIntoChunks<Item>(items: readonly Item[], chunkSize: number): Item[][] {
+  const chunks: Item[][] = [];
+  for (let startIndex = 0; startIndex < items.length; startIndex += chunkSize) {
+    chunks.push(items.slice(startIndex, startIndex + chunkSize));
+  }
+  return chunks;
+}
