@@ -18,23 +18,34 @@ GRAMMAR = {
         "{opening} {item}", "{opening} {item} {link}", "{opening} {item} {link}",
         "{opening} {item} {link} {link}",
     ],
-    "opening": [*[""] * 6, "{subject}", "{subject}", "for {meal} {subject}", "{meal} was"],
-    "subject": ["i had", "i had", "i had", "i ate", "i drank", "i'm having", "we had"],
+    "opening": [*[""] * 8, "{subject}", "{subject}", "{time} {subject}", "{meal} was"],
+    "subject": [
+        *["i had"] * 4, "i ate", "i drank", "i'm having", "we had", *["{rare_subject}"] * 2,
+    ],
+    "rare_subject": [
+        "i just had", "i just ate", "i've had", "i also had", "i only had", "i'm eating",
+        "i am having", "i'm going to have", "i'm about to eat", "i ordered", "it was", "just",
+    ],
+    "time": [*["for {meal}"] * 6, "this morning", "today", "tonight"],
     "meal": ["breakfast", "lunch", "dinner", "supper", "a snack", "dessert"],
     "link": [
         *["and {item}"] * 6, *["and {food}"] * 4, *["with {item}"] * 2, *["with {food}"] * 6,
         "{item}", "{plural} {food}", "{food}", "{preposition} {item}", "{preposition} {food}",
         "{negation} {food}", "{remark}",
     ],
-    "preposition": ["on", "on", "on", "in", "in", "plus", "along with", "topped with"],
-    "negation": ["without", "without", "without the", "with no", "and no", "no"],
-    "remark": ["with {number} grams of carbs", "{number} {unit}"],
+    "preposition": ["on", "on", "on", "in", "in", "plus", "{rare_preposition}"],
+    "rare_preposition": [
+        "along with", "topped with", "made with", "then", "and then", "followed by", "instead of",
+    ],
+    "negation": ["without", "without", "without the", "with no", "and no", "but no", "no"],
+    "remark": ["with {number} grams of carbs", "{number} {unit}", "on the side", "for {meal}"],
     "item": [
         *["{food}"] * 4, *["{singular} {food}", "{plural} {food}"] * 3,
         *["{singular} {measure} of {food}", "{number} {unit} of {food}"] * 3,
         *["{plural} {measures} of {food}", "{singular} {size} {food}"] * 2,
-        "{singular} {size} {measure} of {food}", "{size} {food}", "some {food}",
+        "{singular} {size} {measure} of {food}", "{modifier} {food}", "some {food}",
     ],
+    "modifier": [*["{size}"] * 6, "cooked", "dry", "plain", "homemade", "leftover", "sugar free"],
     "singular": [*["a"] * 12, "one", "one", "one", "half a", "half a", "{fraction} of a"],
     "plural": ["two", "two", "two", "three", "four", "{digit}", "{cardinal}", "{approximation}"],
     "approximation": ["a couple of", "a few", "about {cardinal}", "{digit} and a half"],
@@ -64,7 +75,7 @@ GRAMMAR = {
 def generate_sentences(
     foods: Sequence[Food], is_pronounceable: Callable[[str], object]
 ) -> Iterator[str]:
-    """Gives the same sentences on every call. They mention each pronounceable name."""
+    """Gives the same sentences on every call. They mention each name of each food."""
     generator = random.Random(0)
     mentions = [mention for food in foods for mention in _list_mentions(food, is_pronounceable)]
     unused_mentions = generator.sample(mentions, len(mentions))
@@ -83,7 +94,7 @@ def _list_mentions(food: Food, is_pronounceable: Callable[[str], object]) -> Ite
     """Repeats each name, and its singular or plural, by how likely someone is to say it."""
     for name in (food.name, *food.aliases):
         words = _split_words(name)
-        if not words or not all(map(is_pronounceable, words)):
+        if not words:
             continue
         weight = MAIN_NAME_WEIGHT if name == food.name or len(words) == 1 else 1
         mention_count = round(weight * POPULARITY_FACTOR**food.popularity / len(words) ** 2)
@@ -97,4 +108,5 @@ def _list_mentions(food: Food, is_pronounceable: Callable[[str], object]) -> Ite
 
 def _split_words(name: str) -> list[str]:
     ascii_name = unicodedata.normalize("NFKD", name).encode("ascii", "ignore").decode()
-    return re.findall(r"[\w']+", ascii_name.lower())
+    words = re.findall(r"[\w']+", ascii_name.lower())
+    return ["and" if word == "n" else word for word in words]

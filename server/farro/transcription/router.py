@@ -9,6 +9,7 @@ from farro.errors import describe_errors
 from farro.guarded_route import GUARD_ERRORS, create_guarded_router
 from farro.request_bodies import read_upload
 from farro.schemas import ApiModel
+from farro.transcription.disconnection import cancel_on_disconnect
 from farro.transcription.errors import AudioTooLongError, InvalidAudioError
 from farro.transcription.transcriber import Transcriber
 
@@ -32,9 +33,11 @@ async def get_transcriber(request: Request) -> Transcriber:
     "/transcribe", responses=describe_errors(*GUARD_ERRORS, AudioTooLongError, InvalidAudioError)
 )
 async def transcribe_audio(
+    request: Request,
     body: Annotated[TranscriptionRequest, File()],
     transcriber: Annotated[Transcriber, Depends(get_transcriber)],
 ) -> TranscriptionResponse:
     """Transcribes English speech."""
     recording = await read_upload(body.audio)
-    return TranscriptionResponse(text=await transcriber.transcribe_recording(recording))
+    with cancel_on_disconnect(request):
+        return TranscriptionResponse(text=await transcriber.transcribe_recording(recording))
