@@ -35,6 +35,6 @@ module.exports = {
   testTimeout: 180_000,
   // Also makes Jest use worker processes for every run, which is where LC_ALL takes effect.
   workerIdleMemoryLimit: '1500MB',
-  // A worker over that limit is restarted even after its last test, which outlasts the default 500 ms.
+  // A worker of that size needs more than the default 500 ms to exit, even with nothing left open.
   workerGracefulExitTimeout: 10_000,
 };
