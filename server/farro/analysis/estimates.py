@@ -71,3 +71,5 @@ class StatedCarbs:
 class MealEstimate:
     items: tuple[FoodEstimate | StatedCarbs, ...]
     unrecognized_phrases: tuple[str, ...] = ()
+    rejected_foods: tuple[Food, ...] = ()
+    """The regular forms of the unrecognized low-carbohydrate foods: bread for "keto bread"."""

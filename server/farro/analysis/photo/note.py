@@ -4,7 +4,7 @@ from collections.abc import Iterator, Sequence
 from dataclasses import dataclass, field, replace
 from itertools import takewhile
 
-from farro.analysis.estimates import FoodEstimate, PortionBasis, StatedCarbs
+from farro.analysis.estimates import FoodEstimate, MealEstimate, PortionBasis, StatedCarbs
 from farro.analysis.names import get_content_terms
 from farro.analysis.photo.counterparts import find_counterparts, get_name_terms, is_generic_name
 from farro.analysis.photo.weights import assess_weight, sum_weights
@@ -50,16 +50,23 @@ class PhotoMeal:
 def apply_note(meal: PhotoMeal, note: str, estimator: TextEstimator) -> None:
     _remove_omitted_foods(meal, note, estimator)
     noted_meal = estimator.estimate_meal(note)
-    if not noted_meal.items and len(meal.photo_items) == 1:
+    _remove_rejected_foods(meal, noted_meal)
+    if noted_meal.items or noted_meal.rejected_foods:
+        _apply_noted_foods(meal, noted_meal.items, tokenize(note))
+    elif len(meal.photo_items) == 1:
         # "250 g" or "diet" can only describe the one food in the photo.
         noted_meal = estimator.estimate_meal(f"{meal.photo_items[0].food.name}, {note}")
         for item in noted_meal.items[:1]:
             meal.replace_photo_items(meal.photo_items, item)
-    elif not noted_meal.items:
-        _apply_remark(meal, note, estimator)
+        _remove_rejected_foods(meal, noted_meal)
     else:
-        _apply_noted_foods(meal, noted_meal.items, tokenize(note))
+        _apply_remark(meal, note, estimator)
     meal.unrecognized_phrases += noted_meal.unrecognized_phrases
+
+
+def _remove_rejected_foods(meal: PhotoMeal, noted_meal: MealEstimate) -> None:
+    for food in noted_meal.rejected_foods:
+        meal.remove_photo_items(find_counterparts(food, meal.photo_items))
 
 
 def _apply_noted_foods(meal: PhotoMeal, items: Sequence[_MealItem], note: Sequence[Token]) -> None:
@@ -107,7 +114,11 @@ def _apply_remark(meal: PhotoMeal, remark: str, estimator: TextEstimator) -> Non
     """Replaces each food that `remark` turns into another, as "sugar free" does to cola."""
     for item in list(meal.photo_items):
         food = item.food
-        for noted in estimator.estimate_meal(f"{food.name}, {remark}").items[:1]:
+        noted_meal = estimator.estimate_meal(f"{food.name}, {remark}")
+        if noted_meal.rejected_foods:
+            meal.remove_photo_items([item])
+            meal.unrecognized_phrases += noted_meal.unrecognized_phrases
+        for noted in noted_meal.items[:1]:
             if isinstance(noted, FoodEstimate) and noted.food != food:
                 meal.replace_photo_items([item], noted)
 

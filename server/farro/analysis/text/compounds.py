@@ -6,6 +6,7 @@ from itertools import takewhile
 from farro.analysis.text.spans import Role, Span
 from farro.analysis.vocabulary.categories import ACCOMPANIMENTS, FAMILIES, FILLINGS, FLAVORS
 from farro.analysis.vocabulary.compounds import (
+    CATEGORIES_BY_SUBSTITUTE,
     FILLED_HEADS,
     JOINING_TERMS,
     MODIFIER_CATEGORIES_BY_HEADS,
@@ -26,6 +27,8 @@ def is_compound(modifier: Span, gap: Sequence[Span], noun: Span) -> bool:
     if len(gap) > _MAX_GAP_LENGTH or any(span.starts_phrase for span in gap):
         return False
     if modifier.food is None or noun.food is None:
+        return True
+    if noun.food.category in CATEGORIES_BY_SUBSTITUTE.get(modifier.head_term, ()):
         return True
     if modifier.tokens[-1].is_plural or (noun.head_term == "juice" and len(noun.tokens) > 1):
         return False

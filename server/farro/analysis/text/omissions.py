@@ -4,9 +4,10 @@ from dataclasses import replace
 
 from farro.analysis.estimates import DOUBTFUL_QUALITY, FoodEstimate, FoodMatch, PortionBasis
 from farro.analysis.text.dishes import Dish
+from farro.analysis.text.queries import get_description_terms
 from farro.analysis.text.spans import Span
 from farro.analysis.vocabulary.categories import ENCASED_DISHES, MIXED_DISHES, STARCHES
-from farro.analysis.vocabulary.compounds import CASING_HEADS, COATING_TERMS
+from farro.analysis.vocabulary.compounds import CASING_HEADS
 from farro.catalog.models import Food
 
 _CASING_WEIGHT_SHARE = 0.35
@@ -17,10 +18,12 @@ _MIN_STARCHY_CARBS_PER_100_G = 11.5
 
 
 def apply_omissions(estimate: FoodEstimate, dish: Dish) -> FoodEstimate:
-    category = estimate.food.category
+    is_encased = estimate.food.category in ENCASED_DISHES
+    if is_encased and "bunless" in get_description_terms(dish):
+        return _remove_casing(estimate, "bread", _CASING_WEIGHT_SHARE)
     spans = [span for omission in dish.omissions for span in omission.spans]
     casing = next((span for span in spans if _is_casing(span)), None)
-    if casing and category in ENCASED_DISHES:
+    if casing and is_encased:
         name = casing.tokens[-1].word
         if any(span.term in ("bottom", "top") for span in spans):
             return _remove_casing(estimate, f"half the {name}", _CASING_WEIGHT_SHARE / 2)
@@ -31,9 +34,7 @@ def apply_omissions(estimate: FoodEstimate, dish: Dish) -> FoodEstimate:
 
 
 def _may_be_included(omitted: Span, food: Food) -> bool:
-    """The figures still include the crust of "pizza, no crust" and the rice of "sushi, no rice"."""
-    if omitted.term in COATING_TERMS:
-        return food.category != "sandwiches"
+    """The figures of "full English, no toast" still include the toast."""
     is_starch = omitted.food is not None and omitted.food.category in STARCHES
     is_starchy_dish = food.carbs_per_100_g >= _MIN_STARCHY_CARBS_PER_100_G
     return is_starch and is_starchy_dish and food.category in (*MIXED_DISHES, "mexican")

@@ -9,6 +9,7 @@ from farro.analysis.spelling import is_ordinary_word
 from farro.analysis.text.mentions import find_mentions
 from farro.analysis.text.quantities import Dimension, Quantity, QuantityReader
 from farro.analysis.tokens import Token, stem_word
+from farro.analysis.vocabulary.compounds import RESTAURANT_TERMS
 from farro.analysis.vocabulary.measures import (
     GRAMS_PER_UNIT,
     MEASURES,
@@ -81,7 +82,9 @@ def label_spans(tokens: Sequence[Token], names: NameIndex) -> Iterator[Span]:
     while index < len(tokens):
         if index in mentions:
             end_index, food = mentions[index]
-            is_ordinary = end_index == index + 1 and _is_listed_as_ordinary(tokens[index])
+            token = tokens[index]
+            is_maker = token.term in RESTAURANT_TERMS and end_index in mentions
+            is_ordinary = end_index == index + 1 and (is_maker or _is_listed_as_ordinary(token))
             span = Span(Role.WORD if is_ordinary else Role.FOOD, tokens[index:end_index], food)
         elif quantity := reader.read_quantity(index):
             if quantity.dimension is Dimension.UNRELATED:

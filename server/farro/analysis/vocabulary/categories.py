@@ -36,6 +36,12 @@ CLASS_TERMS = {
 
 BAKED_SWEETS = frozenset({"bars", "cakes", "cookies", "pastries"})
 
+SWEETENED_FOODS = frozenset({
+    *BAKED_SWEETS, *DRINKS, "condiments", "confectionery", "desserts", "frozen_desserts", "sauces",
+    "spreads", "sugars",
+})  # fmt: skip
+"""Sugar can be most of their carbohydrate."""
+
 RECIPES = frozenset({
     *ENCASED_DISHES, *MIXED_DISHES, *BAKED_SWEETS, *DRINKS, "cereals", "confectionery", "crackers",
     "desserts", "eggs", "frozen_desserts", "pancakes", "pizza", "sauces", "snacks", "soups",

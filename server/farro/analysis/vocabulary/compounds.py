@@ -49,6 +49,17 @@ MODIFIER_CATEGORIES_BY_HEADS = (
     (_stem_words("flour pasta porridge"), {"grains", "pulses"}),
 )
 
+_DOUGH_FOODS = BAKED_SWEETS | {"bread", "crackers", "pancakes", "pizza", "savory_pastries"}
+_STAPLE_DISHES = frozenset({"east_asian", "grains", "pasta_dishes", "rice_dishes"})
+
+CATEGORIES_BY_SUBSTITUTE = {
+    "almondflour": _DOUGH_FOODS | _STAPLE_DISHES,
+    "coconutflour": _DOUGH_FOODS,
+    "cauliflower": _STAPLE_DISHES | {"pizza"},
+    "konjac": _STAPLE_DISHES,
+}
+"""Before a food of these categories, the term replaces its starch: "cauliflower gnocchi"."""
+
 SODA_FLAVORS = _stem_words("berry blackcurrant cherry grape lemon lime raspberry strawberry")
 """Nobody eats just one of these, so before a drink or a glucose tablet it is the flavor."""
 
@@ -117,7 +128,17 @@ DESCRIPTIVE_HEADS = _stem_words("""
 
 VAGUE_FOOD_TERMS = _stem_words("bar beverage dessert drink takeaway takeout")
 
-COATING_TERMS = _stem_words("base batter breading cone crust pastry")
+STARCHY_PARTS = _stem_words("base batter boba breading crust pastry pearls tapioca")
+
+UNCOATED_TERMS = frozenset({"crustless", "unbattered", "unbreaded"})
+
+STARCH_FREE_HEADS = _stem_words("""
+    beef chicken chili curry dal falafel masala pork prawn rajma samosa shrimp tofu
+""")
+"""The rice or potatoes that go with one of these dishes are not in its figures."""
+
+RESTAURANT_TERMS = _stem_words("kfc krispykreme littlecaesars papajohns")
+"""Each names its best-known food, unless another food follows: "KFC fries"."""
 
 SET_MEAL_TERMS = frozenset({"combo", "meal"})
 """After a burger or a sandwich, these stand for a side and a drink that were not named."""

@@ -25,7 +25,19 @@ RELATED_TERMS = {
 }
 """A term in the input also matches these terms of a name, less strongly."""
 
-DIET_TERMS = frozenset({"diet", "lowcarb", "lowsugar", "unsweetened"})
+LOW_CARB_TERMS = frozenset({
+    "almondflour", "cauliflowercrust", "coconutflour", "flourless", "konjac", "lowcarb",
+})  # fmt: skip
+"""Each removes most of the carbohydrate from any food."""
+
+STAPLE_SUBSTITUTE_IDS = frozenset({
+    "cauliflower-rice", "courgetti", "hearts-of-palm-pasta", "kelp-noodles", "konjac-noodles",
+    "konjac-rice",
+})  # fmt: skip
+
+SUGAR_FREE_TERMS = frozenset({"diet", "no:sugar", "unsweetened"})
+
+DIET_TERMS = LOW_CARB_TERMS | {"diet", "lowsugar", "unsweetened"}
 DRY_TERMS = frozenset({"dehydrated", "dried", "dry", "uncooked"})
 """Each diet or dry term can double or erase a figure, so a match that ignores one is doubtful."""
 

@@ -48,6 +48,22 @@ def test_omitted_bun_is_subtracted_from_a_detected_burger(estimator, note):
     assert item.carbs_per_100_g < 5
 
 
+@pytest.mark.parametrize(
+    ("weights_by_name", "note", "expected"),
+    [
+        ({"white bread": 56, "banana": 120}, "keto bread", {"banana": 120}),
+        ({"white bread": 56}, "low carb", {}),
+        ({"cheesecake": 100, "banana": 120}, "sugar free", {"banana": 120}),
+        ({"keto bread": 56, "banana": 120}, "", {"banana": 120}),
+    ],
+)
+def test_regular_form_of_a_low_carb_food_is_reported(estimator, weights_by_name, note, expected):
+    response = estimator.estimate_meal(create_detections(weights_by_name), note)
+
+    assert get_portions(response) == expected
+    assert len(response.unrecognized_phrases) == 1
+
+
 def test_stated_carbs_replace_that_food(estimator):
     rice, cola = estimator.estimate_meal(RICE_AND_COLA, "rice 30 g carbs").items
 

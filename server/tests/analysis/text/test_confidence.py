@@ -32,9 +32,7 @@ def test_ambiguous_name_is_not_high_confidence(analyze, text):
     "text",
     [
         "150g rice and zorblax",
-        "100g sugar-free cheesecake",
-        "100g pizza without the crust",
-        "sushi no rice",
+        "full english no toast",
         "apple 15g",
         "hello",
     ],

@@ -134,3 +134,15 @@ def test_item_carries_the_catalog_figures(analyze):
     item = analyze("a banana").items[0]
 
     assert (item.name, item.carbs_per_100_g, item.fiber_per_100_g) == ("Banana", 22.7, 1.7)
+
+
+@pytest.mark.parametrize(
+    ("text", "expected_ids"),
+    [
+        ("kfc coleslaw", ["coleslaw"]),
+        ("krispy kreme coffee", ["coffee"]),
+        ("kfc and a cola", ["fried-chicken", "cola"]),
+    ],
+)
+def test_restaurant_before_a_food_is_not_a_food_itself(get_food_ids, text, expected_ids):
+    assert get_food_ids(text) == expected_ids

@@ -1,12 +1,13 @@
 """The word lists refer to the catalog by id and category, so a rename must not orphan them."""
 
-from farro.analysis.vocabulary import categories, compounds, dialects, senses
+from farro.analysis.vocabulary import categories, compounds, dialects, senses, variants
 from farro.catalog.loader import load_catalog
 
 
 def test_food_ids_exist_in_the_catalog():
     food_ids = {sense.food_id for dialect in dialects.DIALECTS for sense in dialect.senses}
     food_ids |= {*senses.DRY_FORM_IDS, *senses.DRY_FORM_IDS.values()}
+    food_ids |= variants.STAPLE_SUBSTITUTE_IDS
 
     assert food_ids - {food.id for food in load_catalog()} == set()
 
