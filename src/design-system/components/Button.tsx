@@ -22,9 +22,9 @@ const palettes = {
 } satisfies Record<string, ButtonPalette>;
 
 function getDisabledPalette(palette: ButtonPalette): ButtonPalette {
-  return palette.fill
+  return palette.fill === 'primary'
     ? { ...palette, fill: 'primaryDisabled', label: 'onPrimaryDisabled' }
-    : { ...palette, label: 'textDisabled' };
+    : { ...palette, fill: palette.fill && 'surfacePressed', label: 'textDisabled' };
 }
 
 interface ButtonProps {

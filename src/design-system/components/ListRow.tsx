@@ -7,7 +7,7 @@ import { spacing } from '../tokens/layout';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
-const MAX_TITLE_FONT_SCALE = 1.6;
+export const MAX_ROW_FONT_SCALE = 1.6;
 /** `leading` is hidden when the window is narrower than this times the font scale. */
 const MIN_WIDTH_WITH_LEADING = 190;
 
@@ -55,7 +55,7 @@ export function ListRow({
             variant={titleVariant}
             color={titleColor}
             numberOfLines={3}
-            maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+            maxFontSizeMultiplier={MAX_ROW_FONT_SCALE}
             style={styles.text}
           >
             {title}

@@ -58,7 +58,7 @@ export function Sheet({ title, headerAction, footer, children }: SheetProps): Re
         testID="sheet"
         // The default mode wraps the scroll view, which must be a direct child of the sheet.
         mode="layout"
-        bottomOffset={footerHeight}
+        bottomOffset={footerHeight + spacing.xxxl}
         keyboardShouldPersistTaps="handled"
         nestedScrollEnabled
         style={[StyleSheet.absoluteFill, styles.scrollView]}

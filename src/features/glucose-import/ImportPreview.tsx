@@ -21,11 +21,11 @@ function PreviewNotice({ draft: { result, counts } }: { draft: ImportDraft }): R
   }
   return (
     <>
-      {warning !== '' && <Notice tone="warning" icon="alert-outline" message={warning} />}
+      {warning !== '' && <Notice tone="warning" message={warning} />}
       {result.samples.length > 0 && counts.newCount === 0 && (
         <Notice
           tone="success"
-          icon="check"
+
           message="You have added the readings in this file before."
         />
       )}

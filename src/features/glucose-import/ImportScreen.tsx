@@ -35,7 +35,7 @@ function useStepLayout(): { content: ReactNode; footer?: ReactNode } {
         content: (
           <StatusMessage
             icon="file-alert-outline"
-            tone="warning"
+            tone="danger"
             title="Cannot import this file"
             message={step.message}
           />

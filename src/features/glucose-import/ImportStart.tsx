@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { IconTile, ListCard, ListRow } from '@/design-system';
+import { IconTile, Introduction, ListCard, ListRow } from '@/design-system';
 
 import { ImportBatchList } from './ImportBatchList';
 import { InterruptedImportNotice } from './InterruptedImportNotice';
@@ -10,6 +10,7 @@ export function ImportStart(): ReactNode {
   return (
     <>
       <InterruptedImportNotice />
+      <Introduction>Add the readings from your sensor or meter.</Introduction>
       <ListCard>
         <ListRow
           leading={<IconTile icon="tray-arrow-down" tone="glucose" />}

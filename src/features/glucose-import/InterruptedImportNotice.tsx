@@ -21,7 +21,7 @@ export function InterruptedImportNotice(): ReactNode {
   return (
     <Notice
       tone="warning"
-      icon="alert-outline"
+
       message="Your last glucose import was interrupted, so nothing was added. Import the file again."
       actions={[{ label: 'Dismiss', onPress: () => void marker.clear().then(refreshDiary) }]}
     />

@@ -24,6 +24,6 @@ export function NumberFieldRow({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.md },
+  row: { flexDirection: 'row', gap: spacing.md, paddingBottom: spacing.xs },
   column: { flex: 1, gap: spacing.xs },
 });

@@ -4,7 +4,7 @@ import { min } from 'date-fns/min';
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
-import { Chip, ChipGroup, ListCard, ListRow, SegmentedControl, spacing } from '@/design-system';
+import { Chip, ChipGroup, FieldRow, ListCard, SegmentedControl, spacing } from '@/design-system';
 import { useHaptics } from '@/hooks/useHaptics';
 import { useServices } from '@/providers/ServicesContext';
 
@@ -69,34 +69,28 @@ export function PeriodPicker({ period, setPeriod, range, now }: PeriodSelection)
       />
       {period.kind === 'custom' && (
         <ListCard>
-          <ListRow
-            title="From"
-            trailing={
-              <DateTimeField
-                {...limits}
-                label="First day"
-                mode="date"
-                value={firstDay}
-                onChange={(day) =>
-                  setPeriod({ kind: 'custom', firstDay: day, lastDay: max([day, lastDay]) })
-                }
-              />
-            }
-          />
-          <ListRow
-            title="To"
-            trailing={
-              <DateTimeField
-                {...limits}
-                label="Last day"
-                mode="date"
-                value={lastDay}
-                onChange={(day) =>
-                  setPeriod({ kind: 'custom', firstDay: min([day, firstDay]), lastDay: day })
-                }
-              />
-            }
-          />
+          <FieldRow title="From">
+            <DateTimeField
+              {...limits}
+              label="First day"
+              mode="date"
+              value={firstDay}
+              onChange={(day) =>
+                setPeriod({ kind: 'custom', firstDay: day, lastDay: max([day, lastDay]) })
+              }
+            />
+          </FieldRow>
+          <FieldRow title="To">
+            <DateTimeField
+              {...limits}
+              label="Last day"
+              mode="date"
+              value={lastDay}
+              onChange={(day) =>
+                setPeriod({ kind: 'custom', firstDay: min([day, firstDay]), lastDay: day })
+              }
+            />
+          </FieldRow>
         </ListCard>
       )}
     </View>

@@ -6,6 +6,7 @@ import {
   Chip,
   ChipGroup,
   FieldError,
+  FieldRow,
   ListCard,
   ListRow,
   Section,
@@ -48,18 +49,15 @@ export function ReviewDetails({ meal, editMeal }: { meal: Meal; editMeal: EditMe
             router.navigate({ pathname: '/sheets/override', params: { mealId: meal.id } })
           }
         />
-        <ListRow
-          title="Time"
-          trailing={
-            <DateTimeField
-              label="Meal time"
-              mode="datetime"
-              value={new Date(meal.eatenAt)}
-              maximumDate={endOfDay(now)}
-              onChange={(eatenAt) => editMeal((current) => setEatenAt(current, eatenAt))}
-            />
-          }
-        />
+        <FieldRow title="Time">
+          <DateTimeField
+            label="Meal time"
+            mode="datetime"
+            value={new Date(meal.eatenAt)}
+            maximumDate={endOfDay(now)}
+            onChange={(eatenAt) => editMeal((current) => setEatenAt(current, eatenAt))}
+          />
+        </FieldRow>
       </ListCard>
       <FieldError message={getEatenAtError(meal, now)} />
       <Section title="Meal type">

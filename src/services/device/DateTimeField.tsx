@@ -40,7 +40,7 @@ function AndroidDateTimeField({
   }
 
   return (
-    <View style={{ flexDirection: 'row', gap: spacing.sm }}>
+    <View style={{ flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm }}>
       <TextButton
         label={day}
         accessibilityLabel={`${label}, ${day}`}

@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { Pressable } from 'react-native';
 
-import { Button, Icon, ListCard, ListRow, Sheet, Text, useColors } from '@/design-system';
+import { Button, Icon, Introduction, ListCard, ListRow, Sheet, useColors } from '@/design-system';
 import { useHaptics } from '@/hooks/useHaptics';
 
 import { formatColumnLabel } from '../choiceLabels';
@@ -77,7 +77,7 @@ export function ColumnForm({
         <Button label="Done" isDisabled={indexes.length === 0} onPress={() => onDone(indexes)} />
       }
     >
-      <Text color="textSecondary">{hint}</Text>
+      <Introduction>{hint}</Introduction>
       <ListCard>
         {[...initialColumns, ...otherColumns].map((column) => (
           <ColumnRow

@@ -1,7 +1,6 @@
 import { type ReactNode, useState } from 'react';
 
-import { Button, ListCard, Sheet, Text } from '@/design-system';
-import { RadioRow } from '@/design-system/components/RadioRow';
+import { Button, Introduction, ListCard, RadioRow, Sheet } from '@/design-system';
 import { useHaptics } from '@/hooks/useHaptics';
 
 import type { ChoiceOption } from './choiceOptions';
@@ -44,7 +43,7 @@ export function OptionForm<Value extends string>({
       }
     >
       {searchField}
-      {hint !== '' && <Text color="textSecondary">{hint}</Text>}
+      {hint !== '' && <Introduction>{hint}</Introduction>}
       <ListCard>
         {options.map(({ value, ...labels }) => (
           <RadioRow

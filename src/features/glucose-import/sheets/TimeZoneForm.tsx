@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react';
 
-import { SearchField } from '@/design-system/components/SearchField';
+import { SearchField } from '@/design-system';
 
 import { formatTimeZoneCity } from '../choiceLabels';
 import { getDeviceTimeZone } from '../reader/timeZones';

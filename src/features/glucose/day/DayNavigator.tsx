@@ -5,6 +5,7 @@ import { type ReactNode, useState } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
 import {
+  FieldRow,
   Icon,
   IconButton,
   ListCard,
@@ -67,18 +68,15 @@ export function DayNavigator({ day, now, onChange }: DayNavigatorProps): ReactNo
       {isExpanded && (
         <View style={styles.panel}>
           <ListCard>
-            <ListRow
-              title="Day"
-              trailing={
-                <DateTimeField
-                  label="Day to show"
-                  mode="date"
-                  value={day}
-                  maximumDate={endOfDay(now)}
-                  onChange={onChange}
-                />
-              }
-            />
+            <FieldRow title="Day">
+              <DateTimeField
+                label="Day to show"
+                mode="date"
+                value={day}
+                maximumDate={endOfDay(now)}
+                onChange={onChange}
+              />
+            </FieldRow>
             {!isToday && (
               <ListRow
                 title="Go to today"

@@ -8,9 +8,9 @@ import { findReading } from '@/db/readingRepository';
 import {
   Button,
   FieldError,
+  FieldRow,
   IconButton,
   ListCard,
-  ListRow,
   Notice,
   NumberField,
   Section,
@@ -70,20 +70,17 @@ function ReadingEditor({ reading }: { reading: GlucoseReading | null }): ReactNo
       </Section>
       <View style={{ gap: spacing.xs }}>
         <ListCard>
-          <ListRow
-            title="Time"
-            trailing={
-              <DateTimeField
-                label="Reading time"
-                mode="datetime"
-                value={new Date(input.takenAt)}
-                maximumDate={endOfDay(now)}
-                onChange={(time) =>
-                  editInput({ ...input, takenAt: startOfMinute(time).toISOString() })
-                }
-              />
-            }
-          />
+          <FieldRow title="Time">
+            <DateTimeField
+              label="Reading time"
+              mode="datetime"
+              value={new Date(input.takenAt)}
+              maximumDate={endOfDay(now)}
+              onChange={(time) =>
+                editInput({ ...input, takenAt: startOfMinute(time).toISOString() })
+              }
+            />
+          </FieldRow>
         </ListCard>
         <FieldError message={errors.time} />
       </View>
