@@ -28,6 +28,11 @@
         outline: none;
       }
 
+      /* The browser ignores selectionColor. */
+      ::selection {
+        background: rgb(154 181 148 / 45%);
+      }
+
       /* A native header uses the system font and insets its buttons. */
       #root h1 {
         font-family: -apple-system, BlinkMacSystemFont, 'Segoe UI', Roboto, sans-serif !important;

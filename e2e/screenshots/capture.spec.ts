@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 
-import { fillField, pressButton, selectScenario, signUp } from '../support/actions';
+import { describeMeal, fillField, pressButton, selectScenario, signUp } from '../support/actions';
 import {
   captureDeviceOptions,
   holdRecordButton,
@@ -46,6 +46,31 @@ test('photo', async ({ page }) => {
 
   await pressButton(page, 'Back to Today');
   await captureState(page, 'Drafts', 'drafts-offline');
+
+  await selectScenario(page, 'network', 'real');
+  await selectScenario(page, 'analysis', 'fixed reply');
+  await pressButton(page, 'Analyse');
+  await captureState(page, 'Foods', 'review-photo');
+  await pressButton(page, 'Save');
+  await pressButton(page, /68 g carbs, 17:/);
+  await captureState(page, 'Glucose around this meal', 'meal-photo');
+});
+
+test('failed analysis', async ({ page }) => {
+  await signUp(page);
+  await selectScenario(page, 'analysis', 'timeout');
+  await describeMeal(page, 'a bowl of porridge');
+  await captureState(page, 'Finding the foods', 'analysis-loading');
+  await pressButton(page, 'Cancel');
+  for (const [scenario, heading, name] of [
+    ['server error', 'The server could not analyse this', 'analysis-failed'],
+    ['no food', 'Could not analyse', 'analysis-no-food'],
+    ['expired token', 'Sign in again', 'analysis-expired-token'],
+  ]) {
+    await selectScenario(page, 'analysis', scenario);
+    await pressButton(page, 'Retry');
+    await captureState(page, heading, name);
+  }
 });
 
 test('scan', async ({ page }) => {

@@ -2,6 +2,7 @@ import {
   describeMeal,
   fillField,
   openSampleDiary,
+  PASSWORD,
   pressButton,
   pressDialogButton,
   selectOption,
@@ -23,6 +24,11 @@ test('first run', async ({ page }) => {
   await selectOption(page, 'Create account');
   await pressButton(page, 'Create account');
   await captureScreen(page, 'sign-up-invalid');
+  // A route that is never fulfilled keeps the request pending.
+  await page.route('**/auth/signup', () => undefined);
+  await fillField(page, 'Password', PASSWORD);
+  await pressButton(page, 'Create account');
+  await captureScreen(page, 'sign-up-loading');
 });
 
 test('manual entry', async ({ page }) => {
@@ -50,6 +56,9 @@ test('review', async ({ page }) => {
   await describeMeal(page, '180 g pasta with pesto and an orange');
   await page.getByText('Estimate – please verify').waitFor();
   await captureScreen(page, 'review');
+  await pressButton(page, /portion assumed/);
+  await captureScreen(page, 'review-item-assumed');
+  await pressButton(page, 'Close');
   await pressButton(page, /pasta, .* source: AI/i);
   await captureScreen(page, 'review-item');
   await fillField(page, 'Portion weight', '9000');
@@ -67,6 +76,14 @@ test('review', async ({ page }) => {
   await describeMeal(page, 'an apple and two zorblax');
   await page.getByText(/^Not counted/).waitFor();
   await captureScreen(page, 'review-incomplete');
+  await pressButton(page, /^Apple, .* source: AI/);
+  await pressButton(page, 'Delete this food');
+  await captureScreen(page, 'review-empty');
+  await page.getByLabel('Notes').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'review-details');
+  await pressButton(page, 'Add food');
+  await fillField(page, 'Food name', 'bread');
+  await captureScreen(page, 'review-add-food');
 });
 
 test('very long text', async ({ page }) => {
@@ -84,6 +101,7 @@ test('very long text', async ({ page }) => {
   await page.getByLabel(/^Meal total/).scrollIntoViewIfNeeded();
   await captureScreen(page, 'review-long-text');
   await pressButton(page, 'Save');
+  await page.getByRole('heading', { name: 'Meals', exact: true }).waitFor();
   await captureScreen(page, 'today-long-text');
   await pressButton(page, /^Slow-roasted/);
   await captureScreen(page, 'meal-long-text');
@@ -91,6 +109,7 @@ test('very long text', async ({ page }) => {
 
 test('filled diary', async ({ page }) => {
   await openSampleDiary(page);
+  await page.getByText(/^Glucose · /).waitFor();
   await captureScreen(page, 'today');
   await pressButton(page, /^Pasta & Tomato sauce, /);
   await captureScreen(page, 'meal');

@@ -78,7 +78,7 @@ test('export, deletion and restore', async ({ page }) => {
   await captureScreen(page, 'restore-damaged');
   await chooseArchive(page, archivePath);
   await captureScreen(page, 'restore-preview');
-  await pauseFileReads(page, 10);
+  await pauseFileReads(page, 7);
   await pressButton(page, 'Restore');
   await page.getByText(/^\d\d %$/).waitFor();
   await captureScreen(page, 'restore-progress');
