@@ -14,7 +14,7 @@ export async function openImport(options = {}) {
 }
 
 /** Waits until the file has been read or stored. */
-export async function waitForImportTask() {
+async function waitForImportTask() {
   await waitFor(() => {
     expect(screen.queryByRole('progressbar')).not.toBeOnTheScreen();
     expect(screen.queryByRole('button', { busy: true })).not.toBeOnTheScreen();
