@@ -3,8 +3,8 @@ import { readFileSync } from 'node:fs';
 import { expect, test } from '@playwright/test';
 import { strFromU8, unzipSync } from 'fflate';
 
-import { openSampleDiary, pressButton } from '../support/actions';
-import { chooseArchive, confirmDeletion, downloadExport } from '../support/settingsActions';
+import { openSampleDiary, pickFile, pressButton } from '../support/actions';
+import { confirmDeletion, downloadExport } from '../support/settingsActions';
 
 async function exportFromToday(page) {
   await pressButton(page, 'Settings');
@@ -35,7 +35,7 @@ test('export, delete and restore gives an identical diary', async ({ page }) => 
 
   await pressButton(page, 'Settings');
   await pressButton(page, 'Restore from an export');
-  await chooseArchive(page, archivePath);
+  await pickFile(page, archivePath);
   await pressButton(page, 'Restore');
   await pressButton(page, 'Done');
   await expect(page.getByLabel(totalLabel)).toBeVisible();

@@ -5,18 +5,14 @@ import {
   fillField,
   openSampleDiary,
   PASSWORD,
+  pickFile,
   pressButton,
   pressDialogButton,
   signUp,
 } from '../support/actions';
 import { failNextDatabaseCall, pauseDatabase } from '../support/databaseWorker';
 import { captureScreen, test } from '../support/screenshots';
-import {
-  chooseArchive,
-  confirmDeletion,
-  downloadExport,
-  submitPasswordChange,
-} from '../support/settingsActions';
+import { confirmDeletion, downloadExport, submitPasswordChange } from '../support/settingsActions';
 
 async function scrollToHeading(page, name) {
   await page.getByRole('heading', { name }).evaluate((heading) => heading.scrollIntoView());
@@ -74,9 +70,9 @@ test('export, deletion and restore', async ({ page }) => {
   await pressButton(page, 'Restore from an export');
   await captureScreen(page, 'restore');
   const buffer = readFileSync(archivePath).subarray(0, 1000);
-  await chooseArchive(page, { name: 'truncated.zip', mimeType: 'application/zip', buffer });
+  await pickFile(page, { name: 'truncated.zip', mimeType: 'application/zip', buffer });
   await captureScreen(page, 'restore-damaged');
-  await chooseArchive(page, archivePath);
+  await pickFile(page, archivePath);
   await captureScreen(page, 'restore-preview');
   await pauseFileReads(page, 7);
   await pressButton(page, 'Restore');
@@ -109,7 +105,7 @@ test('interrupted restore', async ({ page }) => {
   const archivePath = await downloadExport(page);
   await page.goBack();
   await pressButton(page, 'Restore from an export');
-  await chooseArchive(page, archivePath);
+  await pickFile(page, archivePath);
   await page.getByText('In this export').waitFor();
   await pauseFileReads(page, 0);
   await pressButton(page, 'Restore');

@@ -21,6 +21,12 @@ export async function fillField(page, label, text) {
   await page.getByLabel(label, { exact: true }).last().fill(text);
 }
 
+export async function pickFile(page, file) {
+  const fileChooser = page.waitForEvent('filechooser');
+  await pressButton(page, /^Choose (another )?file$/);
+  await (await fileChooser).setFiles(file);
+}
+
 export async function acceptDisclaimer(page) {
   await page.getByRole('checkbox').click();
   await pressButton(page, 'Continue');

@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 
-import { pressButton, signUp } from './actions';
+import { pickFile, pressButton, signUp } from './actions';
 
 export async function openImport(page) {
   await signUp(page);
@@ -14,7 +14,5 @@ export async function chooseFile(
   name,
   content = readFileSync(`tests/fixtures/glucose/${name}`),
 ) {
-  const fileChooser = page.waitForEvent('filechooser');
-  await pressButton(page, /Choose (another )?file$/);
-  await (await fileChooser).setFiles({ name, mimeType: 'text/csv', buffer: Buffer.from(content) });
+  await pickFile(page, { name, mimeType: 'text/csv', buffer: Buffer.from(content) });
 }

@@ -7,12 +7,6 @@ export async function downloadExport(page) {
   return (await download).path();
 }
 
-export async function chooseArchive(page, file) {
-  const chooser = page.waitForEvent('filechooser');
-  await pressButton(page, /^Choose (another )?file$/);
-  await (await chooser).setFiles(file);
-}
-
 /** Confirms the open deletion screen, whose button is named `title`. */
 export async function confirmDeletion(page, title) {
   await fillField(page, 'Type DELETE to confirm', 'DELETE');

@@ -1,8 +1,8 @@
-import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { Button, Notice, Screen, StatusMessage } from '@/design-system';
+import { useExclusiveMutation } from '@/hooks/useExclusiveMutation';
 import { useRefreshDiary } from '@/hooks/useRefreshDiary';
 import { useDiary } from '@/providers/DiaryProvider';
 import { useServices } from '@/providers/ServicesContext';
@@ -16,10 +16,9 @@ export function DeleteDataScreen(): ReactNode {
   const diary = useDiary();
   const services = useServices();
   const refreshDiary = useRefreshDiary();
-  const deletion = useMutation({
-    mutationFn: () => deleteAllData(diary, services),
+  const deletion = useExclusiveMutation({
     // A failure can come after the rows are gone.
-    onSettled: refreshDiary,
+    mutationFn: () => deleteAllData(diary, services).finally(refreshDiary),
   });
 
   if (deletion.isSuccess) {
