@@ -166,6 +166,9 @@ describe('free text', () => {
   it.each([
     ['=1+1', "'=1+1"],
     ['=1+\n1', "'=1+\n1"],
+    ['1/2', "'1/2"],
+    ['007', "'007"],
+    ['7 Up', '7 Up'],
     ['<b>', '<b>'],
     ['Half, "maybe"\nless', 'Half, "maybe"\nless'],
   ])('writes %j as %j', (text, expected) => {

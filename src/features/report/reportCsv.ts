@@ -45,6 +45,11 @@ const FORMULA_PATTERN = /^[\t\r]|^\s*[=+\-@]/;
 /** By default, LibreOffice also splits an unquoted cell at these characters. */
 const OTHER_DELIMITER_PATTERN = /[;\t]/;
 
+/** Marks text such as "1/2" or "007", which a spreadsheet would turn into a date or a number. */
+function escapeNumericText(text: string): string {
+  return /^[.(]?\d[\d\s.,:/%)-]*$/.test(text) ? `'${text}` : text;
+}
+
 function buildPortionCells(item: MealItem): CsvRow {
   if (item.hasStatedCarbs) return { flags: 'carbs stated' };
   return {
@@ -59,7 +64,7 @@ function buildFoodCells(item: MealItem): CsvRow {
   return {
     ...buildPortionCells(item),
     record_type: 'food',
-    name: item.name,
+    name: escapeNumericText(item.name),
     food_carbs_g: getItemCarbsG(item),
     source: item.source,
   };
@@ -77,7 +82,7 @@ function buildMealRows(meal: Meal, mealIndex: number): CsvRow[] {
   const mealRow: CsvRow = {
     ...keyCells,
     record_type: meal.isLowTreatment ? 'low_treatment' : 'meal',
-    name: getMealTitle(meal),
+    name: escapeNumericText(getMealTitle(meal)),
     final_carbs_g: getFinalCarbsG(meal),
     estimated_carbs_g: meal.items.length > 0 ? getEstimatedCarbsG(meal) : undefined,
     confidence: getConfidenceMarker(meal)?.label,
@@ -85,7 +90,7 @@ function buildMealRows(meal: Meal, mealIndex: number): CsvRow[] {
       .map((flag) => flag.label)
       .join(', '),
     source: meal.inputMethod,
-    notes: listMealNotes(meal).join('\n'),
+    notes: escapeNumericText(listMealNotes(meal).join('\n')),
   };
   return [mealRow, ...meal.items.map((item) => ({ ...keyCells, ...buildFoodCells(item) }))];
 }
