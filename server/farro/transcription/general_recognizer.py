@@ -1,6 +1,5 @@
 """Recognizes speech with the Moonshine model that the moonshine-voice wheel contains."""
 
-import os
 from collections.abc import Iterator
 from dataclasses import dataclass
 
@@ -34,8 +33,6 @@ class GeneralRecognizer:
     """Detects speech and accepts any English, but often misrecognizes food words."""
 
     def __init__(self) -> None:
-        # ONNX Runtime's thread pools spin while they wait, which triples the CPU time.
-        os.environ["MOONSHINE_ORT_SINGLE_THREAD"] = "1"
         self._model = Transcriber(
             get_model_path("tiny-en"), ModelArch.TINY, options=MOONSHINE_OPTIONS
         )
