@@ -5,10 +5,10 @@ from collections import Counter, defaultdict
 from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
 from functools import cache
-from itertools import chain, dropwhile, pairwise
+from itertools import chain, pairwise
 
 from farro.analysis.tokens import Token, tokenize
-from farro.analysis.vocabulary.links import INGREDIENT_LINKS, Link
+from farro.analysis.vocabulary.links import Link
 from farro.analysis.vocabulary.variants import STOP_TERMS
 from farro.catalog.models import Food
 
@@ -21,8 +21,6 @@ class FoodName:
     terms: frozenset[str]
     head_term: str
     """The noun that the other terms modify: "cake" in "carrot cake with icing"."""
-    ingredient_terms: frozenset[str]
-    """The terms that follow "with" or "in"."""
     has_link: bool
     is_list: bool
     """Whether the name joins several foods: "fish and chips"."""
@@ -98,11 +96,6 @@ class NameIndex:
             food=food,
             terms=frozenset(get_content_terms(tokens)),
             head_term=get_head_term(tokens),
-            ingredient_terms=frozenset(
-                get_content_terms(
-                    dropwhile(lambda token: token.link not in INGREDIENT_LINKS, tokens)
-                )
-            ),
             has_link=any(token.link for token in tokens),
             is_list=len(tokens) > 1 and tokens[-2].link is Link.AND,
         )

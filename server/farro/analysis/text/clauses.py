@@ -40,18 +40,11 @@ def _split_at_links(spans: Iterable[Span]) -> list[Clause]:
         link = span.tokens[0].link
         if span.role is not Role.LINK or link is None:
             clauses[-1].spans.append(span)
-        elif link in INGREDIENT_LINKS and all(map(_is_adverb, clauses[-1].spans)):
-            clauses[-1] = Clause(link)
         elif clauses[-1].spans:
             clauses.append(Clause(link))
         elif link is not Link.COMMA:
             clauses[-1].link = link
     return [clause for clause in clauses if clause.spans]
-
-
-def _is_adverb(span: Span) -> bool:
-    """True for the word between the links of "and generously covered in"."""
-    return span.role is Role.WORD and (span.term == "all" or span.term.endswith("ly"))
 
 
 def _is_continued_by(clause: Clause, next_clause: Clause) -> bool:
@@ -61,8 +54,7 @@ def _is_continued_by(clause: Clause, next_clause: Clause) -> bool:
     if clause.has_noun or clause.link is Link.WITHOUT:
         return False
     last, first = clause.spans[-1], next_clause.spans[0]
-    has_quantity = any(span.quantity for span in clause.spans)
-    if first.term == "of" or (has_quantity and next_clause.link is Link.CONTAINS):
+    if first.term == "of":
         return not any(span.quantity for span in next_clause.spans[:2])
     if last.role is Role.MEASURE and clause.link not in INGREDIENT_LINKS:
         return next_clause.link is not Link.SEPARATE and not (
@@ -80,17 +72,9 @@ def _shares_name_with(clause: Clause, next_clause: Clause) -> bool:
     has_amount = any(span.is_amount or span.role is Role.ARTICLE for span in next_clause.spans[:1])
     if has_amount or not clause.has_noun or not next_clause.has_noun:
         return False
-    is_list = next_clause.link is Link.AND or (
-        next_clause.link is Link.COMMA and _has_inner_list(next_clause)
-    )
     return next_clause.link is Link.OR or (
-        is_list and is_first_filling(clause.spans[-1], next_clause.spans)
+        next_clause.link is Link.AND and is_first_filling(clause.spans[-1], next_clause.spans)
     )
-
-
-def _has_inner_list(clause: Clause) -> bool:
-    has_and = any(token.link is Link.AND for token in clause.spans[0].tokens)
-    return has_and or any(span.is_coordinated for span in clause.spans)
 
 
 def _promote_ordinary_name(clause: Clause, *, is_only_clause: bool) -> None:

@@ -13,8 +13,6 @@ from farro.analysis.vocabulary.compounds import (
     SODA_FLAVORS,
 )
 
-_MAX_GAP_LENGTH = 2
-
 
 def is_compound(modifier: Span, gap: Sequence[Span], noun: Span) -> bool:
     """`gap` holds the spans between `modifier` and `noun`."""
@@ -24,7 +22,7 @@ def is_compound(modifier: Span, gap: Sequence[Span], noun: Span) -> bool:
         return False
     if (gap[0] if gap else noun).term in (*JOINING_TERMS, "of"):
         return True
-    if len(gap) > _MAX_GAP_LENGTH or any(span.starts_phrase for span in gap):
+    if any(span.starts_phrase for span in gap):
         return False
     if modifier.food is None or noun.food is None:
         return True

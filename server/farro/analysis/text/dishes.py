@@ -4,7 +4,7 @@ from collections.abc import Iterable, Sequence
 from dataclasses import dataclass, field
 
 from farro.analysis.text.ingredients import is_blend_of, is_casing, is_ingredient
-from farro.analysis.text.negation import is_omitted, modifies_next_food, retracts
+from farro.analysis.text.negation import is_omitted, modifies_next_food, omits_drink_sugar, retracts
 from farro.analysis.text.phrases import Phrase
 from farro.analysis.text.remarks import (
     can_measure,
@@ -89,7 +89,9 @@ class _DishGrouper:
         elif dish := next((dish for dish in self.dishes if retracts(phrase, dish.phrase)), None):
             self.dishes[self.dishes.index(dish)] = create_unread_dish(dish.phrase.spans)
         elif self._host:
-            self._host.omissions.append(phrase)
+            last_dish = self.dishes[-1]
+            owner = last_dish if omits_drink_sugar(phrase, last_dish.phrase) else self._host
+            owner.omissions.append(phrase)
 
     def _add_remark(self, remark: Phrase) -> None:
         subject = self.dishes[-1].phrase if self.dishes else None

@@ -21,6 +21,12 @@ def retracts(omission: Phrase, earlier: Phrase) -> bool:
     return food is not None and food is earlier.food and food.category in (*STARCHES, "fruit")
 
 
+def omits_drink_sugar(omission: Phrase, previous: Phrase) -> bool:
+    """Tells whether `omission` is the end of "a muffin with coffee, no sugar"."""
+    categories = [food.category for food in (previous.food, omission.food) if food]
+    return categories in (["coffee_and_tea", "sugars"], ["soft_drinks", "sugars"])
+
+
 def modifies_next_food(omission: Phrase, phrase: Phrase) -> bool:
     """Tells whether `omission` is the start of "no sugar cola"."""
     is_soft_drink = phrase.food is not None and phrase.food.category in ("juices", "soft_drinks")

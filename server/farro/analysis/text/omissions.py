@@ -2,42 +2,30 @@
 
 from dataclasses import replace
 
-from farro.analysis.estimates import DOUBTFUL_QUALITY, FoodEstimate, FoodMatch, PortionBasis
+from farro.analysis.estimates import FoodEstimate, FoodMatch, PortionBasis
 from farro.analysis.text.dishes import Dish
 from farro.analysis.text.queries import get_description_terms
 from farro.analysis.text.spans import Span
-from farro.analysis.vocabulary.categories import ENCASED_DISHES, MIXED_DISHES, STARCHES
+from farro.analysis.vocabulary.categories import ENCASED_DISHES
 from farro.analysis.vocabulary.compounds import CASING_HEADS
-from farro.catalog.models import Food
 
 _CASING_WEIGHT_SHARE = 0.35
 _CASING_CARBS_PER_100_G = 50
 _MIN_REMAINING_CARB_SHARE = 0.1
 _DERIVED_QUALITY = 0.4
-_MIN_STARCHY_CARBS_PER_100_G = 11.5
 
 
 def apply_omissions(estimate: FoodEstimate, dish: Dish) -> FoodEstimate:
-    is_encased = estimate.food.category in ENCASED_DISHES
-    if is_encased and "bunless" in get_description_terms(dish):
-        return _remove_casing(estimate, "bread", _CASING_WEIGHT_SHARE)
+    if estimate.food.category not in ENCASED_DISHES:
+        return estimate
     spans = [span for omission in dish.omissions for span in omission.spans]
-    casing = next((span for span in spans if _is_casing(span)), None)
-    if casing and is_encased:
-        name = casing.tokens[-1].word
-        if any(span.term in ("bottom", "top") for span in spans):
-            return _remove_casing(estimate, f"half the {name}", _CASING_WEIGHT_SHARE / 2)
-        return _remove_casing(estimate, name, _CASING_WEIGHT_SHARE)
-    if any(_may_be_included(span, estimate.food) for span in spans):
-        return replace(estimate, match=replace(estimate.match, quality=DOUBTFUL_QUALITY))
-    return estimate
-
-
-def _may_be_included(omitted: Span, food: Food) -> bool:
-    """The figures of "full English, no toast" still include the toast."""
-    is_starch = omitted.food is not None and omitted.food.category in STARCHES
-    is_starchy_dish = food.carbs_per_100_g >= _MIN_STARCHY_CARBS_PER_100_G
-    return is_starch and is_starchy_dish and food.category in (*MIXED_DISHES, "mexican")
+    default_name = "bread" if "bunless" in get_description_terms(dish) else None
+    name = next((span.tokens[-1].word for span in spans if _is_casing(span)), default_name)
+    if name is None:
+        return estimate
+    if any(span.term in ("bottom", "top") for span in spans):
+        return _remove_casing(estimate, f"half the {name}", _CASING_WEIGHT_SHARE / 2)
+    return _remove_casing(estimate, name, _CASING_WEIGHT_SHARE)
 
 
 def _remove_casing(estimate: FoodEstimate, casing_name: str, casing_share: float) -> FoodEstimate:

@@ -24,7 +24,7 @@ def parse_dishes(tokens: Sequence[Token], matcher: FoodMatcher) -> list[Dish]:
         clause.spans = list(join_reworded_names(clause.spans, matcher))
         phrases += split_phrases(clause, is_prose=is_prose)
     dishes = group_dishes(phrases, is_prose=is_prose)
-    distinct = remove_restatements(dishes[:MAX_DISH_COUNT], matcher.index, is_prose=is_prose)
+    distinct = remove_restatements(dishes[:MAX_DISH_COUNT], is_prose=is_prose)
     parsed = list(fold_recipes(distinct, matcher))
     if excess := dishes[MAX_DISH_COUNT:]:
         parsed.append(create_unread_dish([*excess[0].phrase.spans, *phrases[-1].spans]))

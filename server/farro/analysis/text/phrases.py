@@ -42,9 +42,6 @@ class Phrase:
         head = None
         ingredients: Collection[str] = ()
         for span in self.name:
-            # In "corn cooked with butter or oil", the oil replaces only the butter.
-            if head and span.is_coordinated and len(span.tokens) == 1 < len(head.tokens):
-                continue
             if span.role is Role.FOOD and span.food and span.food.category not in ingredients:
                 head, ingredients = span, INGREDIENTS_BY_CATEGORY.get(span.food.category, ())
         return head

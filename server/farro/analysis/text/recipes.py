@@ -7,7 +7,7 @@ from collections.abc import Iterator, Sequence
 from itertools import takewhile
 
 from farro.analysis.matcher import FoodMatcher
-from farro.analysis.names import FoodName, NameIndex
+from farro.analysis.names import FoodName
 from farro.analysis.text.dishes import Dish
 from farro.analysis.text.ingredients import is_casing, is_ingredient
 from farro.analysis.text.queries import get_description_terms
@@ -35,7 +35,7 @@ def fold_recipes(dishes: Sequence[Dish], matcher: FoodMatcher) -> Iterator[Dish]
         if parts and dish.food and not _is_weighed_staple(dish):
             folded = _fold_packaged_meal(dish, parts) or _fold_named_recipe(dish, parts, matcher)
             for part in parts:
-                if part in folded or _is_already_counted(part, dish, matcher.index):
+                if part in folded or _is_already_counted(part, dish):
                     dish.details += [part.phrase, *part.details]
                     dish.omissions += part.omissions
                     remaining.remove(part)
@@ -68,14 +68,11 @@ def _is_measured_casing(dish: Dish) -> bool:
     return is_under or (dish.phrase.link is not Link.AND and is_casing(dish.phrase, host_food))
 
 
-def _is_already_counted(part: Dish, dish: Dish, names: NameIndex) -> bool:
+def _is_already_counted(part: Dish, dish: Dish) -> bool:
     """Tells whether `part` repeats a name of `dish`: "a jam sandwich with strawberry jam"."""
     head = part.phrase.head
     if not (head and head.food and dish.food and part.host):
         return False
-    terms = set(get_span_terms([head]))
-    if any(terms <= name.ingredient_terms for name in names.names_by_food_id[dish.food.id]):
-        return True
     if dish.food.category == head.food.category:
         return False
     is_repeated = head.head_term in get_span_terms(dish.phrase.name)

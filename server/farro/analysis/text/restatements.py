@@ -2,7 +2,6 @@
 
 from collections.abc import Sequence
 
-from farro.analysis.names import NameIndex
 from farro.analysis.text.dishes import Dish
 from farro.analysis.text.ingredients import is_blend_of
 from farro.analysis.text.phrases import Phrase
@@ -13,7 +12,7 @@ from farro.analysis.vocabulary.compounds import CATEGORIES_BY_CLASS_NOUN
 from farro.analysis.vocabulary.links import ITEM_FIGURE_TERMS, LIST_LINKS, REPETITION_TERMS, Link
 
 
-def remove_restatements(dishes: Sequence[Dish], names: NameIndex, *, is_prose: bool) -> list[Dish]:
+def remove_restatements(dishes: Sequence[Dish], *, is_prose: bool) -> list[Dish]:
     hosts = {dish.host for dish in dishes}
     kept: list[Dish] = []
     for index, dish in enumerate(dishes):
@@ -23,7 +22,7 @@ def remove_restatements(dishes: Sequence[Dish], names: NameIndex, *, is_prose: b
         may_be_comment = is_prose and next_link not in LIST_LINKS
         if kept and (
             _is_apposition(dish.phrase, kept[-1].phrase)
-            or (may_be_comment and _is_comment(dish.phrase, kept[-1].phrase, names))
+            or (may_be_comment and _is_comment(dish.phrase, kept[-1].phrase))
         ):
             _merge_apposition(dish, kept[-1])
             continue
@@ -42,8 +41,6 @@ def _is_apposition(phrase: Phrase, previous: Phrase) -> bool:
         return True
     if phrase.link is Link.ORIGIN:
         return not phrase.has_amount or phrase.food.category == previous.food.category
-    if phrase.link is Link.CONTAINS:
-        return phrase.food is previous.food or _is_class_of(phrase, previous, is_bare=True)
     is_branded = phrase.food.category == previous.food.category in BRANDED_FOODS
     is_set_off = phrase.link is Link.COMMA and previous.has_amount and not phrase.has_amount
     return is_branded and is_set_off and not phrase.has_article and _is_class_of(previous, phrase)
@@ -57,37 +54,23 @@ def _gives_item_figure(phrase: Phrase, previous: Phrase) -> bool:
     return is_same_food and is_per_item and (has_carbs or phrase.has_weight)
 
 
-def _is_comment(phrase: Phrase, previous: Phrase, names: NameIndex) -> bool:
+def _is_comment(phrase: Phrase, previous: Phrase) -> bool:
     """True for the end of "I had a cup of fideo, a delicious noodle soup"."""
+    if phrase.link is not Link.COMMA or previous.link is Link.COMMA or not phrase.leading:
+        return False
     is_measured = any(span.is_amount for span in phrase.leading)
-    if not (phrase.food and previous.food) or is_measured or phrase.link is Link.AND:
-        return False
-    if phrase.has_quantity and previous.has_quantity:
-        return False
-    if phrase.link is Link.COMMA and previous.link is not Link.COMMA:
-        is_described = bool(phrase.leading) and phrase.leading[-1].role is Role.WORD
-        if is_described and (_is_class_of(phrase, previous) or _is_class_of(previous, phrase)):
-            return True
-    if not previous.has_amount:
-        return False
-    is_known = names.terms_by_food_id[previous.food.id].issuperset(get_span_terms(phrase.name))
-    return is_known and not phrase.has_article and phrase.food.category == previous.food.category
+    is_described = not is_measured and phrase.leading[-1].role is Role.WORD
+    return is_described and (_is_class_of(phrase, previous) or _is_class_of(previous, phrase))
 
 
 def _merge_apposition(dish: Dish, previous: Dish) -> None:
     phrase = dish.phrase
     previous.details += [phrase, *dish.details]
-    is_first_amount = phrase.has_amount and not previous.phrase.has_quantity
-    if phrase.has_weight or is_first_amount or _gives_item_figure(phrase, previous.phrase):
+    if phrase.has_weight or _gives_item_figure(phrase, previous.phrase):
         previous.phrase.trailing += [
             span for span in phrase.spans if span.is_amount or span.term in ITEM_FIGURE_TERMS
         ]
-    is_source = phrase.link is Link.CONTAINS or "powder" in get_span_terms(phrase.name)
-    if (
-        not is_source
-        and _is_class_of(previous.phrase, phrase)
-        and not _is_class_of(phrase, phrase, is_bare=True)
-    ):
+    if _is_class_of(previous.phrase, phrase) and not _is_class_of(phrase, phrase, is_bare=True):
         previous.recipe = phrase.food
 
 
@@ -97,8 +80,6 @@ def _refers_to(dish: Dish, earlier: Phrase) -> bool:
     if not phrase.head or not earlier.head or any(detail.food for detail in dish.details):
         return False
     words = {token.word for span in phrase.spans for token in span.tokens}
-    if words & {"entire", "this"} and _is_class_of(phrase, earlier) and not phrase.has_weight:
-        return phrase.link not in (Link.AND, Link.SEPARATE)
     is_same_name = set(get_span_terms(phrase.name)) <= set(get_span_terms(earlier.spans))
     categories = {food.category for food in (phrase.food, earlier.food) if food}
     if not is_same_name or len(categories) > 1 or phrase.head.head_term != earlier.head.head_term:

@@ -10,12 +10,7 @@ from farro.analysis.text.mentions import find_mentions
 from farro.analysis.text.quantities import Dimension, Quantity, QuantityReader
 from farro.analysis.tokens import Token, stem_word
 from farro.analysis.vocabulary.compounds import RESTAURANT_TERMS
-from farro.analysis.vocabulary.measures import (
-    GRAMS_PER_UNIT,
-    MEASURES,
-    MILLILITERS_PER_UNIT,
-    SIZE_FACTORS,
-)
+from farro.analysis.vocabulary.measures import MEASURES, SIZE_FACTORS
 from farro.analysis.vocabulary.numerals import ARTICLES
 from farro.analysis.vocabulary.ordinary_words import ORDINARY_WORDS
 from farro.catalog.models import Food
@@ -111,8 +106,7 @@ def _get_role(token: Token) -> Role:
         return Role.MEASURE
     if token.term in SIZE_FACTORS:
         return Role.SIZE
-    if token.term == "mealdeal":
+    if token.term in ("lowcarbbar", "mealdeal"):
         return Role.UNKNOWN
-    is_unit = token.term in GRAMS_PER_UNIT or token.term in MILLILITERS_PER_UNIT
-    is_ordinary = is_unit or _is_listed_as_ordinary(token) or is_ordinary_word(token.word)
+    is_ordinary = _is_listed_as_ordinary(token) or is_ordinary_word(token.word)
     return Role.WORD if is_ordinary else Role.UNKNOWN

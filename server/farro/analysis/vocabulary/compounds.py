@@ -128,15 +128,6 @@ DESCRIPTIVE_HEADS = _stem_words("""
 
 VAGUE_FOOD_TERMS = _stem_words("bar beverage dessert drink takeaway takeout")
 
-STARCHY_PARTS = _stem_words("base batter boba breading crust pastry pearls tapioca")
-
-UNCOATED_TERMS = frozenset({"crustless", "unbattered", "unbreaded"})
-
-STARCH_FREE_HEADS = _stem_words("""
-    beef chicken chili curry dal falafel masala pork prawn rajma samosa shrimp tofu
-""")
-"""The rice or potatoes that go with one of these dishes are not in its figures."""
-
 RESTAURANT_TERMS = _stem_words("kfc krispykreme littlecaesars papajohns")
 """Each names its best-known food, unless another food follows: "KFC fries"."""
 

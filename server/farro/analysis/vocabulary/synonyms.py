@@ -75,7 +75,7 @@ SYNONYMS = {
     "light": ("lite", "low calorie", "reduced calorie", "low cal"),
     "lowcarb": (
         "low carb", "lo carb", "lower carb", "reduced carb", "low carbohydrate", "carb free",
-        "no carb", "zero carb", "keto", "ketogenic", "atkins", "carb balance", "carb smart",
+        "no carb", "keto", "ketogenic", "atkins", "carb balance", "carb smart",
         "chicken crust", "fathead", "lupin", "lupin flour",
     ),
     "almondflour": ("almond flour", "almond meal"),
@@ -169,6 +169,7 @@ SYNONYMS = {
     "bigmac": ("big mac",),
     "littledebbie": ("little debbie",),
     "dunkin": ("dunkin donuts",),
+    "lowcarbbar": ("atkins bar", "keto bar", "low carb bar"),
     "mealdeal": ("happy meal", "meal deal", "value meal"),
     "chickfila": ("chick fil a", "chik fil a"),
     "krispykreme": ("krispy kreme",),

@@ -35,6 +35,14 @@ STAPLE_SUBSTITUTE_IDS = frozenset({
     "konjac-rice",
 })  # fmt: skip
 
+STARCHY_PARTS = frozenset({"base", "batter", "boba", "breading", "crust", "pastry", "pearl"})
+UNCOATED_TERMS = frozenset({"crustless", "unbattered", "unbreaded"})
+
+STARCH_FREE_HEADS = frozenset({
+    "beef", "chicken", "chili", "curry", "dal", "falafel", "masala", "pork", "rajma", "samosa",
+})  # fmt: skip
+"""The rice or bread that goes with one of these dishes is not in its figures."""
+
 SUGAR_FREE_TERMS = frozenset({"diet", "no:sugar", "unsweetened"})
 
 DIET_TERMS = LOW_CARB_TERMS | {"diet", "lowsugar", "unsweetened"}

@@ -7,6 +7,7 @@ import pytest
         "keto bread 2 slices",
         "low carb tortilla",
         "cookies, keto",
+        "keto bar",
         "ham sandwich on keto bread",
         "coconut flour muffin",
         "brownie made with almond flour",
@@ -19,6 +20,7 @@ import pytest
         "100g pizza without the crust",
         "sushi no rice",
         "pho without noodles",
+        "full english no toast",
     ],
 )
 def test_low_carb_food_without_a_match_is_unrecognized(analyze, text):
@@ -62,6 +64,8 @@ def test_low_carb_form_is_selected_when_the_catalog_has_it(get_food_ids, text, e
         ("crustless ham sandwich", ["ham-sandwich"]),
         ("chana masala no rice", ["chana-masala"]),
         ("orange chicken with cauliflower rice", ["orange-chicken", "cauliflower-rice"]),
+        ("brown rice, not white rice", ["cooked-brown-rice"]),
+        ("muffin with coffee no sugar", ["muffin", "coffee"]),
         ("keto bread and a banana", ["banana"]),
     ],
 )

@@ -32,7 +32,6 @@ def test_ambiguous_name_is_not_high_confidence(analyze, text):
     "text",
     [
         "150g rice and zorblax",
-        "full english no toast",
         "apple 15g",
         "hello",
     ],

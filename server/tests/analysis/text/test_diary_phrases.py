@@ -75,3 +75,7 @@ def test_informal_amount_is_read(get_portions, text, expected_portions_g):
 )
 def test_food_that_was_not_all_eaten_is_reported(analyze, text, expected_phrase):
     assert analyze(text).unrecognized_phrases == [expected_phrase]
+
+
+def test_size_of_the_meal_is_not_applied_to_its_food(get_portions):
+    assert get_portions("a big breakfast of 2 toast") == [50]
