@@ -23,7 +23,7 @@ export const ACCURACY_FACTS: Fact[] = [
   {
     icon: 'pencil-outline',
     title: 'Text: 6 g out on average',
-    text: 'Of about 2,000 test descriptions, 8 in 10 were within 10 g, and 1 in 17 was at least 20 g too high. They were computer-written and mostly American, so expect larger errors on real plates.',
+    text: 'Of about 2,000 test descriptions, 8 in 10 were within 10 g, and 1 in 20 was at least 20 g too high. They were computer-written and mostly American, so expect larger errors on real plates.',
   },
   {
     icon: 'camera-outline',
@@ -33,7 +33,7 @@ export const ACCURACY_FACTS: Fact[] = [
   {
     icon: 'microphone-outline',
     title: 'Voice: read it before sending',
-    text: 'With computer voices, from 1 word in 15 to 1 in 3 was misheard, depending on the voice and background noise. Real voices and accents have not been measured. Only English is understood.',
+    text: 'With computer voices, from 1 word in 14 to 1 in 3 was misheard, depending on the voice and background noise. Real voices and accents have not been measured. Only English is understood.',
   },
   {
     icon: 'barcode-scan',
